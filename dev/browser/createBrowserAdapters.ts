@@ -1,0 +1,33 @@
+import appConfig from '../../app.json';
+import { appState } from '../../src/platform/phone/appState';
+import { crypto } from '../../src/platform/phone/crypto';
+import { createNetworkAdapter } from '../../src/platform/phone/network';
+import type { PlatformAdapters, Unsubscribe } from '../../src/platform/PlatformAdapters';
+import { createBrowserStorage } from './browserStorage';
+
+/** In Chromium, netinfo listens to `navigator.connection`, which does not report DevTools' offline mode. */
+function subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe {
+  const reportConnectivity = (): void => listener(navigator.onLine);
+  const controller = new AbortController();
+  window.addEventListener('online', reportConnectivity, { signal: controller.signal });
+  window.addEventListener('offline', reportConnectivity, { signal: controller.signal });
+  reportConnectivity();
+  return () => controller.abort();
+}
+
+export function createBrowserAdapters(): PlatformAdapters {
+  return {
+    secureStorage: createBrowserStorage('secure'),
+    preferenceStorage: createBrowserStorage('preferences'),
+    cacheStorage: createBrowserStorage('cache'),
+    network: { ...createNetworkAdapter(), subscribeToConnectivity },
+    appState,
+    haptics: {
+      signalSuccess: () => undefined,
+      signalFailure: () => undefined,
+      signalSelection: () => undefined,
+    },
+    crypto,
+    appVersion: `${appConfig.expo.version} (browser preview)`,
+  };
+}

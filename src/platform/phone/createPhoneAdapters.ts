@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
+import type { PlatformAdapters } from '../PlatformAdapters';
+import { appState } from './appState';
+import { crypto } from './crypto';
+import { fileCacheStorage } from './fileCacheStorage';
+import { haptics } from './haptics';
+import { createNetworkAdapter } from './network';
+import { secureStorage } from './secureStorage';
+
+export function createPhoneAdapters(): PlatformAdapters {
+  return {
+    secureStorage,
+    preferenceStorage: AsyncStorage,
+    cacheStorage: fileCacheStorage,
+    network: createNetworkAdapter(),
+    appState,
+    haptics,
+    crypto,
+    appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
+  };
+}
