@@ -1,0 +1,9 @@
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** The link counts as dead after this long without any socket message, heartbeats included. */
+export const HEARTBEAT_TIMEOUT_MS = 12_000;
+
+export const RECONNECT_BASE_DELAY_MS = 500;
+export const RECONNECT_MAX_DELAY_MS = 10_000;
+
+export const DEFAULT_STALE_TIMEOUT_SECONDS = 60;
