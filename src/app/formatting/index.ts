@@ -1,0 +1,7 @@
+export * from './durations';
+export * from './labels';
+export * from './numbers';
+export * from './numberSchemas';
+export * from './searchText';
+export * from './times';
+export * from './timeZones';

@@ -1,0 +1,46 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+
+import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
+
+interface DiscardGuard {
+  /** Render it anywhere in the screen. */
+  readonly discardSheet: ReactElement;
+  /** Call it after a successful save or delete, before navigating away. */
+  readonly allowRemoval: () => void;
+}
+
+/** Asks for confirmation before the screen is removed while `isDirty`: header back, Android back and the iOS swipe. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isRemovalAllowed = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isRemovalAllowed.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  const allowRemoval = useCallback(() => {
+    isRemovalAllowed.current = true;
+  }, []);
+
+  const discardSheet = (
+    <ConfirmationSheet
+      isDestructive
+      isOpen={blockedAction !== null}
+      title="Discard your changes?"
+      message="What you changed here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => {
+        setBlockedAction(null);
+        if (blockedAction !== null) navigation.dispatch(blockedAction);
+      }}
+      onCancel={() => {
+        setBlockedAction(null);
+      }}
+    />
+  );
+  return { discardSheet, allowRemoval };
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+import { AppText } from '../basics/AppText';
+import { InputBox, type InputBoxProps } from '../inputs/InputBox';
+import { Row, type RowMessages } from './Row';
+
+export interface InputRowProps extends Omit<InputBoxProps, 'style' | 'isInset'>, RowMessages {
+  /** Puts the input below the label at full width, for long text. The default for `multiline`. */
+  readonly isStacked?: boolean;
+}
+
+export function InputRow({ hint, isStacked, ...inputProps }: InputRowProps): ReactElement {
+  const { label, kind, error, multiline } = inputProps;
+  const hasLabelAbove = isStacked ?? multiline === true;
+  const inlineStyle = kind === 'number' || kind === 'digits' ? styles.numberInput : styles.textInput;
+  return (
+    <Row isPadded={false} error={error} hint={hint} style={hasLabelAbove ? styles.stacked : styles.inline}>
+      <AppText style={!hasLabelAbove && styles.label}>{label}</AppText>
+      <InputBox isInset {...inputProps} style={!hasLabelAbove && inlineStyle} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
+  stacked: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.sm },
+  label: { flex: 1 },
+  textInput: { width: '62%' },
+  numberInput: { width: '46%' },
+});

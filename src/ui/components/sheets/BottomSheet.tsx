@@ -1,0 +1,54 @@
+import { useId, type ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '../../theme';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { ParentSheetIdContext, useSheetQueue } from './useSheetQueue';
+
+interface BottomSheetProps extends SheetPanelProps {
+  readonly isOpen: boolean;
+}
+
+/** `children` are mounted only while it is open. To open a sheet over this one, render it in `children`. */
+export function BottomSheet({ isOpen, ...panelProps }: BottomSheetProps): ReactElement | null {
+  return isOpen ? <SheetModal {...panelProps} /> : null;
+}
+
+function SheetModal(props: SheetPanelProps): ReactElement | null {
+  const sheetId = useId();
+  const isFirstInQueue = useSheetQueue(sheetId);
+  const insets = useSafeAreaInsets();
+  if (!isFirstInQueue) return null;
+  return (
+    // No native animation: iOS cannot present the next modal during a dismissal transition.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={props.onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <ParentSheetIdContext value={sheetId}>
+          <SheetPanel {...props} />
+        </ParentSheetIdContext>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+});

@@ -1,0 +1,115 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, metrics, spacing } from '../../theme';
+import { AppText } from '../basics/AppText';
+import { IconButton } from '../basics/IconButton';
+
+export interface SheetPanelProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  /** Called for the close button, the scrim and Android's back button. */
+  readonly onClose: () => void;
+  readonly children: ReactNode;
+  /** Stays below the content, above the home bar and the keyboard. */
+  readonly footer?: ReactNode;
+  /** Fills the screen and neither scrolls nor pads `children`, for a list that scrolls itself. */
+  readonly isFullHeight?: boolean;
+}
+
+const SLIDE_DISTANCE = 64;
+const SLIDE_DURATION_MS = 180;
+
+export function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  isFullHeight = false,
+}: SheetPanelProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  useEffect(() => {
+    const animation = Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => {
+      animation.stop();
+    };
+  }, [translateY]);
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        isFullHeight && styles.fill,
+        { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] },
+      ]}
+    >
+      <View style={styles.handle} />
+      <View style={styles.header}>
+        <View style={styles.fill}>
+          <AppText role="heading" variant="title" numberOfLines={3}>
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <IconButton icon={X} label="Dismiss" onPress={onClose} />
+      </View>
+      {isFullHeight ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: metrics.sheetRadius,
+    borderTopRightRadius: metrics.sheetRadius,
+    backgroundColor: colors.surface,
+  },
+  fill: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  scroll: { flexGrow: 0 },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.sm },
+});

@@ -1,0 +1,28 @@
+export const colors = {
+  background: '#002b36',
+  surface: '#073642',
+  surfaceSelected: '#0d4351',
+  edge: '#001c24',
+  divider: '#1b4f5c',
+  outline: '#586e75',
+  text: '#fdf6e3',
+  label: '#a7b4b4',
+  secondary: '#93a1a1',
+  brand: '#b58900',
+  actionFill: '#1c6fae',
+  actionEdge: '#124a75',
+  actionText: '#6cb8f0',
+  criticalFill: '#c62a27',
+  criticalEdge: '#821b19',
+  criticalText: '#ff7b72',
+  warning: '#e6b422',
+  info: '#a5a9f0',
+  running: '#4fc9be',
+  trend: '#6cb8f0',
+  normalBand: '#2b6777',
+  scrim: 'rgba(0, 10, 14, 0.72)',
+  pressedOverlay: 'rgba(253, 246, 227, 0.08)',
+  transparent: 'transparent',
+} as const;
+
+export type ColorName = keyof typeof colors;
