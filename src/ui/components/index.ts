@@ -19,6 +19,7 @@ export * from './feedback/StatusLine';
 export * from './feedback/Toast';
 export * from './feedback/useAnnouncement';
 export * from './forms/FormFields';
+export * from './forms/setFieldErrors';
 export * from './forms/useDiscardGuard';
 export * from './inputs/choiceOption';
 export * from './inputs/FilterChip';
