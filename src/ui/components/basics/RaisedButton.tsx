@@ -1,5 +1,5 @@
 import AwesomeButton from '@rcaferati/react-native-awesome-button';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, metrics, opacities, spacing, type TextVariant } from '../../theme';
@@ -39,41 +39,52 @@ export function RaisedButton({
   isDisabled,
 }: RaisedButtonProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  // The library's `stretch` mode collapses to zero width in 3.2.0, so the width is measured and passed in.
+  const [width, setWidth] = useState<number | null>(null);
   const isUnavailable = useIsDisabled(isDisabled) && !isBusy;
   const { face, edge } = VARIANT_COLORS[isUnavailable ? 'secondary' : variant];
   return (
-    <AwesomeButton
-      stretch
-      animateSize={false}
-      height={metrics.touchTarget * Math.max(1, fontScale) + metrics.tileEdge}
-      raiseLevel={metrics.tileEdge}
-      borderRadius={metrics.radius}
-      paddingHorizontal={spacing.sm}
-      backgroundColor={face}
-      backgroundDarker={edge}
-      backgroundActive={colors.pressedOverlay}
-      backgroundShadow={colors.transparent}
-      disabled={isUnavailable || isBusy}
-      accessibilityLabel={accessibilityLabel}
-      dangerouslySetPressableProps={{ 'aria-busy': isBusy }}
-      onPress={() => {
-        onPress();
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => {
+        setWidth(nativeEvent.layout.width);
       }}
     >
-      <View style={[styles.content, isUnavailable && styles.unavailable]}>
-        {isBusy && <ActivityIndicator aria-hidden color={colors.text} />}
-        {!isBusy && icon && <Icon icon={icon} color="text" />}
-        {!isLabelHidden && (
-          <AppText variant={labelVariant} align="center" numberOfLines={2} style={styles.label}>
-            {label}
-          </AppText>
-        )}
-      </View>
-    </AwesomeButton>
+      <AwesomeButton
+        stretch={width === null}
+        width={width}
+        animateSize={false}
+        height={metrics.touchTarget * Math.max(1, fontScale) + metrics.tileEdge}
+        raiseLevel={metrics.tileEdge}
+        borderRadius={metrics.radius}
+        paddingHorizontal={spacing.sm}
+        backgroundColor={face}
+        backgroundDarker={edge}
+        backgroundActive={colors.pressedOverlay}
+        backgroundShadow={colors.transparent}
+        disabled={isUnavailable || isBusy}
+        accessibilityLabel={accessibilityLabel}
+        dangerouslySetPressableProps={{ 'aria-busy': isBusy }}
+        onPress={() => {
+          onPress();
+        }}
+      >
+        <View style={[styles.content, isUnavailable && styles.unavailable]}>
+          {isBusy && <ActivityIndicator aria-hidden color={colors.text} />}
+          {!isBusy && icon && <Icon icon={icon} color="text" />}
+          {!isLabelHidden && (
+            <AppText variant={labelVariant} align="center" numberOfLines={2} style={styles.label}>
+              {label}
+            </AppText>
+          )}
+        </View>
+      </AwesomeButton>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { width: '100%' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   label: { flexShrink: 1 },
   unavailable: { opacity: opacities.disabled },

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, metrics, spacing } from '../../theme';
@@ -31,18 +32,10 @@ export function SheetPanel({
   isFullHeight = false,
 }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const translateY = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
   useEffect(() => {
-    const animation = Animated.timing(translateY, {
-      toValue: 0,
-      duration: SLIDE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => {
-      animation.stop();
-    };
+    translateY.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
   }, [translateY]);
 
   return (
@@ -51,7 +44,8 @@ export function SheetPanel({
       style={[
         styles.panel,
         isFullHeight && styles.fill,
-        { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] },
+        { paddingBottom: insets.bottom + spacing.lg },
+        slideStyle,
       ]}
     >
       <View style={styles.handle} />
