@@ -1,0 +1,13 @@
+import type { Database } from '../database/database.js';
+import type { RoleGrant } from './accessSchemas.js';
+
+/** A user's grants, without those on archived sites. Grants on an archived section still cover its records. */
+export function selectUserGrants(database: Database, userId: string): Promise<RoleGrant[]> {
+  return database
+    .selectFrom('roleGrants')
+    .innerJoin('sites', 'sites.id', 'roleGrants.siteId')
+    .select(['siteId', 'sectionId', 'role'])
+    .where('userId', '=', userId)
+    .where('sites.archivedAt', 'is', null)
+    .execute();
+}

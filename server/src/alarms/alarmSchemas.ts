@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { idSchema, timeSchema } from '../http/commonSchemas.js';
+import { tagValueSchema } from '../telemetry/readingSchemas.js';
+import { levelSchema, severitySchema } from './thresholdSchemas.js';
+
+export const alarmStateSchema = z.enum(['active', 'acknowledged', 'cleared']).meta({ id: 'AlarmState' });
+export const alarmKindSchema = z
+  .enum(['limit', 'state', 'deviation', 'communication', 'pulseReset'])
+  .meta({ id: 'AlarmKind' });
+
+export const alarmSchema = z
+  .object({
+    id: idSchema,
+    siteId: idSchema,
+    sectionId: idSchema,
+    sectionName: z.string(),
+    deviceId: idSchema,
+    tagId: idSchema.nullable().describe('Null for a communication alarm'),
+    sourceName: z.string().describe('The name of the tag, or of the device'),
+    unit: z.string(),
+    kind: alarmKindSchema,
+    level: levelSchema.nullable(),
+    severity: severitySchema,
+    value: tagValueSchema.nullable(),
+    limit: z.number().nullable(),
+    state: alarmStateSchema,
+    raisedAt: timeSchema,
+    ackBy: idSchema.nullable(),
+    ackByName: z.string().nullable(),
+    ackAt: timeSchema.nullable(),
+    ackNote: z.string().nullable(),
+    clearedAt: timeSchema.nullable(),
+    clearReason: z.string().nullable(),
+    shelvedUntil: timeSchema.nullable(),
+    shelveReason: z.string().nullable(),
+  })
+  .describe('An alarm is open until it is both cleared and acknowledged')
+  .meta({ id: 'Alarm' });
+export type Alarm = z.infer<typeof alarmSchema>;
+
+export const alarmCountsSchema = z
+  .object({ critical: z.int(), warning: z.int(), info: z.int(), unacknowledged: z.int() })
+  .describe(
+    'Uncleared alarms by severity, and open alarms that wait for acknowledgement. Shelved ones are left out',
+  )
+  .meta({ id: 'AlarmCounts' });
+export type AlarmCounts = z.infer<typeof alarmCountsSchema>;

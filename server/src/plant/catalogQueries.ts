@@ -1,0 +1,118 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/database.js';
+import {
+  DEFAULT_STALE_TIMEOUT_SECONDS,
+  type DeviceOptions,
+  getDriverName,
+  type TagOptions,
+} from '../drivers/driverOptions.js';
+import { groupBy } from '../runtime/collections.js';
+import type { CatalogDevice, CatalogSite, CatalogTag } from './catalogTypes.js';
+
+/** Gives the tags to keep for a device, or undefined to have them read again. */
+export type KeptTagsLookup = (deviceId: string) => readonly CatalogTag[] | undefined;
+
+type DeviceRow = Omit<CatalogDevice, 'tags'>;
+
+async function selectDevices(database: Database, siteId: string): Promise<DeviceRow[]> {
+  const rows = await database
+    .selectFrom('devices')
+    .innerJoin('sections', 'sections.id', 'devices.sectionId')
+    .select(['devices.id', 'devices.name', 'devices.version', 'siteId', 'sectionId', 'protocol', 'address'])
+    .select(['encryptedCredentials', 'lastSeenAt', sql<DeviceOptions>`options`.as('options')])
+    .where('siteId', '=', siteId)
+    .where('sections.archivedAt', 'is', null)
+    .where('devices.archivedAt', 'is', null)
+    .orderBy('devices.sortOrder')
+    .orderBy('devices.name')
+    .execute();
+  return rows.map(({ lastSeenAt, ...row }) => ({
+    ...row,
+    driver: getDriverName(row.protocol, row.options),
+    storedLastSeenMs: lastSeenAt?.getTime() ?? null,
+  }));
+}
+
+async function selectTagsByDevice(
+  database: Database,
+  devices: readonly DeviceRow[],
+): Promise<Map<string, CatalogTag[]>> {
+  const tagQuery = database
+    .selectFrom('tags')
+    .where('deviceId', '=', sql<string>`any(${devices.map(({ id }) => id)})`)
+    .where('archivedAt', 'is', null);
+  const tagRows = await tagQuery.selectAll().orderBy('sortOrder').orderBy('key').execute();
+  const thresholds = await tagQuery
+    .innerJoin('thresholds', 'thresholds.tagId', 'tags.id')
+    .selectAll('thresholds')
+    .orderBy('level')
+    .execute();
+
+  const rowsByDeviceId = groupBy(tagRows, (row) => row.deviceId);
+  const thresholdsByTagId = groupBy(thresholds, (threshold) => threshold.tagId);
+  const createTags = (device: DeviceRow): CatalogTag[] =>
+    (rowsByDeviceId.get(device.id) ?? []).map((row) => ({
+      id: row.id,
+      key: row.key,
+      siteId: device.siteId,
+      sectionId: device.sectionId,
+      deviceId: device.id,
+      name: row.name,
+      unit: row.unit,
+      dataType: row.dataType,
+      kind: row.kind,
+      writable: row.writable,
+      minWrite: row.minWrite,
+      maxWrite: row.maxWrite,
+      address: row.address,
+      options: row.options as TagOptions,
+      staleTimeoutMs: (device.options.staleTimeoutSeconds ?? DEFAULT_STALE_TIMEOUT_SECONDS) * 1000,
+      thresholds: thresholdsByTagId.get(row.id) ?? [],
+      version: row.version,
+    }));
+  return new Map(devices.map((device) => [device.id, createTags(device)]));
+}
+
+/** Undefined for an archived site. */
+export async function selectCatalogSite(
+  database: Database,
+  siteId: string,
+  getKeptTags: KeptTagsLookup,
+): Promise<CatalogSite | undefined> {
+  const site = await database
+    .selectFrom('sites')
+    .select(['id', 'name', 'timezone', 'createdAt', 'version'])
+    .where('id', '=', siteId)
+    .where('archivedAt', 'is', null)
+    .executeTakeFirst();
+  if (!site) return undefined;
+
+  const sections = await database
+    .selectFrom('sections')
+    .select(['id', 'siteId', 'name', 'sortOrder', 'version'])
+    .where('siteId', '=', siteId)
+    .where('archivedAt', 'is', null)
+    .orderBy('sortOrder')
+    .orderBy('name')
+    .execute();
+  const deviceRows = await selectDevices(database, siteId);
+  const tagsByDeviceId = await selectTagsByDevice(
+    database,
+    deviceRows.filter(({ id }) => !getKeptTags(id)),
+  );
+
+  const devices = deviceRows.map((row) => ({
+    ...row,
+    tags: tagsByDeviceId.get(row.id) ?? getKeptTags(row.id) ?? [],
+  }));
+  const devicesBySectionId = groupBy(devices, (device) => device.sectionId);
+  return {
+    ...site,
+    sections: sections.map((section) => ({ ...section, devices: devicesBySectionId.get(section.id) ?? [] })),
+  };
+}
+
+export async function selectSiteIds(database: Database): Promise<string[]> {
+  const sites = await database.selectFrom('sites').select('id').where('archivedAt', 'is', null).execute();
+  return sites.map(({ id }) => id);
+}

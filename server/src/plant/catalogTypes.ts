@@ -1,0 +1,58 @@
+import type { Threshold } from '../alarms/thresholdSchemas.js';
+import type { DeviceOptions, DriverName, Protocol, TagOptions } from '../drivers/driverOptions.js';
+import type { DataType } from '../telemetry/readingSchemas.js';
+import type { TagKind } from './plantSchemas.js';
+
+export interface CatalogTag {
+  readonly id: string;
+  readonly key: number;
+  readonly siteId: string;
+  readonly sectionId: string;
+  readonly deviceId: string;
+  readonly name: string;
+  readonly unit: string;
+  readonly dataType: DataType;
+  readonly kind: TagKind;
+  readonly writable: boolean;
+  readonly minWrite: number | null;
+  readonly maxWrite: number | null;
+  readonly address: string | null;
+  readonly options: TagOptions;
+  readonly staleTimeoutMs: number;
+  /** From LL to HH. */
+  readonly thresholds: readonly Threshold[];
+  readonly version: number;
+}
+
+export interface CatalogDevice {
+  readonly id: string;
+  readonly siteId: string;
+  readonly sectionId: string;
+  readonly name: string;
+  readonly protocol: Protocol;
+  readonly driver: DriverName;
+  readonly address: string;
+  readonly options: DeviceOptions;
+  readonly encryptedCredentials: Buffer | null;
+  readonly storedLastSeenMs: number | null;
+  readonly version: number;
+  readonly tags: readonly CatalogTag[];
+}
+
+export interface CatalogSection {
+  readonly id: string;
+  readonly siteId: string;
+  readonly name: string;
+  readonly sortOrder: number;
+  readonly version: number;
+  readonly devices: readonly CatalogDevice[];
+}
+
+export interface CatalogSite {
+  readonly id: string;
+  readonly name: string;
+  readonly timezone: string;
+  readonly createdAt: Date;
+  readonly version: number;
+  readonly sections: readonly CatalogSection[];
+}

@@ -1,0 +1,29 @@
+import type { CatalogDevice, CatalogTag } from './catalogTypes.js';
+
+const DECODING_OPTION_NAMES = [
+  'scale',
+  'offset',
+  'rawType',
+  'byteOrder',
+  'bitIndex',
+  'valuePath',
+  'trueValue',
+  'falseValue',
+] as const;
+
+/** True if a value read for `previous` is still a value of `current`. */
+export function hasSameTagSource(previous: CatalogTag, current: CatalogTag): boolean {
+  return (
+    previous.address === current.address &&
+    previous.dataType === current.dataType &&
+    DECODING_OPTION_NAMES.every((name) => previous.options[name] === current.options[name])
+  );
+}
+
+export function hasSameDeviceSource(previous: CatalogDevice, current: CatalogDevice): boolean {
+  return (
+    previous.driver === current.driver &&
+    previous.address === current.address &&
+    previous.options.unitId === current.options.unitId
+  );
+}

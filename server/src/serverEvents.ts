@@ -1,0 +1,33 @@
+import type { Alarm } from './alarms/alarmSchemas.js';
+import type { Command } from './commands/commandSchemas.js';
+import type { CatalogDevice, CatalogTag } from './plant/catalogTypes.js';
+import type { EventBus } from './runtime/EventBus.js';
+import type { DeviceStatus, Reading } from './telemetry/reading.js';
+
+export interface ServerEventPayloads {
+  /** Readings to store, late ones included. */
+  readingsReceived: readonly Reading[];
+  /** Readings that became their tag's latest value, in order of arrival. */
+  liveReadings: readonly Reading[];
+  deviceStatusChanged: { device: CatalogDevice; status: DeviceStatus };
+  /** The catalog already holds the change. The listed devices were added, edited or archived, or their tags were. */
+  catalogChanged: { siteId: string; deviceIds: readonly string[] };
+  /** These tags were archived, or now decode another source, so their latest readings no longer apply. */
+  tagSourcesChanged: readonly CatalogTag[];
+  /** Phones that see one of the sections must reload the site. `sectionIds: null` means every phone on the site. */
+  configurationChanged: { siteId: string; sectionIds: readonly string[] | null };
+  /** Emit after committing a change to the user's grants or organisation role. */
+  accessChanged: { userId: string };
+  sessionsEnded: { sessionIds: readonly string[] };
+  alarmChanged: { type: 'alarm.raised' | 'alarm.updated' | 'alarm.cleared'; alarm: Alarm };
+  commandChanged: Command;
+  /** An HTTP gateway reported the outcome of a command that it had fetched. */
+  commandReported: {
+    commandId: string;
+    deviceId: string;
+    state: 'acknowledged' | 'applied' | 'failed';
+    reason?: string;
+  };
+}
+
+export type ServerEvents = EventBus<ServerEventPayloads>;

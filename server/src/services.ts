@@ -1,0 +1,42 @@
+import type { Authorizer } from './access/authorize.js';
+import type { Alarm } from './alarms/alarmSchemas.js';
+import type { AttemptThrottle } from './auth/AttemptThrottle.js';
+import type { SessionService } from './auth/SessionService.js';
+import type { Command } from './commands/commandSchemas.js';
+import type { Database } from './database/database.js';
+import type { PlantLock } from './instance/PlantLock.js';
+import type { MailSender } from './mail/MailSender.js';
+import type { PlantCatalog } from './plant/PlantCatalog.js';
+import type { RealtimeServer } from './realtime/RealtimeServer.js';
+import type { Clock } from './runtime/clock.js';
+import type { Logger } from './runtime/logger.js';
+import type { ServerEvents } from './serverEvents.js';
+import type { Settings } from './settings.js';
+import type { DeviceStatuses } from './telemetry/DeviceStatuses.js';
+import type { Telemetry } from './telemetry/Telemetry.js';
+
+/** What lasts as long as the process. */
+export interface Infrastructure {
+  settings: Settings;
+  logger: Logger;
+  clock: Clock;
+  database: Database;
+  plantLock: PlantLock;
+  /** Undefined without SMTP_URL. */
+  mailSender: MailSender | undefined;
+}
+
+/** What route handlers use. Created anew each time this instance becomes the active one. */
+export interface Services extends Infrastructure {
+  events: ServerEvents;
+  sessions: SessionService;
+  attemptThrottle: AttemptThrottle;
+  catalog: PlantCatalog;
+  authorizer: Authorizer;
+  telemetry: Telemetry;
+  deviceStatuses: DeviceStatuses;
+  history: { getBufferStatus(): { bufferedReadingCount: number; droppedReadingCount: number } };
+  alarms: { listOpenAlarms(siteId: string): readonly Alarm[] };
+  commands: { listOpenCommands(siteId: string): readonly Command[] };
+  realtime: RealtimeServer;
+}

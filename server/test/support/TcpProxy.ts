@@ -1,0 +1,63 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/** A loopback proxy that can cut the link to its target, to simulate an outage. */
+export class TcpProxy {
+  port = 0;
+  private isCut = false;
+  private readonly sockets = new Set<net.Socket>();
+  private readonly server = net.createServer({ noDelay: true }, (socket) => this.forwardConnection(socket));
+
+  constructor(private readonly target: net.NetConnectOpts) {}
+
+  async start() {
+    await once(this.server.listen(0, '127.0.0.1'), 'listening');
+    this.port = (this.server.address() as net.AddressInfo).port;
+    return this;
+  }
+
+  cutLink() {
+    this.isCut = true;
+    for (const socket of this.sockets) socket.destroy();
+  }
+
+  restoreLink() {
+    this.isCut = false;
+  }
+
+  async stop() {
+    this.cutLink();
+    await new Promise((resolve) => this.server.close(resolve));
+  }
+
+  private forwardConnection(incoming: net.Socket) {
+    if (this.isCut) return void incoming.destroy();
+    const outgoing = net.connect(this.target).setNoDelay();
+    for (const [source, destination] of [
+      [incoming, outgoing],
+      [outgoing, incoming],
+    ]) {
+      this.sockets.add(source);
+      source.pipe(destination);
+      source.on('error', () => destination.destroy());
+      source.on('close', () => {
+        this.sockets.delete(source);
+        destination.end();
+      });
+    }
+  }
+}
+
+/** Gives the proxy, and the URL of the same database through it. */
+export async function startDatabaseProxy(databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  const host = decodeURIComponent(url.hostname);
+  const port = Number(url.port || 5432);
+  const isUnixSocket = host.startsWith('/');
+  // Ends on the target's own socket, so that its authentication rules still apply.
+  const proxy = await new TcpProxy(
+    isUnixSocket ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
+  ).start();
+  url.host = `127.0.0.1:${proxy.port}`;
+  return { proxy, url: url.href };
+}
