@@ -99,8 +99,14 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', WEB_BRANCH_RESTRICTION] },
   },
   {
-    // Playwright's fixture callback is named `use`, which this rule reads as the React hook.
-    files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    // Response bodies in these tests are untyped. A missing `await` is the mistake worth catching.
+    files: ['e2e/**/*.ts'],
+    rules: {
+      '@typescript-eslint/no-unsafe-argument': 'off',
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+      '@typescript-eslint/no-unsafe-call': 'off',
+      '@typescript-eslint/no-unsafe-member-access': 'off',
+      '@typescript-eslint/no-unsafe-return': 'off',
+    },
   },
 ]);

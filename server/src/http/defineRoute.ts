@@ -6,7 +6,7 @@ import type { Services } from '../services.js';
 type OptionalSchema = z.ZodType | undefined;
 type OptionalObjectSchema = z.ZodObject | undefined;
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
-type HandlerResult<Schema> = Schema extends z.ZodType ? z.output<Schema> : void;
+type HandlerResult<Schema> = Schema extends z.ZodType ? z.output<Schema> : unknown;
 
 /** The single source of a route's validation, handler types and OpenAPI entry. */
 interface RouteDeclaration<Params, Query, Body, Result> {

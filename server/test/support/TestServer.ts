@@ -141,7 +141,7 @@ export class TestServer {
 
   async createTags(device: { id: string; siteId: string }, tags: TagSeed[]) {
     const { database, catalog } = this.services;
-    const tagIds = [];
+    const tagIds: string[] = [];
     for (const tag of tags) tagIds.push(await insertTag(database, device.id, tag));
     await catalog.reloadSite(device.siteId, [device.id]);
     return tagIds.map((tagId) => expectDefined(catalog.getTag(tagId)));
