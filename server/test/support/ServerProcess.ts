@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export const SOURCE_ENTRY = ['--import', 'tsx', 'src/main.ts'];
 /** Needs `npm run build`. */

@@ -1,0 +1,133 @@
+import { describe, expect, it } from 'vitest';
+import { ACCESS_TOKEN_LIFETIME_MS, SESSION_LIFETIME_MS } from '../../src/auth/SessionService.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+async function arrangeUser() {
+  const server = await startTestServer();
+  const user = await server.createUser({ email: 'operator@example.com' });
+  return {
+    server,
+    user,
+    signIn: (email, password) => server.api.post('/auth/sign-in').send({ email, password }),
+    refreshSession: (refreshToken) => server.api.post('/auth/refresh').send({ refreshToken }),
+    getCurrentUser: (accessToken) => server.api.get('/me').auth(accessToken, { type: 'bearer' }),
+  };
+}
+
+describe('sign-in', () => {
+  it('gives a token that identifies the user', async () => {
+    const { user, signIn, getCurrentUser } = await arrangeUser();
+
+    const { body } = await signIn(user.email, user.password);
+
+    expect((await getCurrentUser(body.accessToken)).body).toMatchObject({ id: user.id });
+  });
+
+  it('ignores case and surrounding spaces in the email', async () => {
+    const { user, signIn } = await arrangeUser();
+
+    expect((await signIn(' Operator@Example.com ', user.password)).status).toBe(200);
+  });
+
+  it('refuses a wrong password and an absent account with the same response', async () => {
+    const { user, signIn } = await arrangeUser();
+
+    const responses = [await signIn(user.email, 'wrong'), await signIn('absent@example.com', 'wrong')];
+
+    const refusal = {
+      status: 401,
+      body: { code: 'wrongCredentials', reason: 'The email or password is wrong.' },
+    };
+    expect(responses).toMatchObject([refusal, refusal]);
+  });
+
+  it('checks only ten of many parallel guesses', async () => {
+    const { user, signIn } = await arrangeUser();
+
+    const responses = await Promise.all(Array.from({ length: 15 }, () => signIn(user.email, 'wrong')));
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      ...Array(10).fill(401),
+      ...Array(5).fill(429),
+    ]);
+  });
+
+  it('does not count successful sign-ins towards the limit', async () => {
+    const { user, signIn } = await arrangeUser();
+    for (let count = 0; count < 10; count++) await signIn(user.email, user.password);
+
+    expect((await signIn(user.email, user.password)).status).toBe(200);
+  });
+
+  it('stores no token in clear', async () => {
+    const { server, user } = await arrangeUser();
+
+    const stored = JSON.stringify(
+      await server.services.database.selectFrom('sessions').selectAll().execute(),
+    );
+
+    expect(stored).not.toMatch(new RegExp(`${user.accessToken}|${user.refreshToken}`));
+  });
+});
+
+describe('refresh', () => {
+  it('is needed once the access token has expired', async () => {
+    const { server, user } = await arrangeUser();
+    await user.api.get('/me');
+
+    server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
+
+    expect((await user.api.get('/me')).status).toBe(401);
+  });
+
+  it('can be repeated if its response was lost', async () => {
+    const { user, refreshSession, getCurrentUser } = await arrangeUser();
+    await refreshSession(user.refreshToken);
+
+    const { body } = await refreshSession(user.refreshToken);
+
+    expect((await getCurrentUser(body.accessToken)).status).toBe(200);
+  });
+
+  it('refuses the previous token once its successor is in use', async () => {
+    const { user, refreshSession, getCurrentUser } = await arrangeUser();
+    const { body } = await refreshSession(user.refreshToken);
+    await getCurrentUser(body.accessToken);
+
+    expect((await refreshSession(user.refreshToken)).status).toBe(401);
+  });
+
+  it('is refused after the session has expired', async () => {
+    const { server, user, refreshSession } = await arrangeUser();
+
+    server.clock.advanceTime(SESSION_LIFETIME_MS);
+
+    expect((await refreshSession(user.refreshToken)).status).toBe(401);
+  });
+});
+
+describe('sign-out', () => {
+  it('invalidates both tokens', async () => {
+    const { user, refreshSession } = await arrangeUser();
+
+    await user.api.post('/auth/sign-out');
+
+    expect([await user.api.get('/me'), await refreshSession(user.refreshToken)]).toMatchObject([
+      { status: 401 },
+      { status: 401 },
+    ]);
+  });
+});
+
+describe('password verification', () => {
+  it('refuses a wrong password on its field, without ending the session', async () => {
+    const { user } = await arrangeUser();
+
+    const response = await user.api.post('/auth/verify-password').send({ password: 'wrong' });
+
+    expect(response).toMatchObject({
+      status: 400,
+      body: { fieldErrors: { password: 'That password is wrong.' } },
+    });
+  });
+});

@@ -1,0 +1,50 @@
+import { describe, expect, it } from 'vitest';
+import { startTestServer } from '../support/startTestServer.js';
+
+describe('refusals', () => {
+  it('answers malformed JSON with 400', async () => {
+    const server = await startTestServer();
+
+    const response = await server.api.post('/auth/sign-in').type('json').send('{"email":');
+
+    expect(response).toMatchObject({ status: 400, body: { code: 'invalid' } });
+  });
+
+  it('names each invalid field', async () => {
+    const server = await startTestServer();
+
+    const { body } = await server.api.post('/auth/sign-in').send({ email: 'operator' });
+
+    expect(body.fieldErrors).toEqual({
+      email: 'Enter a valid email address.',
+      password: 'This is required.',
+    });
+  });
+
+  it('answers a JSON body over 1 MB with 413', async () => {
+    const server = await startTestServer();
+
+    const response = await server.api.post('/auth/sign-in').send({ password: 'x'.repeat(1024 * 1024) });
+
+    expect(response).toMatchObject({
+      status: 413,
+      body: { reason: 'That is too large. The limit is 1 MB.' },
+    });
+  });
+
+  it('answers a malformed id with 404', async () => {
+    const user = await (await startTestServer()).createUser();
+
+    expect((await user.api.get('/tags/17')).status).toBe(404);
+  });
+
+  it('answers with 503 while the database is unreachable', async () => {
+    const server = await startTestServer({ hasDatabaseProxy: true });
+    const user = await server.createUser();
+    server.databaseProxy.cutLink();
+
+    const response = await user.api.get('/me');
+
+    expect(response).toMatchObject({ status: 503, body: { code: 'databaseUnavailable' } });
+  });
+});

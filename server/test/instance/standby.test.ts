@@ -1,0 +1,71 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { ServerProcess } from '../support/ServerProcess.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+async function startSecondInstance(server) {
+  const instance = await ServerProcess.start({
+    ...server.environment,
+    DATABASE_URL: server.database.url,
+    PORT: '0',
+  });
+  onTestFinished(async () => void (await instance.stop('SIGKILL')));
+  return instance;
+}
+
+const getHealthStatus = async (server) => (await server.api.get('/health')).status;
+
+describe('two instances on one database', () => {
+  it('keeps the second one on standby', async () => {
+    const standby = await startSecondInstance(await startTestServer());
+
+    const response = await fetch(`${standby.url}/sites`);
+
+    expect([response.status, await response.json()]).toMatchObject([503, { code: 'standby' }]);
+  });
+
+  it('hands over when the active instance stops', async () => {
+    const server = await startTestServer();
+    const standby = await startSecondInstance(server);
+
+    await server.suspend();
+
+    await expect.poll(() => standby.isReady()).toBe(true);
+  });
+
+  it('hands over when the active instance freezes with its connection open', async () => {
+    const server = await startTestServer();
+    await server.suspend();
+    const active = await startSecondInstance(server);
+    await server.resume();
+
+    active.child.kill('SIGSTOP');
+
+    await expect.poll(() => getHealthStatus(server)).toBe(200);
+  });
+
+  it('turns an instance into the standby if it was replaced during its outage', async () => {
+    const server = await startTestServer({ hasDatabaseProxy: true });
+    const standby = await startSecondInstance(server);
+    server.databaseProxy.cutLink();
+    await expect.poll(() => standby.isReady()).toBe(true);
+
+    server.databaseProxy.restoreLink();
+
+    await expect.poll(async () => (await server.api.get('/health')).body.code).toBe('standby');
+  });
+});
+
+describe('one instance', () => {
+  it('keeps its live values across a database outage', async () => {
+    const server = await startTestServer({ hasDatabaseProxy: true });
+    const { tag } = await server.createPlant();
+    server.databaseProxy.cutLink();
+    await expect.poll(() => getHealthStatus(server)).toBe(503);
+    server.publishValue(tag, 4.8);
+
+    server.databaseProxy.restoreLink();
+    await expect.poll(() => getHealthStatus(server)).toBe(200);
+
+    expect(server.services.telemetry.getLatestReading(tag)).toMatchObject({ value: 4.8 });
+  });
+});
