@@ -10,6 +10,7 @@ import { createHttpServer, startListening, stopListening } from './http/listen.j
 import { Instance, type WiredServices } from './instance/Instance.js';
 import { PlantLock } from './instance/PlantLock.js';
 import type { MailSender } from './mail/MailSender.js';
+import { MetricsServer } from './metrics/MetricsServer.js';
 import { PlantCatalog } from './plant/PlantCatalog.js';
 import { RealtimeServer, refuseUpgrade } from './realtime/RealtimeServer.js';
 import { routes } from './routes.js';
@@ -85,8 +86,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     else refuseUpgrade(socket, 503);
   });
 
+  const getServices = (): Services | undefined => instance.getActive()?.services;
+  const metricsServer = new MetricsServer(getServices);
+
   async function stop(): Promise<void> {
-    await Promise.all([stopListening(httpServer), instance.stop()]);
+    await Promise.all([stopListening(httpServer), metricsServer.stop(), instance.stop()]);
     await plantLock.stop();
     await pool.end();
   }
@@ -94,8 +98,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     await assertMigrated(database);
     const url = await startListening(httpServer, settings.HOST, settings.PORT);
+    if (settings.METRICS_PORT !== undefined) {
+      logger.info(
+        { url: await metricsServer.start(settings.METRICS_HOST, settings.METRICS_PORT) },
+        'Serving metrics',
+      );
+    }
     await plantLock.start(instance);
-    return { url, getServices: () => instance.getActive()?.services, stop };
+    return { url, getServices, stop };
   } catch (error) {
     await stop();
     throw error;
