@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import type { Actor } from '../access/permissions.js';
+import { assertNoFieldErrors } from '../http/ApiError.js';
+import { defineRoute } from '../http/defineRoute.js';
+import type { Services } from '../services.js';
+import { assertCurrentVersion, commitPlantChange } from './commitPlantChange.js';
+import { assertNotUsedAsFeedback, type TagEdit } from './feedbackRules.js';
+import { tagInputSchema, versionShape } from './plantInputSchemas.js';
+import { selectNextSortOrder, updateVersionedRow } from './plantQueries.js';
+import { deviceParamsSchema, tagParamsSchema, tagSchema } from './plantSchemas.js';
+import { describeTag } from './plantViews.js';
+import { convertTagInput, flattenTagSettings } from './tagSettings.js';
+import { validateTagEdit } from './validateTagEdit.js';
+
+async function assertValidEdit(services: Services, actor: Actor, edit: TagEdit): Promise<void> {
+  assertNoFieldErrors(await validateTagEdit(services, actor, edit));
+}
+
+export const tagRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/devices/:deviceId/tags',
+    operationId: 'createTag',
+    summary: 'Add a tag to a device',
+    params: deviceParamsSchema,
+    body: tagInputSchema,
+    result: tagSchema,
+    successStatus: 201,
+    async handle({ actor, params: { deviceId }, body, services }) {
+      const device = services.authorizer.requireDevice(actor, deviceId, 'canConfigure');
+      const settings = convertTagInput(body);
+      await assertValidEdit(services, actor, { device, storedTag: undefined, settings });
+      const tagId = randomUUID();
+
+      await commitPlantChange(services, {
+        siteId: device.siteId,
+        changedDeviceIds: [deviceId],
+        async applyChange(transaction) {
+          await transaction
+            .insertInto('tags')
+            .values({ ...settings, id: tagId, deviceId, sortOrder: selectNextSortOrder('tags', deviceId) })
+            .execute();
+          const target = { id: tagId, name: settings.name };
+          return [{ actor, scope: device, action: 'tag.created', target, after: flattenTagSettings(settings) }];
+        },
+      });
+      return describeTag(services, actor, services.authorizer.requireTag(actor, tagId));
+    },
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/tags/:tagId',
+    operationId: 'updateTag',
+    summary: 'Edit a tag',
+    params: tagParamsSchema,
+    body: z.object({ ...tagInputSchema.shape, ...versionShape }),
+    result: tagSchema,
+    async handle({ actor, params: { tagId }, body, services }) {
+      const tag = services.authorizer.requireTag(actor, tagId, 'canConfigure');
+      assertCurrentVersion(tag, body.version, 'tag');
+      const device = services.authorizer.requireDevice(actor, tag.deviceId);
+      const settings = convertTagInput(body);
+      await assertValidEdit(services, actor, { device, storedTag: tag, settings });
+
+      await commitPlantChange(services, {
+        siteId: tag.siteId,
+        changedDeviceIds: [tag.deviceId],
+        async applyChange(transaction) {
+          await updateVersionedRow(transaction, 'tags', tag, settings);
+          const target = { id: tagId, name: settings.name };
+          const [before, after] = [tag, settings].map(flattenTagSettings);
+          return [{ actor, scope: tag, action: 'tag.updated', target, before, after }];
+        },
+      });
+      return describeTag(services, actor, services.authorizer.requireTag(actor, tagId));
+    },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/tags/:tagId',
+    operationId: 'deleteTag',
+    summary: 'Archive a tag. Its history, alarms and audit entries remain',
+    params: tagParamsSchema,
+    async handle({ actor, params: { tagId }, services }) {
+      const tag = services.authorizer.requireTag(actor, tagId, 'canConfigure');
+      assertNotUsedAsFeedback(services.catalog, actor, [tag]);
+      await commitPlantChange(services, {
+        siteId: tag.siteId,
+        changedDeviceIds: [tag.deviceId],
+        async applyChange(transaction) {
+          const archivedAt = new Date(services.clock.getTimeMs());
+          await updateVersionedRow(transaction, 'tags', tag, { archivedAt });
+          return [{ actor, scope: tag, action: 'tag.deleted', target: tag, before: flattenTagSettings(tag) }];
+        },
+      });
+    },
+  }),
+];
