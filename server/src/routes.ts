@@ -2,11 +2,13 @@ import { authRoutes } from './auth/authRoutes.js';
 import { dashboardRoutes } from './dashboards/dashboardRoutes.js';
 import type { Route } from './http/defineRoute.js';
 import { healthRoutes } from './instance/healthRoutes.js';
+import { plantEditRoutes } from './plant/plantEditRoutes.js';
 import { plantReadRoutes } from './plant/plantReadRoutes.js';
 
 export const routes: readonly Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...plantReadRoutes,
+  ...plantEditRoutes,
   ...dashboardRoutes,
 ];

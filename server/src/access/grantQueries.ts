@@ -1,7 +1,7 @@
 import type { Database } from '../database/database.js';
 import type { RoleGrant } from './accessSchemas.js';
 
-/** A user's grants, without those on archived sites. Grants on an archived section still cover its records. */
+/** A user's grants, without those on archived sites. */
 export function selectUserGrants(database: Database, userId: string): Promise<RoleGrant[]> {
   return database
     .selectFrom('roleGrants')

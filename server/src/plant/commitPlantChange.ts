@@ -20,7 +20,8 @@ export interface PlantChange {
 
 function convertDuplicateNameError(error: unknown): unknown {
   for (const [indexName, reason] of Object.entries(DUPLICATE_NAME_REASONS)) {
-    if (isUniqueViolation(error, indexName)) return new ApiError(409, 'duplicateName', reason, { name: reason });
+    if (isUniqueViolation(error, indexName))
+      return new ApiError(409, 'duplicateName', reason, { name: reason });
   }
   return error;
 }

@@ -28,7 +28,9 @@ function parseEndpoint(device: DriverDevice): Endpoint | undefined {
 /** A broker serves many tenants and tells them apart by user name. */
 function hasSameAccount(candidate: DriverDevice, device: CatalogDevice, secretKey: Buffer): boolean {
   if (candidate.driver !== 'mqtt' || device.driver !== 'mqtt') return true;
-  return (candidate.credentials?.username ?? '') === (readStoredCredentials(device, secretKey)?.username ?? '');
+  return (
+    (candidate.credentials?.username ?? '') === (readStoredCredentials(device, secretKey)?.username ?? '')
+  );
 }
 
 function hasSameTarget(candidate: DriverDevice, device: CatalogDevice, secretKey: Buffer): boolean {

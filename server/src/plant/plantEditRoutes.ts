@@ -4,4 +4,10 @@ import { sectionRoutes } from './sectionRoutes.js';
 import { siteRoutes } from './siteRoutes.js';
 import { tagRoutes } from './tagRoutes.js';
 
-export const plantEditRoutes = [...siteRoutes, ...sectionRoutes, ...deviceRoutes, ...tagRoutes, ...positionRoutes];
+export const plantEditRoutes = [
+  ...siteRoutes,
+  ...sectionRoutes,
+  ...deviceRoutes,
+  ...tagRoutes,
+  ...positionRoutes,
+];

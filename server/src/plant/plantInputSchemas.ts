@@ -36,7 +36,9 @@ export const connectionSettingsSchema = z.object({
       credentials: z
         .union([credentialsSchema, z.null()])
         .optional()
-        .describe('Write-only. Omit to keep the stored ones while the address is unchanged; null erases them'),
+        .describe(
+          'Write-only. Omit to keep the stored ones while the address is unchanged; null erases them',
+        ),
     })
     .default({}),
 });

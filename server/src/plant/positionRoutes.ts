@@ -74,7 +74,14 @@ export const positionRoutes = [
       const target = services.authorizer.requireTag(actor, tagId, 'canConfigure');
       const siblings = services.authorizer.requireDevice(actor, target.deviceId).tags;
       const changedDeviceIds = [target.deviceId];
-      return moveItem(services, actor, { table: 'tags', scope: target, target, siblings, index, changedDeviceIds });
+      return moveItem(services, actor, {
+        table: 'tags',
+        scope: target,
+        target,
+        siblings,
+        index,
+        changedDeviceIds,
+      });
     },
   }),
 ];

@@ -78,7 +78,8 @@ export const siteRoutes = [
     params: siteParamsSchema,
     async handle({ actor, params: { siteId }, services }) {
       const site = services.authorizer.requireSite(actor, siteId, 'canConfigure');
-      for (const section of site.sections) services.authorizer.requireSection(actor, section.id, 'canConfigure');
+      for (const section of site.sections)
+        services.authorizer.requireSection(actor, section.id, 'canConfigure');
       const grants = await selectSiteGrants(services.database, siteId);
 
       await commitPlantChange(services, {

@@ -42,7 +42,9 @@ export const tagRoutes = [
             .values({ ...settings, id: tagId, deviceId, sortOrder: selectNextSortOrder('tags', deviceId) })
             .execute();
           const target = { id: tagId, name: settings.name };
-          return [{ actor, scope: device, action: 'tag.created', target, after: flattenTagSettings(settings) }];
+          return [
+            { actor, scope: device, action: 'tag.created', target, after: flattenTagSettings(settings) },
+          ];
         },
       });
       return describeTag(services, actor, services.authorizer.requireTag(actor, tagId));

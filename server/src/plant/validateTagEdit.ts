@@ -10,7 +10,8 @@ async function validateDataTypeChange(services: Services, tag: CatalogTag): Prom
     ({ options }) => options.feedbackTagId === tag.id,
   );
   if (isFeedback) return { dataType: 'The type can’t change while this is another tag’s feedback.' };
-  if (tag.thresholds.length > 0) return { dataType: 'Remove this tag’s thresholds before changing its type.' };
+  if (tag.thresholds.length > 0)
+    return { dataType: 'Remove this tag’s thresholds before changing its type.' };
   return {};
 }
 
