@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/database.js';
+import type { CatalogTag } from '../plant/catalogTypes.js';
+import type { Clock } from '../runtime/clock.js';
+import type { Logger } from '../runtime/logger.js';
+import type { ServerEvents } from '../serverEvents.js';
+import type { Settings } from '../settings.js';
+import { selectUnmovedReadings } from './batchQueries.js';
+import { type BufferStatus, ReadingBuffer } from './ReadingBuffer.js';
+
+interface HistoryDependencies {
+  database: Database;
+  clock: Clock;
+  events: ServerEvents;
+  logger: Logger;
+  settings: Settings;
+}
+
+/** Stores every reading that the server receives. */
+export class History {
+  private readonly buffer: ReadingBuffer;
+  private removeListener: (() => void) | undefined;
+
+  constructor(private readonly dependencies: HistoryDependencies) {
+    this.buffer = new ReadingBuffer(dependencies);
+  }
+
+  start(): void {
+    const { events } = this.dependencies;
+    this.removeListener = events.on('readingsReceived', (readings) => this.buffer.addReadings(readings));
+  }
+
+  async stop(): Promise<void> {
+    this.removeListener?.();
+    await this.buffer.stop();
+  }
+
+  getBufferStatus(): BufferStatus {
+    return this.buffer.getStatus();
+  }
+
+  /** Resolves once every reading received so far is visible to queries. */
+  flushReadings(): Promise<void> {
+    return this.buffer.flushReadings();
+  }
+
+  async hasReadings(tag: CatalogTag): Promise<boolean> {
+    return (await this.filterTagsWithReadings([tag])).length > 0;
+  }
+
+  async filterTagsWithReadings(tags: readonly CatalogTag[]): Promise<CatalogTag[]> {
+    if (tags.length === 0) return [];
+    const { database } = this.dependencies;
+    const tagKeys = tags.map((tag) => tag.key);
+    // Follows a reading's own path (buffer, batches, rollups), so that one that moves meanwhile is found.
+    await this.flushReadings();
+    const unmovedReadings = await selectUnmovedReadings(database, tagKeys);
+    const { rows } = await sql<{ tagKey: number }>`
+      select tag_key from unnest(${tagKeys}::integer[]) as tags (tag_key)
+      cross join lateral (select from reading_rollups where tag_key = tags.tag_key limit 1) as rollup`.execute(database);
+    const movedTagKeys = new Set(rows.map((row) => row.tagKey));
+    return tags.filter(({ key }) => movedTagKeys.has(key) || unmovedReadings.get(key)?.length);
+  }
+}
