@@ -4,6 +4,7 @@ import type { AttemptThrottle } from './auth/AttemptThrottle.js';
 import type { SessionService } from './auth/SessionService.js';
 import type { Command } from './commands/commandSchemas.js';
 import type { Database } from './database/database.js';
+import type { History } from './history/History.js';
 import type { PlantLock } from './instance/PlantLock.js';
 import type { MailSender } from './mail/MailSender.js';
 import type { PlantCatalog } from './plant/PlantCatalog.js';
@@ -35,7 +36,7 @@ export interface Services extends Infrastructure {
   authorizer: Authorizer;
   telemetry: Telemetry;
   deviceStatuses: DeviceStatuses;
-  history: { getBufferStatus(): { bufferedReadingCount: number; droppedReadingCount: number } };
+  history: History;
   alarms: { listOpenAlarms(siteId: string): readonly Alarm[] };
   commands: { listOpenCommands(siteId: string): readonly Command[] };
   realtime: RealtimeServer;

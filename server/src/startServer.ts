@@ -4,6 +4,7 @@ import { AttemptThrottle } from './auth/AttemptThrottle.js';
 import { SessionService } from './auth/SessionService.js';
 import { createDatabase, createPool } from './database/database.js';
 import { assertMigrated } from './database/migrations.js';
+import { History } from './history/History.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { createRouter } from './http/createRouter.js';
 import { createHttpServer, startListening, stopListening } from './http/listen.js';
@@ -52,7 +53,7 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     deviceStatuses: new DeviceStatuses(base),
   };
 
-  const history = { getBufferStatus: () => ({ bufferedReadingCount: 0, droppedReadingCount: 0 }) };
+  const history = new History(base);
 
   const alarms = { listOpenAlarms: () => [] };
 
@@ -62,7 +63,7 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
 
   const services: Services = { ...core, history, alarms, commands, realtime };
   // The drivers start last and stop first, so that every reading finds its consumers running.
-  const modules = [core.sessions, catalog, core.telemetry, realtime];
+  const modules = [core.sessions, catalog, core.telemetry, history, realtime];
   return { services, modules, router: createRouter(routes, services) };
 }
 

@@ -57,7 +57,9 @@ export class History {
     const unmovedReadings = await selectUnmovedReadings(database, tagKeys);
     const { rows } = await sql<{ tagKey: number }>`
       select tag_key from unnest(${tagKeys}::integer[]) as tags (tag_key)
-      cross join lateral (select from reading_rollups where tag_key = tags.tag_key limit 1) as rollup`.execute(database);
+      cross join lateral (select from reading_rollups where tag_key = tags.tag_key limit 1) as rollup`.execute(
+      database,
+    );
     const movedTagKeys = new Set(rows.map((row) => row.tagKey));
     return tags.filter(({ key }) => movedTagKeys.has(key) || unmovedReadings.get(key)?.length);
   }

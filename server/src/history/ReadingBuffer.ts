@@ -31,6 +31,7 @@ export class ReadingBuffer {
   private runningAttempt: Promise<void> | undefined;
   private cancelTimer: CancelTimer | undefined;
   private bufferedReadingCount = 0;
+  private storedReadingCount = 0;
   private droppedReadingCount = 0;
   private isFailing = false;
   private isOverflowing = false;
@@ -54,7 +55,8 @@ export class ReadingBuffer {
   async flushReadings(): Promise<void> {
     this.queuedBatches.push(...createBatches(this.unencodedReadings));
     this.unencodedReadings = [];
-    while (this.unconfirmedFlush || this.queuedBatches.length > 0) {
+    const acceptedReadingCount = this.storedReadingCount + this.bufferedReadingCount;
+    while (this.storedReadingCount < acceptedReadingCount) {
       this.runningAttempt ??= this.storeNextFlush().finally(() => (this.runningAttempt = undefined));
       await this.runningAttempt;
     }
@@ -92,7 +94,10 @@ export class ReadingBuffer {
       if (isNew) await insertBatches(transaction, flush.batches);
     });
     this.unconfirmedFlush = undefined;
-    for (const batch of flush.batches) this.bufferedReadingCount -= batch.readingCount;
+    for (const { readingCount } of flush.batches) {
+      this.bufferedReadingCount -= readingCount;
+      this.storedReadingCount += readingCount;
+    }
     this.reportRecovery();
   }
 

@@ -50,7 +50,11 @@ export function insertReadingBatches(database: Database, readings: readonly Read
 }
 
 /** False if this writer has already committed the flush. Holds the writer's row until the transaction ends. */
-export async function claimFlush(transaction: Database, writerId: string, flushNumber: number): Promise<boolean> {
+export async function claimFlush(
+  transaction: Database,
+  writerId: string,
+  flushNumber: number,
+): Promise<boolean> {
   const claim = await transaction
     .insertInto('readingWriters')
     .values({ id: writerId, flushNumber })

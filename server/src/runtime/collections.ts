@@ -15,3 +15,9 @@ export function getOrCreate<Key, Value>(map: Map<Key, Value>, key: Key, createVa
   }
   return value;
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
