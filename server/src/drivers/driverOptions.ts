@@ -40,7 +40,7 @@ export const deviceOptionsSchema = z
 
     // Modbus
     unitId: z.int().min(0).max(255),
-    writeFunction: z.literal([6, 16]),
+    writeFunction: z.union([z.literal(6), z.literal(16)]),
     maxRegisterGap: z.int().min(0).max(123),
 
     // S7 and EtherNet/IP
@@ -49,7 +49,7 @@ export const deviceOptionsSchema = z
 
     // MQTT
     availabilityTopic: topicSchema,
-    qos: z.literal([0, 1, 2]),
+    qos: z.union([z.literal(0), z.literal(1), z.literal(2)]),
     caCertificate: z
       .string()
       .max(20_000)
