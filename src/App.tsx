@@ -1,10 +1,19 @@
+import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
-import { View } from 'react-native';
+import { createServices } from './app/createServices';
 import type { AppSettings } from './config/AppSettings';
 import type { PlatformAdapters } from './platform/PlatformAdapters';
+import { RootNavigator } from './ui/navigation/RootNavigator';
+import { ServicesRoot } from './ui/ServicesRoot';
 
-export function createApp(_adapters: PlatformAdapters, _settings: AppSettings): ComponentType {
+export function createApp(adapters: PlatformAdapters, settings: AppSettings): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+  const services = createServices(adapters, settings);
   return function App(): ReactElement {
-    return <View />;
+    return (
+      <ServicesRoot services={services}>
+        <RootNavigator onReady={SplashScreen.hide} />
+      </ServicesRoot>
+    );
   };
 }

@@ -15,6 +15,17 @@ function subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsu
   return () => controller.abort();
 }
 
+/** The page address `/#accept-invitation?code=…` stands in for the link `gaugehouse://accept-invitation?code=…`. */
+function subscribeToUrls(listener: (url: string) => void): Unsubscribe {
+  const reportUrl = (): void => {
+    if (location.hash) listener(`${appConfig.expo.scheme}://${location.hash.slice(1)}`);
+    history.replaceState(null, '', location.pathname);
+  };
+  window.addEventListener('hashchange', reportUrl);
+  reportUrl();
+  return () => window.removeEventListener('hashchange', reportUrl);
+}
+
 export function createBrowserAdapters(): PlatformAdapters {
   return {
     secureStorage: createBrowserStorage('secure'),
@@ -22,6 +33,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     cacheStorage: createBrowserStorage('cache'),
     network: { ...createNetworkAdapter(), subscribeToConnectivity },
     appState,
+    links: { subscribeToUrls },
     haptics: {
       signalSuccess: () => undefined,
       signalFailure: () => undefined,

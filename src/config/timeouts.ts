@@ -1,7 +1,10 @@
 export const REQUEST_TIMEOUT_MS = 10_000;
 
+/** The tree of a 10,000-tag site is several megabytes. */
+export const SITE_TREE_TIMEOUT_MS = 30_000;
+
 /** The link counts as dead after this long without any socket message, heartbeats included. */
-export const HEARTBEAT_TIMEOUT_MS = 12_000;
+export const HEARTBEAT_TIMEOUT_MS = 10_000;
 
 export const RECONNECT_BASE_DELAY_MS = 500;
 export const RECONNECT_MAX_DELAY_MS = 10_000;

@@ -36,6 +36,11 @@ export interface AppStateAdapter {
   readonly subscribeToForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
 }
 
+export interface LinksAdapter {
+  /** Reports the URL that started the app, if any, and each one that is opened later. */
+  readonly subscribeToUrls: (listener: (url: string) => void) => Unsubscribe;
+}
+
 export interface HapticsAdapter {
   readonly signalSuccess: () => void;
   readonly signalFailure: () => void;
@@ -58,6 +63,7 @@ export interface PlatformAdapters {
   readonly cacheStorage: CacheStorage;
   readonly network: NetworkAdapter;
   readonly appState: AppStateAdapter;
+  readonly links: LinksAdapter;
   readonly haptics: HapticsAdapter;
   readonly crypto: CryptoAdapter;
   readonly appVersion: string;

@@ -5,6 +5,7 @@ import { appState } from './appState';
 import { crypto } from './crypto';
 import { fileCacheStorage } from './fileCacheStorage';
 import { haptics } from './haptics';
+import { links } from './links';
 import { createNetworkAdapter } from './network';
 import { secureStorage } from './secureStorage';
 
@@ -15,6 +16,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     cacheStorage: fileCacheStorage,
     network: createNetworkAdapter(),
     appState,
+    links,
     haptics,
     crypto,
     appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,

@@ -1,0 +1,28 @@
+import type { LiveReading } from '../../protocol/generated';
+import type { ClockState } from './ServerClock';
+
+const SECOND_MS = 1000;
+const MINUTE_MS = 60_000;
+
+/** A reading as it is displayed: `quality` includes staleness. */
+export interface LiveValue extends LiveReading {
+  /** Rounded down to the unit that is displayed, so that it changes no more often than its text. */
+  readonly ageMs: number;
+}
+
+function roundAge(ageMs: number): number {
+  const unitMs = ageMs < MINUTE_MS ? SECOND_MS : MINUTE_MS;
+  return Math.max(SECOND_MS, Math.floor(ageMs / unitMs) * unitMs);
+}
+
+export function computeLiveValue(
+  reading: LiveReading,
+  staleTimeoutSeconds: number,
+  clock: ClockState,
+): LiveValue {
+  const ageMs = clock.nowMs - Date.parse(reading.receivedAt);
+  // Without the server's time, nothing shows that the reading is recent.
+  const isStale = !clock.isSynchronized || ageMs > staleTimeoutSeconds * SECOND_MS;
+  const quality = reading.quality === 'good' && isStale ? 'stale' : reading.quality;
+  return { ...reading, quality, ageMs: roundAge(ageMs) };
+}

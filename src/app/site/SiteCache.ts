@@ -1,0 +1,167 @@
+import { createStore } from 'zustand/vanilla';
+import { SITE_TREE_TIMEOUT_MS } from '../../config/timeouts';
+import { isRefusalWithStatus } from '../../protocol/apiErrors';
+import type { ApiClient } from '../../protocol/createApiClient';
+import { getDashboard, getSiteTree, type LiveReading, type Tag } from '../../protocol/generated';
+import type { OfflineCache } from '../../storage/OfflineCache';
+import { ReadingRegistry } from '../live/ReadingRegistry';
+import type { ServerClock } from '../live/ServerClock';
+import {
+  applyCachedTree,
+  applyDashboard,
+  applyTree,
+  createSiteState,
+  replaceAlarms,
+  replaceDeviceStatuses,
+  type SiteState,
+} from './siteState';
+
+interface SiteCacheDependencies {
+  readonly apiClient: ApiClient;
+  readonly offlineCache: OfflineCache;
+  readonly serverClock: ServerClock;
+}
+
+/** One visit to a site. Responses that belong to an earlier visit, or an earlier request, are dropped. */
+interface SiteVisit {
+  readonly siteId: string;
+  requestCount: number;
+  readonly appliedRequestIndexes: { dashboard: number; tree: number };
+}
+
+function listLatestReadings(tags: readonly Tag[]): LiveReading[] {
+  return tags.flatMap((tag) => tag.latestReading ?? []);
+}
+
+/** The open site's data: loaded over HTTP, stored for offline use, and kept current by `SiteSubscription`. */
+export class SiteCache {
+  readonly store = createStore<SiteState>(() => createSiteState(null));
+  readonly readings = new ReadingRegistry();
+  private visit: SiteVisit | null = null;
+
+  constructor(private readonly dependencies: SiteCacheDependencies) {}
+
+  /** Shows the stored copy of `siteId`, if any. Returns false when that site is already open. */
+  openSite(siteId: string): boolean {
+    if (this.visit?.siteId === siteId) return false;
+    this.persist();
+    this.visit = { siteId, requestCount: 0, appliedRequestIndexes: { dashboard: 0, tree: 0 } };
+    this.readings.clear();
+    this.store.setState(createSiteState(siteId), true);
+    void this.restore(this.visit);
+    void this.dependencies.offlineCache.getLastSiteIdRecord().write(siteId);
+    return true;
+  }
+
+  closeSite(): void {
+    this.visit = null;
+    this.readings.clear();
+    this.store.setState(createSiteState(null), true);
+  }
+
+  /** Loads the dashboard, then the tree. Await it after a save. It never rejects: errors go to the store. */
+  async reload(): Promise<void> {
+    await this.reloadDashboard();
+    await this.reloadTree();
+  }
+
+  /** Loads the site, its widgets and the watchlist, without the tree. */
+  reloadDashboard(): Promise<void> {
+    return this.load(
+      'dashboard',
+      (siteId) => getDashboard({ client: this.dependencies.apiClient, path: { siteId } }),
+      (dashboard) => {
+        this.readings.applyReadingsIfNewer(listLatestReadings(dashboard.tags));
+        this.store.setState((state) => applyDashboard(state, dashboard));
+        this.persist();
+      },
+    );
+  }
+
+  /** Stores the current values, alarms and device statuses for an offline start. */
+  persist(): void {
+    const { offlineCache, serverClock } = this.dependencies;
+    const { dashboard, alarms, deviceStatuses, updatedAtMs } = this.store.getState();
+    if (!dashboard || !alarms || !deviceStatuses || updatedAtMs === null) return;
+    void offlineCache.getSiteRecord(dashboard.site.id).write({
+      dashboard,
+      readings: this.readings.listStreamedReadings(),
+      alarms,
+      deviceStatuses: [...deviceStatuses.values()],
+      updatedAtMs,
+      clockOffsetMs: serverClock.getOffsetMs(),
+    });
+  }
+
+  /** Erases everything known of the open site, after the server has refused it. */
+  markNotFound(): void {
+    if (!this.visit) return;
+    const { offlineCache } = this.dependencies;
+    const { siteId } = this.visit;
+    this.visit = null;
+    this.readings.clear();
+    this.store.setState({ ...createSiteState(siteId), isNotFound: true }, true);
+    void offlineCache.getSiteRecord(siteId).remove();
+    void offlineCache.getTreeRecord(siteId).remove();
+    void offlineCache.getLastSiteIdRecord().remove();
+  }
+
+  private reloadTree(): Promise<void> {
+    const { apiClient, offlineCache } = this.dependencies;
+    return this.load(
+      'tree',
+      (siteId) => getSiteTree({ client: apiClient, path: { siteId }, timeout: SITE_TREE_TIMEOUT_MS }),
+      (tree, siteId) => {
+        this.readings.applyReadingsIfNewer(listLatestReadings(tree.tags));
+        this.store.setState((state) => applyTree(state, tree));
+        void offlineCache.getTreeRecord(siteId).write(tree);
+      },
+    );
+  }
+
+  private async load<Data>(
+    part: 'dashboard' | 'tree',
+    sendRequest: (siteId: string) => Promise<{ data: Data }>,
+    applyData: (data: Data, siteId: string) => void,
+  ): Promise<void> {
+    const { visit } = this;
+    if (!visit) return;
+    const requestIndex = ++visit.requestCount;
+    const isCurrent = (): boolean => visit === this.visit && requestIndex > visit.appliedRequestIndexes[part];
+    try {
+      const { data } = await sendRequest(visit.siteId);
+      if (!isCurrent()) return;
+      applyData(data, visit.siteId);
+      visit.appliedRequestIndexes[part] = requestIndex;
+    } catch (error) {
+      if (!isCurrent()) return;
+      if (isRefusalWithStatus(error, 404)) this.markNotFound();
+      else this.store.setState(part === 'tree' ? { treeError: error } : { dashboardError: error });
+    }
+  }
+
+  /** Fills in only what the network has not delivered yet. */
+  private async restore(visit: SiteVisit): Promise<void> {
+    const { offlineCache, serverClock } = this.dependencies;
+    const cached = await offlineCache.getSiteRecord(visit.siteId).read();
+    if (cached && visit === this.visit) {
+      serverClock.restoreOffset(cached.clockOffsetMs);
+      this.readings.applyReadingsIfNewer(listLatestReadings(cached.dashboard.tags));
+      this.readings.restoreStreamedReadings(cached.readings);
+      this.store.setState((state) => ({
+        ...(!state.dashboard && applyDashboard(state, cached.dashboard)),
+        ...(!state.alarms && {
+          ...replaceAlarms(cached.alarms),
+          ...replaceDeviceStatuses(state, cached.deviceStatuses),
+          updatedAtMs: cached.updatedAtMs,
+        }),
+      }));
+    }
+
+    const tree = await offlineCache.getTreeRecord(visit.siteId).read();
+    if (tree && visit === this.visit && !this.store.getState().tree) {
+      this.readings.applyReadingsIfNewer(listLatestReadings(tree.tags));
+      this.store.setState((state) => applyCachedTree(state, tree));
+    }
+  }
+}

@@ -1,0 +1,129 @@
+import type { Alarm, ClientMessage, ServerMessage, SnapshotMessage } from '../../protocol/generated';
+import { DelayedTask } from '../DelayedTask';
+import type { SiteCache } from './SiteCache';
+import {
+  applyCommand,
+  applyDeviceStatus,
+  replaceAlarms,
+  replaceCommands,
+  replaceDeviceStatuses,
+} from './siteState';
+
+/** Collects the tags of one render, or one scroll step, into one `subscribe`. */
+const SUBSCRIBE_DELAY_MS = 50;
+/** Collects a flood of alarms into one render. */
+const ALARM_DELAY_MS = 50;
+const RELOAD_DELAY_MS = 100;
+const RELOAD_RETRY_DELAY_MS = 15_000;
+const PERSIST_DELAY_MS = 10_000;
+
+/** Keeps `SiteCache` current from the socket, and the socket's subscription equal to the tags on screen. */
+export class SiteSubscription {
+  private sendMessage: ((message: ClientMessage) => void) | null = null;
+  private pendingAlarms: Alarm[] = [];
+  private readonly subscribeTask = new DelayedTask(SUBSCRIBE_DELAY_MS, () => this.sendSubscribe());
+  private readonly alarmTask = new DelayedTask(ALARM_DELAY_MS, () => this.applyPendingAlarms());
+  private readonly reloadTask = new DelayedTask(RELOAD_DELAY_MS, () => void this.siteCache.reload());
+  private readonly retryTask = new DelayedTask(RELOAD_RETRY_DELAY_MS, () => this.reloadTask.runNow());
+  private readonly persistTask = new DelayedTask(PERSIST_DELAY_MS, () => this.siteCache.persist());
+
+  constructor(private readonly siteCache: SiteCache) {
+    siteCache.readings.setWatchedTagsListener(() => {
+      if (this.sendMessage) this.subscribeTask.schedule();
+    });
+  }
+
+  openSite(siteId: string): void {
+    if (!this.siteCache.openSite(siteId)) return;
+    this.pendingAlarms = [];
+    // Before the socket opens, only the small response is worth loading: `attach` loads everything again.
+    if (this.sendMessage) this.resynchronize();
+    else void this.siteCache.reloadDashboard();
+  }
+
+  /** Called for every new connection, since events may have been missed before it. */
+  attach(sendMessage: (message: ClientMessage) => void): void {
+    this.sendMessage = sendMessage;
+    this.resynchronize();
+  }
+
+  detach(): void {
+    if (!this.sendMessage) return;
+    this.sendMessage = null;
+    this.subscribeTask.cancel();
+    this.reloadTask.cancel();
+    this.retryTask.cancel();
+    this.alarmTask.runNow();
+    this.persistTask.runNow();
+    this.siteCache.store.setState({ isSynchronized: false });
+  }
+
+  handleMessage(message: ServerMessage): void {
+    const { store, readings } = this.siteCache;
+    const { siteId, isSynchronized } = store.getState();
+    if (message.type === 'snapshot' && message.siteId === siteId) this.applySnapshot(message);
+    if (message.type === 'refusal' && message.code === 'notFound') this.reloadTask.runNow();
+    // Until the snapshot arrives, an event can still belong to the previous site.
+    if (!isSynchronized) return;
+
+    switch (message.type) {
+      case 'reading':
+        return readings.applyStreamedReadings(message.readings);
+      case 'alarm.raised':
+      case 'alarm.updated':
+      case 'alarm.cleared':
+        this.pendingAlarms.push(message.alarm);
+        return this.alarmTask.schedule();
+      case 'command.state':
+        return store.setState((state) => applyCommand(state, message.command));
+      case 'device.online': {
+        const { type, ...entry } = message;
+        return store.setState((state) => applyDeviceStatus(state, entry));
+      }
+      case 'configuration.changed':
+        return this.reloadTask.schedule();
+      case 'heartbeat':
+        return this.handleHeartbeat(message.serverTime);
+    }
+  }
+
+  private resynchronize(): void {
+    this.subscribeTask.runNow();
+    this.reloadTask.runNow();
+  }
+
+  private sendSubscribe(): void {
+    const { siteId, isNotFound } = this.siteCache.store.getState();
+    if (siteId === null || isNotFound) return;
+    this.sendMessage?.({ type: 'subscribe', siteId, tagIds: this.siteCache.readings.listWatchedTagIds() });
+  }
+
+  private applySnapshot({ readings, devices, alarms, commands, serverTime }: SnapshotMessage): void {
+    this.siteCache.readings.applyStreamedReadings(readings);
+    if (!devices || !alarms || !commands) return;
+    this.pendingAlarms = [];
+    this.siteCache.store.setState((state) => ({
+      ...replaceDeviceStatuses(state, devices),
+      ...replaceAlarms(alarms),
+      ...replaceCommands(commands),
+      isSynchronized: true,
+      updatedAtMs: Date.parse(serverTime),
+    }));
+    this.persistTask.runNow();
+  }
+
+  private applyPendingAlarms(): void {
+    const changedAlarms = this.pendingAlarms.splice(0);
+    if (changedAlarms.length === 0) return;
+    this.siteCache.store.setState((state) => replaceAlarms([...(state.alarms ?? []), ...changedAlarms]));
+  }
+
+  private handleHeartbeat(serverTime: string): void {
+    const { store } = this.siteCache;
+    store.setState({ updatedAtMs: Date.parse(serverTime) });
+    this.persistTask.schedule();
+    // A failed reload would otherwise leave an old configuration under a live connection.
+    const { dashboardError, treeError } = store.getState();
+    if (dashboardError || treeError) this.retryTask.schedule();
+  }
+}

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useConnection, useServices } from '../../app';
+import { getErrorMessage, isRefusalWithStatus } from '../../protocol/apiErrors';
+import { MessageView, Skeleton } from '../components';
+
+interface LoadingStateProps extends ComponentProps<typeof Skeleton> {
+  /** The error of the last attempt, or null. */
+  readonly error: unknown;
+  readonly onRetry: () => void;
+}
+
+/** Takes the place of data that has not loaded: a skeleton, or the offline, not-permitted or error message. */
+export function LoadingState({ error, onRetry, ...skeletonProps }: LoadingStateProps): ReactElement {
+  const { connection } = useServices();
+  const { isOffline } = useConnection();
+  const retry = (): void => {
+    connection.reconnectIfOffline();
+    onRetry();
+  };
+  if (isOffline) return <MessageView kind="offline" onRetry={retry} />;
+  if (isRefusalWithStatus(error, 403)) return <MessageView kind="notPermitted" message={error.reason} />;
+  if (error) return <MessageView kind="error" message={getErrorMessage(error)} onRetry={retry} />;
+  return <Skeleton {...skeletonProps} />;
+}

@@ -1,0 +1,53 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useServices, useSessionState } from '../../app';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { SitePickerScreen } from '../screens/sitePicker/SitePickerScreen';
+import { navigationTheme } from '../theme';
+import type { RootStackParamList } from './routes';
+import { renderScreenLayout } from './SiteBoundary';
+import { SiteTabs } from './SiteTabs';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function SignedOutStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function SignedInStack(): ReactElement {
+  return (
+    <>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="SitePicker" component={SitePickerScreen} />
+        <Stack.Screen name="Site" component={SiteTabs} />
+      </Stack.Navigator>
+    </>
+  );
+}
+
+export function RootNavigator({ onReady }: { readonly onReady?: () => void }): ReactElement {
+  const { routeMemory } = useServices();
+  const userId = useSessionState((state) => state.user?.id);
+  return (
+    // The key discards every screen when the user changes, without asking any of them for confirmation.
+    <NavigationContainer
+      key={userId}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      initialState={userId === undefined ? undefined : routeMemory.getState(userId)}
+      onStateChange={(state) => {
+        if (userId !== undefined && state) routeMemory.saveState(userId, state);
+      }}
+      onReady={onReady}
+    >
+      {userId === undefined ? <SignedOutStack /> : <SignedInStack />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,86 @@
+import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAlarmCounts } from '../../app';
+import { AppText, CountBadge, Touchable } from '../components';
+import { OfflineBanner } from '../connection/OfflineBanner';
+import { colors, metrics, spacing } from '../theme';
+import { SiteHeader } from './SiteHeader';
+
+function AlarmCountBadge(): ReactElement | null {
+  const { critical, warning, info, unacknowledged } = useAlarmCounts();
+  const activeCount = critical + warning + info;
+  // Alarms that cleared unseen still need attention, although none is active.
+  if (activeCount === 0)
+    return unacknowledged > 0 ? <CountBadge count={unacknowledged} severity="info" /> : null;
+  if (critical > 0) return <CountBadge count={activeCount} severity="critical" />;
+  return <CountBadge count={activeCount} severity={warning > 0 ? 'warning' : 'info'} />;
+}
+
+/** Everything above a tab's content: the site header, the tabs and the offline banner. */
+export function SiteTabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const isInSecondHalf = state.index > state.routes.length / 2;
+
+  // The tabs overflow on a narrow phone or with large text.
+  useEffect(() => {
+    if (isInSecondHalf) scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ x: 0 });
+  }, [isInSecondHalf]);
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <SiteHeader isDashboardSelected={state.routes[state.index]?.name === 'Dashboard'} />
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View role="tablist" style={styles.tabs}>
+            {state.routes.map((route, index) => {
+              const isSelected = index === state.index;
+              return (
+                <Touchable
+                  key={route.key}
+                  role="tab"
+                  aria-selected={isSelected}
+                  onPress={() => navigation.navigate(route.name)}
+                  style={[styles.tab, isSelected && styles.selectedTab]}
+                >
+                  <AppText
+                    variant={isSelected ? 'bodyStrong' : 'bodyMedium'}
+                    color={isSelected ? 'text' : 'secondary'}
+                  >
+                    {route.name}
+                  </AppText>
+                  {route.name === 'Alarms' && <AlarmCountBadge />}
+                </Touchable>
+              );
+            })}
+          </View>
+        </ScrollView>
+      </View>
+      <OfflineBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.surface },
+  scrollContent: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 6 },
+  tab: {
+    flexGrow: 1,
+    minHeight: metrics.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 6,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.transparent,
+  },
+  selectedTab: { borderBottomColor: colors.brand },
+});

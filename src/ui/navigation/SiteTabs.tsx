@@ -1,0 +1,33 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ReactElement } from 'react';
+import { useSite } from '../../app';
+import type { SiteTabParamList } from './routes';
+import { SiteTabBar } from './SiteTabBar';
+
+const Tabs = createMaterialTopTabNavigator<SiteTabParamList>();
+
+/** For tabs whose rows or charts need the horizontal gesture. */
+const SWIPE_DISABLED = { swipeEnabled: false };
+
+function UnregisteredTab(): null {
+  return null;
+}
+
+export function SiteTabs(): ReactElement {
+  const site = useSite();
+  return (
+    <Tabs.Navigator
+      key={site.id}
+      screenOptions={{ lazy: true }}
+      tabBar={(props) => <SiteTabBar {...props} />}
+    >
+      <Tabs.Screen name="Dashboard" component={UnregisteredTab} />
+      <Tabs.Screen name="Alarms" component={UnregisteredTab} options={SWIPE_DISABLED} />
+      <Tabs.Screen name="Plant" component={UnregisteredTab} />
+      <Tabs.Screen name="Watchlist" component={UnregisteredTab} />
+      {site.anySectionPermissions.canReport && (
+        <Tabs.Screen name="Reports" component={UnregisteredTab} options={SWIPE_DISABLED} />
+      )}
+    </Tabs.Navigator>
+  );
+}
