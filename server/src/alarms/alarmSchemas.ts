@@ -19,7 +19,7 @@ export const alarmSchema = z
     sourceName: z.string().describe('The name of the tag, or of the device'),
     unit: z.string(),
     kind: alarmKindSchema,
-    level: levelSchema.nullable(),
+    level: levelSchema.or(z.null()),
     severity: severitySchema,
     value: tagValueSchema.nullable(),
     limit: z.number().nullable(),

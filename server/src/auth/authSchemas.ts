@@ -13,7 +13,7 @@ export const userSchema = z
     id: idSchema,
     email: z.string(),
     displayName: z.string(),
-    organizationRole: organizationRoleSchema.nullable(),
+    organizationRole: organizationRoleSchema.or(z.null()),
     canCreateSite: z.boolean(),
     grants: z.array(roleGrantSchema),
   })

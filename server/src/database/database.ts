@@ -8,6 +8,9 @@ export type Database = Kysely<DB>;
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+/** When the link goes silent without a reset, these two end the waiting query and free its row locks. */
+const KEEP_ALIVE_DELAY_MS = 5000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createPool(databaseUrl: string, logger: Logger, size = POOL_SIZE): pg.Pool {
   const pool = new pg.Pool({
@@ -15,6 +18,8 @@ export function createPool(databaseUrl: string, logger: Logger, size = POOL_SIZE
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // Without both listeners, a connection that drops between two queries is an uncaught exception.
   pool.on('error', (error) => logger.debug({ err: error }, 'Idle database connection removed from the pool'));

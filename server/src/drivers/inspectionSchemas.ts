@@ -38,7 +38,7 @@ export const browsedNodeSchema = z
   .object({
     address: z.string(),
     name: z.string(),
-    dataType: dataTypeSchema.nullable().describe('Null if the node cannot be a tag'),
+    dataType: dataTypeSchema.or(z.null()).describe('Null if the node cannot be a tag'),
     hasChildren: z.boolean(),
   })
   .meta({ id: 'BrowsedNode' });

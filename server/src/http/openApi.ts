@@ -43,7 +43,7 @@ function describeRoute(route: Route): RouteConfig {
   };
 }
 
-/** `componentSchemas` are published first, whether or not a route refers to them. */
+/** `componentSchemas` are published although no route refers to them. */
 export function createOpenApiDocument(
   routes: readonly Route[],
   componentSchemas: readonly z.ZodType[],
@@ -53,7 +53,7 @@ export function createOpenApiDocument(
   registry.registerComponent('securitySchemes', 'deviceKey', { type: 'http', scheme: 'bearer' });
   for (const route of routes) registry.registerPath(describeRoute(route));
 
-  return new OpenApiGeneratorV31([...componentSchemas, ...registry.definitions]).generateDocument({
+  return new OpenApiGeneratorV31([...registry.definitions, ...componentSchemas]).generateDocument({
     openapi: '3.1.0',
     info: {
       title: 'Gaugehouse API',

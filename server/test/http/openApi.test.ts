@@ -1,10 +1,19 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import document from '../../openapi.json' with { type: 'json' };
 
-it('defines no component that admits null', () => {
-  const nullableNames = Object.entries(document.components.schemas)
-    .filter(([, schema]) => 'type' in schema && [schema.type].flat().includes('null'))
-    .map(([name]) => name);
+// `.nullable()` on a named schema gives one of these two wrong outputs. `.or(z.null())` gives the right one.
+describe('nullable uses of a named schema', () => {
+  it('do not make the component itself nullable', () => {
+    const nullableNames = Object.entries(document.components.schemas)
+      .filter(([, schema]) => 'type' in schema && [schema.type].flat().includes('null'))
+      .map(([name]) => name);
 
-  expect(nullableNames).toEqual([]);
+    expect(nullableNames).toEqual([]);
+  });
+
+  it('do not become an intersection, which excludes null', () => {
+    expect(
+      JSON.stringify(document).match(/"allOf":\[\{"\$ref":"[^"]+"\},\{"type":\[[^\]]*"null"/g),
+    ).toBeNull();
+  });
 });
