@@ -76,6 +76,7 @@ export const tagOptionsSchema = z
     invalidRawValues: z.array(z.number()).max(20),
     feedbackTagId: idSchema,
     pulseDurationMs: z.int().min(50).max(10_000),
+    pulseAction: z.enum(['start', 'stop']).describe('What the pulse does to the machine. Default: start'),
     trueLabel: createTextSchema(20),
     falseLabel: createTextSchema(20),
 
