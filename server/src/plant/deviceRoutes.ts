@@ -100,7 +100,7 @@ export const deviceRoutes = [
     params: deviceParamsSchema,
     async handle({ actor, params: { deviceId }, services }) {
       const device = services.authorizer.requireDevice(actor, deviceId, 'canConfigure');
-      assertNotUsedAsFeedback(services.catalog, actor, device.tags);
+      assertNotUsedAsFeedback(services.catalog, device.sectionId, device.tags);
       await commitPlantChange(services, {
         siteId: device.siteId,
         changedDeviceIds: [deviceId],

@@ -2,6 +2,7 @@ import { deviceRoutes } from './deviceRoutes.js';
 import { positionRoutes } from './positionRoutes.js';
 import { sectionRoutes } from './sectionRoutes.js';
 import { siteRoutes } from './siteRoutes.js';
+import { tagListRoutes } from './tagLists/tagListRoutes.js';
 import { tagRoutes } from './tagRoutes.js';
 
 export const plantEditRoutes = [
@@ -10,4 +11,5 @@ export const plantEditRoutes = [
   ...deviceRoutes,
   ...tagRoutes,
   ...positionRoutes,
+  ...tagListRoutes,
 ];

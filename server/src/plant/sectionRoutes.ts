@@ -6,7 +6,6 @@ import { defineRoute } from '../http/defineRoute.js';
 import type { Services } from '../services.js';
 import type { CatalogSection } from './catalogTypes.js';
 import { assertCurrentVersion, commitPlantChange } from './commitPlantChange.js';
-import { assertNotUsedAsFeedback } from './feedbackRules.js';
 import { sectionInputSchema, versionShape } from './plantInputSchemas.js';
 import {
   archiveDevices,
@@ -90,9 +89,6 @@ export const sectionRoutes = [
     params: sectionParamsSchema,
     async handle({ actor, params: { sectionId }, services }) {
       const section = requireEditableSection(services, actor, sectionId);
-      const tags = section.devices.flatMap((device) => device.tags);
-      assertNotUsedAsFeedback(services.catalog, actor, tags);
-
       let removedGrants: UserGrant[] = [];
       await commitPlantChange(services, {
         siteId: section.siteId,
@@ -104,7 +100,7 @@ export const sectionRoutes = [
           const before = {
             name: section.name,
             deviceCount: section.devices.length,
-            tagCount: tags.length,
+            tagCount: section.devices.flatMap((device) => device.tags).length,
             roles: removedGrants.map(({ displayName, role }) => `${displayName} (${role})`),
           };
           const scope = { siteId: section.siteId, sectionId };

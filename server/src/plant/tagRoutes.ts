@@ -1,20 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import type { Actor } from '../access/permissions.js';
 import { assertNoFieldErrors } from '../http/ApiError.js';
 import { defineRoute } from '../http/defineRoute.js';
 import type { Services } from '../services.js';
+import type { CatalogDevice } from './catalogTypes.js';
 import { assertCurrentVersion, commitPlantChange } from './commitPlantChange.js';
-import { assertNotUsedAsFeedback, type TagEdit } from './feedbackRules.js';
+import { assertNotUsedAsFeedback } from './feedbackRules.js';
 import { tagInputSchema, versionShape } from './plantInputSchemas.js';
 import { selectNextSortOrder, updateVersionedRow } from './plantQueries.js';
 import { deviceParamsSchema, tagParamsSchema, tagSchema } from './plantSchemas.js';
 import { describeTag } from './plantViews.js';
-import { convertTagInput, flattenTagSettings } from './tagSettings.js';
-import { validateTagEdit } from './validateTagEdit.js';
+import { convertTagInput, flattenTagSettings, type TagEdit } from './tagSettings.js';
+import { createTagValidator } from './createTagValidator.js';
 
-async function assertValidEdit(services: Services, actor: Actor, edit: TagEdit): Promise<void> {
-  assertNoFieldErrors(await validateTagEdit(services, actor, edit));
+async function assertValidEdit(services: Services, device: CatalogDevice, edit: TagEdit): Promise<void> {
+  const validateEdit = await createTagValidator(services, device, [edit]);
+  assertNoFieldErrors(validateEdit(edit));
 }
 
 export const tagRoutes = [
@@ -30,7 +31,7 @@ export const tagRoutes = [
     async handle({ actor, params: { deviceId }, body, services }) {
       const device = services.authorizer.requireDevice(actor, deviceId, 'canConfigure');
       const settings = convertTagInput(body);
-      await assertValidEdit(services, actor, { device, storedTag: undefined, settings });
+      await assertValidEdit(services, device, { storedTag: undefined, settings });
       const tagId = randomUUID();
 
       await commitPlantChange(services, {
@@ -63,7 +64,7 @@ export const tagRoutes = [
       assertCurrentVersion(tag, body.version, 'tag');
       const device = services.authorizer.requireDevice(actor, tag.deviceId);
       const settings = convertTagInput(body);
-      await assertValidEdit(services, actor, { device, storedTag: tag, settings });
+      await assertValidEdit(services, device, { storedTag: tag, settings });
 
       await commitPlantChange(services, {
         siteId: tag.siteId,
@@ -86,7 +87,7 @@ export const tagRoutes = [
     params: tagParamsSchema,
     async handle({ actor, params: { tagId }, services }) {
       const tag = services.authorizer.requireTag(actor, tagId, 'canConfigure');
-      assertNotUsedAsFeedback(services.catalog, actor, [tag]);
+      assertNotUsedAsFeedback(services.catalog, tag.sectionId, [tag]);
       await commitPlantChange(services, {
         siteId: tag.siteId,
         changedDeviceIds: [tag.deviceId],

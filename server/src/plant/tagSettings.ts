@@ -7,6 +7,12 @@ export type TagSettings = Pick<
   'name' | 'unit' | 'dataType' | 'kind' | 'writable' | 'minWrite' | 'maxWrite' | 'address' | 'options'
 >;
 
+export interface TagEdit {
+  /** Undefined for a new tag. */
+  readonly storedTag: CatalogTag | undefined;
+  readonly settings: TagSettings;
+}
+
 export function getTagSettings(tag: TagSettings): TagSettings {
   const { name, unit, dataType, kind, writable, minWrite, maxWrite, address, options } = tag;
   return { name, unit, dataType, kind, writable, minWrite, maxWrite, address, options };
