@@ -1,11 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import type { Grant, OrganizationRole } from '../src/access/accessSchemas.js';
 import type { Level, Severity } from '../src/alarms/thresholdSchemas.js';
 import type { Database } from '../src/database/database.js';
 import type { DeviceOptions, Protocol, TagOptions } from '../src/drivers/driverOptions.js';
 import type { TagKind } from '../src/plant/plantSchemas.js';
+import { splitIntoChunks } from '../src/runtime/collections.js';
 import type { DataType } from '../src/telemetry/readingSchemas.js';
 
 // Inserts configuration directly, for the demo data, the tests and the benchmarks. Each function gives the new id.
+
+/** Keeps a statement under PostgreSQL's 65,535 parameters. */
+const INSERT_CHUNK_SIZE = 2000;
 
 export interface TagSeed {
   name: string;
@@ -76,29 +81,37 @@ export async function insertDevice(
   return id;
 }
 
-export async function insertTag(
+/** Gives the ids in the order of `seeds`. */
+export async function insertTags(
   database: Database,
   deviceId: string,
-  { thresholds = [], ...tag }: TagSeed,
-): Promise<string> {
-  const { id } = await database
-    .insertInto('tags')
-    .values({
-      dataType: 'number',
-      kind: 'measure',
-      ...tag,
-      deviceId,
-      options: JSON.stringify(tag.options ?? {}),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  for (const threshold of thresholds) {
+  seeds: readonly TagSeed[],
+): Promise<string[]> {
+  const tags = seeds.map(({ thresholds = [], options = {}, ...fields }) => {
+    const id = randomUUID();
+    return {
+      row: {
+        id,
+        deviceId,
+        dataType: 'number',
+        kind: 'measure',
+        ...fields,
+        options: JSON.stringify(options),
+      } as const,
+      thresholdRows: thresholds.map(
+        (threshold) => ({ tagId: id, deadband: 0, severity: 'warning', ...threshold }) as const,
+      ),
+    };
+  });
+  for (const chunk of splitIntoChunks(tags, INSERT_CHUNK_SIZE)) {
     await database
-      .insertInto('thresholds')
-      .values({ deadband: 0, severity: 'warning', ...threshold, tagId: id })
+      .insertInto('tags')
+      .values(chunk.map(({ row }) => row))
       .execute();
+    const thresholdRows = chunk.flatMap((tag) => tag.thresholdRows);
+    if (thresholdRows.length > 0) await database.insertInto('thresholds').values(thresholdRows).execute();
   }
-  return id;
+  return tags.map(({ row }) => row.id);
 }
 
 export async function insertUser(database: Database, { grants = [], ...user }: UserSeed): Promise<string> {

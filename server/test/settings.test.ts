@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readSettings } from '../src/settings.js';
-import { createTestEnvironment } from './support/TestServer.js';
+import { createTestEnvironment } from './support/createTestEnvironment.js';
 
 const { DATABASE_URL, SECRET_KEY } = createTestEnvironment('postgresql://localhost/gaugehouse');
 

@@ -14,7 +14,7 @@ export const BUILT_ENTRY = ['dist/main.js'];
  * port, call `server.suspend()` and pass `server.environment`.
  */
 export class ServerProcess {
-  url: string;
+  url = '';
   readonly logLines: string[] = [];
   private readonly exitCode: Promise<number | null>;
 
