@@ -1,5 +1,7 @@
 import { authRoutes } from './auth/authRoutes.js';
 import { dashboardRoutes } from './dashboards/dashboardRoutes.js';
+import { gatewayKeyRoutes } from './drivers/httpGateway/gatewayKeyRoutes.js';
+import { gatewayRoutes } from './drivers/httpGateway/gatewayRoutes.js';
 import type { Route } from './http/defineRoute.js';
 import { healthRoutes } from './instance/healthRoutes.js';
 import { plantEditRoutes } from './plant/plantEditRoutes.js';
@@ -11,4 +13,6 @@ export const routes: readonly Route[] = [
   ...plantReadRoutes,
   ...plantEditRoutes,
   ...dashboardRoutes,
+  ...gatewayKeyRoutes,
+  ...gatewayRoutes,
 ];

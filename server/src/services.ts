@@ -4,6 +4,9 @@ import type { AttemptThrottle } from './auth/AttemptThrottle.js';
 import type { SessionService } from './auth/SessionService.js';
 import type { Command } from './commands/commandSchemas.js';
 import type { Database } from './database/database.js';
+import type { GatewayBatches } from './drivers/httpGateway/GatewayBatches.js';
+import type { GatewayHub } from './drivers/httpGateway/GatewayHub.js';
+import type { GatewayKeys } from './drivers/httpGateway/GatewayKeys.js';
 import type { History } from './history/History.js';
 import type { PlantLock } from './instance/PlantLock.js';
 import type { MailSender } from './mail/MailSender.js';
@@ -40,4 +43,7 @@ export interface Services extends Infrastructure {
   alarms: { listOpenAlarms(siteId: string): readonly Alarm[] };
   commands: { listOpenCommands(siteId: string): readonly Command[] };
   realtime: RealtimeServer;
+  gatewayHub: GatewayHub;
+  gatewayKeys: GatewayKeys;
+  gatewayBatches: GatewayBatches;
 }

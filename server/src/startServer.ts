@@ -4,6 +4,9 @@ import { AttemptThrottle } from './auth/AttemptThrottle.js';
 import { SessionService } from './auth/SessionService.js';
 import { createDatabase, createPool } from './database/database.js';
 import { assertMigrated } from './database/migrations.js';
+import { GatewayBatches } from './drivers/httpGateway/GatewayBatches.js';
+import { GatewayHub } from './drivers/httpGateway/GatewayHub.js';
+import { GatewayKeys } from './drivers/httpGateway/GatewayKeys.js';
 import { History } from './history/History.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { createRouter } from './http/createRouter.js';
@@ -51,7 +54,11 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     authorizer: new Authorizer(catalog),
     telemetry: new Telemetry(base),
     deviceStatuses: new DeviceStatuses(base),
+    gatewayHub: new GatewayHub(infrastructure.clock),
   };
+
+  const gatewayKeys = new GatewayKeys(core);
+  const gatewayBatches = new GatewayBatches(core);
 
   const history = new History(base);
 
@@ -61,9 +68,18 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
 
   const realtime = new RealtimeServer({ ...core, alarms, commands });
 
-  const services: Services = { ...core, history, alarms, commands, realtime };
+  const services: Services = { ...core, gatewayKeys, gatewayBatches, history, alarms, commands, realtime };
   // The drivers start last and stop first, so that every reading finds its consumers running.
-  const modules = [core.sessions, catalog, core.telemetry, history, realtime];
+  const modules = [
+    core.sessions,
+    catalog,
+    core.telemetry,
+    core.gatewayHub,
+    gatewayKeys,
+    gatewayBatches,
+    history,
+    realtime,
+  ];
   return { services, modules, router: createRouter(routes, services) };
 }
 

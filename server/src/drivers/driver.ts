@@ -1,5 +1,6 @@
 import type { Database } from '../database/database.js';
 import type { FieldErrors } from '../http/ApiError.js';
+import type { PlantCatalog } from '../plant/PlantCatalog.js';
 import type { Clock } from '../runtime/clock.js';
 import type { Logger } from '../runtime/logger.js';
 import type { DriverReading } from '../telemetry/reading.js';
@@ -96,6 +97,9 @@ export interface DriverContext {
   readonly logger: Logger;
   readonly database: Database;
   readonly secretKey: Buffer;
+  readonly catalog: PlantCatalog;
+  /** The HTTP gateway's driver, which its routes use too. */
+  readonly gatewayHub: Driver;
 }
 
 /** A protocol's registry entry. Only `createDriver` loads the protocol's library. */

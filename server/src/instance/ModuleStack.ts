@@ -1,5 +1,5 @@
 export interface Module {
-  start(): void | Promise<void>;
+  start?(): void | Promise<void>;
   stop?(): void | Promise<void>;
 }
 
@@ -11,7 +11,7 @@ export class ModuleStack {
     try {
       for (const module of modules) {
         this.startedModules.push(module);
-        await module.start();
+        await module.start?.();
       }
     } catch (error) {
       await this.stopModules();
