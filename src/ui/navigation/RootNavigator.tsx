@@ -2,6 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useServices, useSessionState } from '../../app';
+import { DashboardEditorScreen } from '../editors/dashboard/DashboardEditorScreen';
+import { WidgetEditorScreen } from '../editors/widget/WidgetEditorScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SitePickerScreen } from '../screens/sitePicker/SitePickerScreen';
 import { navigationTheme } from '../theme';
@@ -27,6 +29,8 @@ function SignedInStack(): ReactElement {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name="SitePicker" component={SitePickerScreen} />
         <Stack.Screen name="Site" component={SiteTabs} />
+        <Stack.Screen name="DashboardEditor" component={DashboardEditorScreen} />
+        <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
       </Stack.Navigator>
     </>
   );

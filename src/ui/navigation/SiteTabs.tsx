@@ -1,6 +1,8 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
 import { useSite } from '../../app';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import type { SiteTabParamList } from './routes';
 import { SiteTabBar } from './SiteTabBar';
 
@@ -21,10 +23,10 @@ export function SiteTabs(): ReactElement {
       screenOptions={{ lazy: true }}
       tabBar={(props) => <SiteTabBar {...props} />}
     >
-      <Tabs.Screen name="Dashboard" component={UnregisteredTab} />
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
       <Tabs.Screen name="Alarms" component={UnregisteredTab} options={SWIPE_DISABLED} />
       <Tabs.Screen name="Plant" component={UnregisteredTab} />
-      <Tabs.Screen name="Watchlist" component={UnregisteredTab} />
+      <Tabs.Screen name="Watchlist" component={WatchlistScreen} />
       {site.anySectionPermissions.canReport && (
         <Tabs.Screen name="Reports" component={UnregisteredTab} options={SWIPE_DISABLED} />
       )}

@@ -12,13 +12,15 @@ interface RowGroupProps {
   readonly action?: TextLinkProps;
   /** Help text below the rows. */
   readonly note?: string;
+  /** Uses the page colour as the fill, for a group inside a sheet. */
+  readonly isInset?: boolean;
 }
 
-export function RowGroup({ children, title, action, note }: RowGroupProps): ReactElement {
+export function RowGroup({ children, title, action, note, isInset = false }: RowGroupProps): ReactElement {
   return (
     <View>
       {title !== undefined && <GroupHeading title={title} action={action} />}
-      <View style={styles.surface}>
+      <View style={[styles.surface, isInset && styles.inset]}>
         <View style={styles.rows}>{children}</View>
       </View>
       {note !== undefined && (
@@ -32,6 +34,7 @@ export function RowGroup({ children, title, action, note }: RowGroupProps): Reac
 
 const styles = StyleSheet.create({
   surface: { borderRadius: metrics.radius, backgroundColor: colors.surface, overflow: 'hidden' },
+  inset: { backgroundColor: colors.background },
   // Every row draws a divider above itself; this offset clips the first one.
   rows: { marginTop: -1 },
   note: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },

@@ -4,6 +4,7 @@ export const GLYPH_SIZE = 32;
 export const TANK_SIZE = { width: 54, height: 78 } as const;
 /** The height of the two text lines above or below a glyph, at a font scale of 1. */
 export const CAPTION_HEIGHT = 34;
+export const MAX_FONT_SCALE = 1.3;
 
 const MIN_SINGLE_WIDTH = 60;
 const MIN_PARALLEL_WIDTH = 92;
