@@ -1,0 +1,26 @@
+import type { DriverTag } from '../driver.js';
+import type { TestRead } from '../inspectionSchemas.js';
+import { convertToTestRead } from '../values/decodeValue.js';
+import { listMessageFields } from './json/listMessageFields.js';
+import { parseJson, TopicDecoder } from './json/TopicDecoder.js';
+import { MAX_PAYLOAD_BYTES, PAYLOAD_TOO_LARGE } from './limits.js';
+
+const MAX_SHOWN_TEXT_LENGTH = 4000;
+
+export interface ReceivedMessage {
+  readonly payload: Buffer;
+  readonly isRetained: boolean;
+}
+
+export function describeMessage(tag: DriverTag, { payload, isRetained }: ReceivedMessage): TestRead {
+  if (payload.length > MAX_PAYLOAD_BYTES) return { value: null, cause: PAYLOAD_TOO_LARGE };
+  const text = payload.toString();
+  const fields = listMessageFields(parseJson(text));
+  const lastMessage = { text: text.slice(0, MAX_SHOWN_TEXT_LENGTH), isRetained, fields };
+  if (!tag.options.valuePath && fields.length > 0) {
+    return { value: null, cause: 'Choose the field that holds the value.', lastMessage };
+  }
+  const reading = new TopicDecoder([tag]).decodeMessage(text).at(-1);
+  if (!reading) return { value: null, cause: 'This message doesn’t have the field.', lastMessage };
+  return { ...convertToTestRead(reading), lastMessage };
+}
