@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+export interface FrameProtocol {
+  /** The length of the frame at the start of `bytes`, or undefined until its header has arrived. */
+  getFrameLength(bytes: Buffer): number | undefined;
+  /** Undefined sends nothing. An error closes the connection, as a PLC does on a malformed frame. */
+  answerFrame(frame: Buffer): Buffer | undefined | Promise<Buffer | undefined>;
+}
+
+/** A loopback TCP server for a request-response protocol, which can restart on the same port. */
+export class FrameServer {
+  private readonly sockets = new Set<net.Socket>();
+  private readonly server = net.createServer({ noDelay: true }, (socket) => this.acceptConnection(socket));
+
+  /** A `port` of 0 takes a free one. */
+  constructor(
+    private readonly protocol: FrameProtocol,
+    public port = 0,
+  ) {}
+
+  get connectionCount(): number {
+    return this.sockets.size;
+  }
+
+  async start(): Promise<void> {
+    await once(this.server.listen(this.port, '127.0.0.1'), 'listening');
+    this.port = (this.server.address() as net.AddressInfo).port;
+  }
+
+  async stop(): Promise<void> {
+    this.closeConnections();
+    await new Promise((resolve) => this.server.close(resolve));
+  }
+
+  closeConnections(): void {
+    for (const socket of this.sockets) socket.destroy();
+  }
+
+  private acceptConnection(socket: net.Socket): void {
+    this.sockets.add(socket);
+    socket.on('close', () => this.sockets.delete(socket));
+    socket.on('error', () => socket.destroy());
+    let pendingBytes = Buffer.alloc(0);
+    socket.on('data', (chunk: Buffer) => {
+      pendingBytes = Buffer.concat([pendingBytes, chunk]);
+      for (;;) {
+        const length = this.protocol.getFrameLength(pendingBytes);
+        if (!length || pendingBytes.length < length) return;
+        void this.answerFrame(socket, pendingBytes.subarray(0, length));
+        pendingBytes = pendingBytes.subarray(length);
+      }
+    });
+  }
+
+  private async answerFrame(socket: net.Socket, frame: Buffer): Promise<void> {
+    try {
+      const response = await this.protocol.answerFrame(frame);
+      if (response) socket.write(response);
+    } catch {
+      socket.destroy();
+    }
+  }
+}

@@ -1,0 +1,102 @@
+import { AREA_SIZE, isBitArea, type ModbusArea } from '../../src/drivers/modbus/modbusAddress.js';
+import { getOrCreate } from '../../src/runtime/collections.js';
+import { FrameServer } from './FrameServer.js';
+import {
+  createExceptionResponse,
+  createReadResponse,
+  createWriteResponse,
+  getFrameLength,
+  type ModbusRequest,
+  parseRequest,
+} from './modbusFrames.js';
+import { ModbusUnit, requireModbusAddress } from './ModbusUnit.js';
+
+const ILLEGAL_FUNCTION = 1;
+const ILLEGAL_ADDRESS = 2;
+const ILLEGAL_VALUE = 3;
+const MAX_LOG_LENGTH = 10_000;
+
+function appendToLog(log: ModbusRequest[], request: ModbusRequest): void {
+  if (log.push(request) > MAX_LOG_LENGTH) log.shift();
+}
+
+/** A Modbus TCP server on loopback, with switchable faults. Every unit id and address exists, and starts at 0. */
+export class ModbusSimulator {
+  /** The latest requests that arrived, answered or not. */
+  readonly requests: ModbusRequest[] = [];
+  /** The latest writes that were accepted, applied or not. */
+  readonly writes: ModbusRequest[] = [];
+  /** Answered with exception 1. */
+  readonly refusedFunctionCodes = new Set<number>();
+  /** A request that covers one of these is answered with exception 2. */
+  readonly refusedAddresses = new Set<string>();
+  readonly silentUnitIds = new Set<number>();
+  /** Drops every request, and leaves the sockets open. */
+  isFrozen = false;
+  /** Answers writes as accepted, and leaves the memory unchanged. */
+  isIgnoringWrites = false;
+  /** Awaited before each response is sent, so that a test can hold one back. */
+  beforeResponse: ((request: ModbusRequest) => Promise<void> | void) | undefined;
+  readonly server: FrameServer;
+  private readonly units = new Map<number, ModbusUnit>();
+
+  constructor(port = 0) {
+    this.server = new FrameServer({ getFrameLength, answerFrame: (frame) => this.answerFrame(frame) }, port);
+  }
+
+  /** As a device's `address`. */
+  get address(): string {
+    return `127.0.0.1:${this.server.port}`;
+  }
+
+  /** After `stop`, starts again on the same port with the same memory. */
+  async start(): Promise<this> {
+    await this.server.start();
+    return this;
+  }
+
+  stop(): Promise<void> {
+    return this.server.stop();
+  }
+
+  getUnit(unitId = 1): ModbusUnit {
+    return getOrCreate(this.units, unitId, () => new ModbusUnit());
+  }
+
+  private async answerFrame(frame: Buffer): Promise<Buffer | undefined> {
+    const request = parseRequest(frame);
+    appendToLog(this.requests, request);
+    if (this.isFrozen || this.silentUnitIds.has(request.unitId)) return undefined;
+    const response = this.executeRequest(frame, request);
+    await this.beforeResponse?.(request);
+    return response;
+  }
+
+  private executeRequest(frame: Buffer, request: ModbusRequest): Buffer {
+    const { unitId, functionCode, area, offset, count, words } = request;
+    if (!area || this.refusedFunctionCodes.has(functionCode))
+      return createExceptionResponse(frame, ILLEGAL_FUNCTION);
+    if (count < 1 || count > (isBitArea(area) ? 2000 : 125))
+      return createExceptionResponse(frame, ILLEGAL_VALUE);
+    if (this.isRangeRefused(area, offset, count)) return createExceptionResponse(frame, ILLEGAL_ADDRESS);
+
+    const memory = this.getUnit(unitId).memory[area].subarray(offset, offset + count);
+    if (!words) return createReadResponse(frame, area, [...memory]);
+
+    appendToLog(this.writes, request);
+    const [andMask = 0, orMask = 0] = words;
+    const newWords =
+      functionCode === 22 ? memory.map((word) => (word & andMask) | (orMask & ~andMask)) : words;
+    if (!this.isIgnoringWrites) memory.set(newWords);
+    return createWriteResponse(frame);
+  }
+
+  private isRangeRefused(area: ModbusArea, offset: number, count: number): boolean {
+    const coversRefusedAddress = [...this.refusedAddresses]
+      .map(requireModbusAddress)
+      .some(
+        (refused) => refused.area === area && refused.offset >= offset && refused.offset < offset + count,
+      );
+    return coversRefusedAddress || offset + count > AREA_SIZE;
+  }
+}
