@@ -7,6 +7,7 @@ import type { Database } from './database/database.js';
 import type { GatewayBatches } from './drivers/httpGateway/GatewayBatches.js';
 import type { GatewayHub } from './drivers/httpGateway/GatewayHub.js';
 import type { GatewayKeys } from './drivers/httpGateway/GatewayKeys.js';
+import type { DeviceSupervisor } from './drivers/supervisor/DeviceSupervisor.js';
 import type { History } from './history/History.js';
 import type { PlantLock } from './instance/PlantLock.js';
 import type { MailSender } from './mail/MailSender.js';
@@ -39,6 +40,7 @@ export interface Services extends Infrastructure {
   authorizer: Authorizer;
   telemetry: Telemetry;
   deviceStatuses: DeviceStatuses;
+  supervisor: DeviceSupervisor;
   history: History;
   alarms: { listOpenAlarms(siteId: string): readonly Alarm[] };
   commands: { listOpenCommands(siteId: string): readonly Command[] };

@@ -8,6 +8,8 @@ import { GatewayBatches } from './drivers/httpGateway/GatewayBatches.js';
 import { GatewayHub } from './drivers/httpGateway/GatewayHub.js';
 import { GatewayKeys } from './drivers/httpGateway/GatewayKeys.js';
 import { History } from './history/History.js';
+import { driverRegistry } from './drivers/registry.js';
+import { DeviceSupervisor } from './drivers/supervisor/DeviceSupervisor.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { createRouter } from './http/createRouter.js';
 import { createHttpServer, startListening, stopListening } from './http/listen.js';
@@ -60,6 +62,8 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
   const gatewayKeys = new GatewayKeys(core);
   const gatewayBatches = new GatewayBatches(core);
 
+  const supervisor = new DeviceSupervisor({ ...core, driverRegistry });
+
   const history = new History(base);
 
   const alarms = { listOpenAlarms: () => [] };
@@ -68,7 +72,16 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
 
   const realtime = new RealtimeServer({ ...core, alarms, commands });
 
-  const services: Services = { ...core, gatewayKeys, gatewayBatches, history, alarms, commands, realtime };
+  const services: Services = {
+    ...core,
+    supervisor,
+    gatewayKeys,
+    gatewayBatches,
+    history,
+    alarms,
+    commands,
+    realtime,
+  };
   // The drivers start last and stop first, so that every reading finds its consumers running.
   const modules = [
     core.sessions,
@@ -79,6 +92,7 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     gatewayBatches,
     history,
     realtime,
+    supervisor,
   ];
   return { services, modules, router: createRouter(routes, services) };
 }

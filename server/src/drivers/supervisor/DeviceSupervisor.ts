@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PlantLock } from '../../instance/PlantLock.js';
 import type { CatalogTag } from '../../plant/catalogTypes.js';
-import type { PlantCatalog } from '../../plant/PlantCatalog.js';
 import type { ServerEvents } from '../../serverEvents.js';
 import type { Settings } from '../../settings.js';
 import type { DeviceStatuses } from '../../telemetry/DeviceStatuses.js';
@@ -30,7 +29,6 @@ export interface SupervisorDependencies extends Omit<DriverContext, 'secretKey'>
   readonly driverRegistry: Partial<Record<DriverName, DriverDefinition>>;
   readonly settings: Settings;
   readonly plantLock: Pick<PlantLock, 'isHeld'>;
-  readonly catalog: PlantCatalog;
   readonly events: ServerEvents;
   readonly telemetry: Telemetry;
   readonly deviceStatuses: DeviceStatuses;
