@@ -31,7 +31,6 @@ create table reading_minutes (
 -- The server adds one partition per UTC day. Readings dated on a day without one go to the default partition.
 create schema reading_partitions;
 create table reading_partitions.other_days partition of reading_minutes default;
-create index on reading_partitions.other_days (epoch_minute);
 
 -- One row per tag and quarter of an hour. Every time zone's offset is a multiple of that.
 create table reading_rollups (

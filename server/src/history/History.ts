@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Database } from '../database/database.js';
 import type { CatalogTag } from '../plant/catalogTypes.js';
 import type { Clock } from '../runtime/clock.js';
@@ -6,6 +5,8 @@ import type { Logger } from '../runtime/logger.js';
 import type { ServerEvents } from '../serverEvents.js';
 import type { Settings } from '../settings.js';
 import { selectUnmovedReadings } from './batchQueries.js';
+import { MinuteJob } from './MinuteJob.js';
+import { selectTagKeysWithRollups } from './minuteQueries.js';
 import { type BufferStatus, ReadingBuffer } from './ReadingBuffer.js';
 
 interface HistoryDependencies {
@@ -19,20 +20,23 @@ interface HistoryDependencies {
 /** Stores every reading that the server receives. */
 export class History {
   private readonly buffer: ReadingBuffer;
+  private readonly minuteJob: MinuteJob;
   private removeListener: (() => void) | undefined;
 
   constructor(private readonly dependencies: HistoryDependencies) {
     this.buffer = new ReadingBuffer(dependencies);
+    this.minuteJob = new MinuteJob(dependencies);
   }
 
   start(): void {
     const { events } = this.dependencies;
     this.removeListener = events.on('readingsReceived', (readings) => this.buffer.addReadings(readings));
+    this.minuteJob.start();
   }
 
   async stop(): Promise<void> {
     this.removeListener?.();
-    await this.buffer.stop();
+    await Promise.all([this.buffer.stop(), this.minuteJob.stop()]);
   }
 
   getBufferStatus(): BufferStatus {
@@ -42,6 +46,11 @@ export class History {
   /** Resolves once every reading received so far is visible to queries. */
   flushReadings(): Promise<void> {
     return this.buffer.flushReadings();
+  }
+
+  /** Runs the minute job now, besides its schedule. */
+  moveClosedMinutes(): Promise<void> {
+    return this.minuteJob.runOnce();
   }
 
   async hasReadings(tag: CatalogTag): Promise<boolean> {
@@ -55,12 +64,7 @@ export class History {
     // Follows a reading's own path (buffer, batches, rollups), so that one that moves meanwhile is found.
     await this.flushReadings();
     const unmovedReadings = await selectUnmovedReadings(database, tagKeys);
-    const { rows } = await sql<{ tagKey: number }>`
-      select tag_key from unnest(${tagKeys}::integer[]) as tags (tag_key)
-      cross join lateral (select from reading_rollups where tag_key = tags.tag_key limit 1) as rollup`.execute(
-      database,
-    );
-    const movedTagKeys = new Set(rows.map((row) => row.tagKey));
+    const movedTagKeys = await selectTagKeysWithRollups(database, tagKeys);
     return tags.filter(({ key }) => movedTagKeys.has(key) || unmovedReadings.get(key)?.length);
   }
 }

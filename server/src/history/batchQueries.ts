@@ -11,7 +11,7 @@ const TAGS_PER_GROUP = 100;
 const MAX_READINGS_PER_MOVE = 200_000;
 const MAX_BATCHES_PER_MOVE = 2000;
 const BATCHES_PER_YIELD = 100;
-export const ROWS_PER_INSERT = 1000;
+const ROWS_PER_INSERT = 1000;
 
 export interface ReadingBatch {
   readonly tagGroup: number;

@@ -22,6 +22,10 @@ export function roundDown(value: number, step: number): number {
   return Math.floor(value / step) * step;
 }
 
+export function roundUp(value: number, step: number): number {
+  return Math.ceil(value / step) * step;
+}
+
 /** The minutes that overlap `range`. */
 export function getMinuteRange({ fromMs, toMs }: TimeRange): MinuteRange {
   return { fromMinute: getEpochMinute(fromMs), toMinute: Math.ceil(toMs / MINUTE_MS) };

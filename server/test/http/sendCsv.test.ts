@@ -40,7 +40,7 @@ test.each<[CsvRow, string]>([
 test('the file name keeps only letters and digits', async () => {
   const response = await requestCsv({ fileName: '../North "Pump"\r\nHouse' });
 
-  expect(response.headers['content-disposition']).toBe('attachment; filename="North-Pump-House.csv"');
+  expect(response.headers['content-disposition']).toBe('attachment; filename=North-Pump-House.csv');
 });
 
 test('a failure of the first page is answered as a refusal', async () => {
