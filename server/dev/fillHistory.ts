@@ -1,6 +1,17 @@
 import type { Database } from '../src/database/database.js';
-import { DAY_MINUTES, getEpochMinute, MINUTE_MS, ROLLUP_MINUTES, roundDown } from '../src/history/epochMinutes.js';
-import { type MinuteRow, type SummaryRow, upsertMinutes, upsertRollups } from '../src/history/minuteQueries.js';
+import {
+  DAY_MINUTES,
+  getEpochMinute,
+  MINUTE_MS,
+  ROLLUP_MINUTES,
+  roundDown,
+} from '../src/history/epochMinutes.js';
+import {
+  type MinuteRow,
+  type SummaryRow,
+  upsertMinutes,
+  upsertRollups,
+} from '../src/history/minuteQueries.js';
 import { createPartitions } from '../src/history/partitions.js';
 import type { StoredReading } from '../src/history/readingRecords.js';
 import { mergeSummaries, summarizeReadings } from '../src/history/summaries.js';
@@ -69,7 +80,11 @@ export async function fillHistory(
   const toMinute = getEpochMinute(toMs);
   const getStartMinute = (days: number): number => roundDown(toMinute - days * DAY_MINUTES, ROLLUP_MINUTES);
   const rawStartMinute = rawDayCount > 0 ? getStartMinute(rawDayCount) : toMinute;
-  await createPartitions(database, Math.floor(rawStartMinute / DAY_MINUTES), Math.floor(toMinute / DAY_MINUTES));
+  await createPartitions(
+    database,
+    Math.floor(rawStartMinute / DAY_MINUTES),
+    Math.floor(toMinute / DAY_MINUTES),
+  );
 
   const minutes: MinuteRow[] = [];
   const rollups: SummaryRow[] = [];

@@ -2,6 +2,7 @@ import { authRoutes } from './auth/authRoutes.js';
 import { dashboardRoutes } from './dashboards/dashboardRoutes.js';
 import { gatewayKeyRoutes } from './drivers/httpGateway/gatewayKeyRoutes.js';
 import { gatewayRoutes } from './drivers/httpGateway/gatewayRoutes.js';
+import { historyRoutes } from './history/historyRoutes.js';
 import type { Route } from './http/defineRoute.js';
 import { healthRoutes } from './instance/healthRoutes.js';
 import { plantEditRoutes } from './plant/plantEditRoutes.js';
@@ -13,6 +14,7 @@ export const routes: readonly Route[] = [
   ...plantReadRoutes,
   ...plantEditRoutes,
   ...dashboardRoutes,
+  ...historyRoutes,
   ...gatewayKeyRoutes,
   ...gatewayRoutes,
 ];

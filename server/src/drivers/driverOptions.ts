@@ -3,6 +3,7 @@ import { createTextSchema, idSchema } from '../http/commonSchemas.js';
 
 export const DEFAULT_POLL_INTERVAL_MS = 1000;
 export const DEFAULT_STALE_TIMEOUT_SECONDS = 60;
+export const MAX_STALE_TIMEOUT_SECONDS = 86_400;
 
 export const protocolSchema = z.enum(['modbus', 'mqtt', 'opc', 'proprietary']).meta({ id: 'Protocol' });
 export type Protocol = z.infer<typeof protocolSchema>;
@@ -36,7 +37,7 @@ export const deviceOptionsSchema = z
   .strictObject({
     driver: proprietaryDriverSchema,
     pollIntervalMs: z.int().min(50).max(3_600_000),
-    staleTimeoutSeconds: z.int().min(DEFAULT_STALE_TIMEOUT_SECONDS).max(86_400),
+    staleTimeoutSeconds: z.int().min(DEFAULT_STALE_TIMEOUT_SECONDS).max(MAX_STALE_TIMEOUT_SECONDS),
 
     // Modbus
     unitId: z.int().min(0).max(255),

@@ -63,7 +63,8 @@ export class MinuteJob {
       await this.maintainPartitions(Math.floor(currentMinute / DAY_MINUTES));
       for (const group of await selectMovableGroups(database, currentMinute)) {
         let isGroupComplete = false;
-        while (!isGroupComplete && !this.isStopped) isGroupComplete = await moveOldestBatches(database, group);
+        while (!isGroupComplete && !this.isStopped)
+          isGroupComplete = await moveOldestBatches(database, group);
       }
     });
   }

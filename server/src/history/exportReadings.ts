@@ -25,7 +25,9 @@ function createRowLimitError(fittingInterval: Interval | null): ApiError {
 function getTagLabel(catalog: PlantCatalog, tag: CatalogTag, { zonedTags }: ReportSelection): string {
   const isAmbiguous = zonedTags.some((other) => other.tag !== tag && other.tag.name === tag.name);
   if (!isAmbiguous) return tag.name;
-  return [catalog.getSection(tag.sectionId)?.name, catalog.getDevice(tag.deviceId)?.name, tag.name].join(' / ');
+  return [catalog.getSection(tag.sectionId)?.name, catalog.getDevice(tag.deviceId)?.name, tag.name].join(
+    ' / ',
+  );
 }
 
 async function* generatePages(source: ExportSource, selection: ExportSelection): AsyncGenerator<CsvRow[]> {
@@ -38,7 +40,13 @@ async function* generatePages(source: ExportSource, selection: ExportSelection):
     let cursor: string | undefined;
     do {
       const page = await loadReadingPage(source, zonedTag, { ...query, order: 'asc', cursor });
-      yield page.rows.map(({ timeMs, value, quality }) => [formatTime(timeMs), label, value, tag.unit, quality]);
+      yield page.rows.map(({ timeMs, value, quality }) => [
+        formatTime(timeMs),
+        label,
+        value,
+        tag.unit,
+        quality,
+      ]);
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
   }

@@ -27,7 +27,12 @@ import { loadRecentTrends } from './trends.js';
 
 const PREVIEW_DURATION_MS = DAY_MINUTES * MINUTE_MS;
 
-function requireZonedTag({ authorizer }: Services, actor: Actor, tagId: string, permission?: PermissionName): ZonedTag {
+function requireZonedTag(
+  { authorizer }: Services,
+  actor: Actor,
+  tagId: string,
+  permission?: PermissionName,
+): ZonedTag {
   const tag = authorizer.requireTag(actor, tagId, permission);
   return { tag, timeZone: authorizer.requireSite(actor, tag.siteId).timezone };
 }

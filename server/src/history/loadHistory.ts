@@ -22,7 +22,10 @@ const MAX_HOLD_MINUTES = roundUp(MAX_STALE_TIMEOUT_SECONDS / 60, ROLLUP_MINUTES)
 const DEFAULT_WINDOW_READING_COUNT = 10_000;
 
 /** In one snapshot, a reading is in either a batch or a minute row, also while the minute job runs. */
-function readSnapshot<Result>(database: Database, read: (snapshot: Database) => Promise<Result>): Promise<Result> {
+function readSnapshot<Result>(
+  database: Database,
+  read: (snapshot: Database) => Promise<Result>,
+): Promise<Result> {
   return database.transaction().setIsolationLevel('repeatable read').execute(read);
 }
 
@@ -68,7 +71,11 @@ export async function loadBuckets(
   });
 }
 
-async function loadMinuteReadings(database: Database, tagKey: number, range: MinuteRange): Promise<StoredReading[]> {
+async function loadMinuteReadings(
+  database: Database,
+  tagKey: number,
+  range: MinuteRange,
+): Promise<StoredReading[]> {
   return readSnapshot(database, async (snapshot) => {
     const unmovedReadings = (await selectUnmovedReadings(snapshot, [tagKey])).get(tagKey) ?? [];
     const movedReadings = await selectMovedReadings(snapshot, tagKey, range);
@@ -81,7 +88,12 @@ export async function* iterateRawReadings(
   database: Database,
   query: { tagKey: number; range: TimeRange; order?: SortOrder; windowReadingCount?: number },
 ): AsyncGenerator<StoredReading[]> {
-  const { tagKey, range, order = 'asc', windowReadingCount: readingCount = DEFAULT_WINDOW_READING_COUNT } = query;
+  const {
+    tagKey,
+    range,
+    order = 'asc',
+    windowReadingCount: readingCount = DEFAULT_WINDOW_READING_COUNT,
+  } = query;
   let remaining = getMinuteRange(range);
   while (remaining.fromMinute < remaining.toMinute) {
     const { fromMinute, toMinute } = remaining;
@@ -91,7 +103,9 @@ export async function* iterateRawReadings(
         ? { fromMinute, toMinute: lastMinute === undefined ? toMinute : lastMinute + 1 }
         : { fromMinute: lastMinute ?? fromMinute, toMinute };
     remaining =
-      order === 'asc' ? { fromMinute: window.toMinute, toMinute } : { fromMinute, toMinute: window.fromMinute };
+      order === 'asc'
+        ? { fromMinute: window.toMinute, toMinute }
+        : { fromMinute, toMinute: window.fromMinute };
 
     const readings = (await loadMinuteReadings(database, tagKey, window)).filter(
       ({ timeMs }) => timeMs >= range.fromMs && timeMs < range.toMs,

@@ -51,7 +51,10 @@ function limitToKeyRange(keys: readonly RowKey[], minutesPerKey: number): RawBui
 }
 
 /** The stored readings of each key, in the order of `keys`. */
-export async function selectMinutesByKey(database: Database, keys: readonly RowKey[]): Promise<StoredReading[][]> {
+export async function selectMinutesByKey(
+  database: Database,
+  keys: readonly RowKey[],
+): Promise<StoredReading[][]> {
   // `limit 1` keeps this an index lookup per key, whatever the statistics of a new partition say.
   const { rows } = await sql<EncodedMinute | { summary: null }>`
     select keys.epoch_minute, stored.summary, stored.readings
@@ -79,7 +82,10 @@ export async function selectRollupsByKey(
           and epoch_minute >= keys.epoch_minute and epoch_minute < keys.epoch_minute + ${ROLLUP_MINUTES}) as minutes
     from ${unnestKeys(keys)}
     order by keys.position`.execute(database);
-  return rows.map((row) => ({ rollup: decodeSummaries(row.rollup)[0], minutes: decodeSummaries(row.minutes) }));
+  return rows.map((row) => ({
+    rollup: decodeSummaries(row.rollup)[0],
+    minutes: decodeSummaries(row.minutes),
+  }));
 }
 
 export async function upsertMinutes(database: Database, minutes: readonly MinuteRow[]): Promise<void> {
@@ -130,7 +136,10 @@ export async function selectSummaries(
   );
 }
 
-export async function selectTagKeysWithRollups(database: Database, tagKeys: readonly number[]): Promise<Set<number>> {
+export async function selectTagKeysWithRollups(
+  database: Database,
+  tagKeys: readonly number[],
+): Promise<Set<number>> {
   const { rows } = await sql<{ tagKey: number }>`
     select tag_key from unnest(${tagKeys}::integer[]) as tags (tag_key)
     cross join lateral (select from reading_rollups where tag_key = tags.tag_key limit 1) as rollup

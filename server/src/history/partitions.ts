@@ -51,7 +51,10 @@ export async function createPartitions(database: Database, firstDay: number, las
 export async function dropPartitions(database: Database, firstKeptDay: number): Promise<void> {
   const firstKeptName = getPartitionName(firstKeptDay);
   for (const name of await selectPartitionNames(database)) {
-    if (name < firstKeptName) await alterPartitions(database, sql`drop table ${sql.id(PARTITION_SCHEMA, name)}`);
+    if (name < firstKeptName)
+      await alterPartitions(database, sql`drop table ${sql.id(PARTITION_SCHEMA, name)}`);
   }
-  await sql`delete from ${DEFAULT_PARTITION} where epoch_minute < ${firstKeptDay * DAY_MINUTES}`.execute(database);
+  await sql`delete from ${DEFAULT_PARTITION} where epoch_minute < ${firstKeptDay * DAY_MINUTES}`.execute(
+    database,
+  );
 }

@@ -44,12 +44,21 @@ function getRemainder({ from, to, order, cursor }: ReadingsQuery): { range: Time
   return { range, skipCount };
 }
 
-async function loadRawPage({ database }: HistorySource, tag: CatalogTag, query: ReadingsQuery): Promise<ReadingPage> {
+async function loadRawPage(
+  { database }: HistorySource,
+  tag: CatalogTag,
+  query: ReadingsQuery,
+): Promise<ReadingPage> {
   const { order, limit } = query;
   const { range, skipCount } = getRemainder(query);
   const endIndex = skipCount + limit;
   let readings: StoredReading[] = [];
-  const windows = iterateRawReadings(database, { tagKey: tag.key, range, order, windowReadingCount: limit + 1 });
+  const windows = iterateRawReadings(database, {
+    tagKey: tag.key,
+    range,
+    order,
+    windowReadingCount: limit + 1,
+  });
   for await (const windowReadings of windows) {
     readings = readings.concat(windowReadings);
     if (readings.length > endIndex) break;
@@ -89,7 +98,11 @@ async function loadBucketPage(
   };
 }
 
-export function loadReadingPage(source: HistorySource, zonedTag: ZonedTag, query: ReadingsQuery): Promise<ReadingPage> {
+export function loadReadingPage(
+  source: HistorySource,
+  zonedTag: ZonedTag,
+  query: ReadingsQuery,
+): Promise<ReadingPage> {
   const { interval } = query;
   return interval === 'raw'
     ? loadRawPage(source, zonedTag.tag, query)

@@ -1,6 +1,12 @@
 import { BUCKET_DURATIONS_MS, countBuckets, listBucketBoundaries } from './bucketBoundaries.js';
 import { MINUTE_MS, roundDown, roundUp, type TimeRange } from './epochMinutes.js';
-import { type Interval, intervalSchema, MAX_EXPORT_ROW_COUNT, type Report, type Trend } from './historySchemas.js';
+import {
+  type Interval,
+  intervalSchema,
+  MAX_EXPORT_ROW_COUNT,
+  type Report,
+  type Trend,
+} from './historySchemas.js';
 import { iterateRawReadings } from './loadHistory.js';
 import type { HistorySource, ZonedTag } from './readingPages.js';
 import { loadTrends } from './trends.js';
@@ -29,7 +35,10 @@ async function countTagRows(
 }
 
 /** The rows of all tags together. Undefined above the export limit, where counting stops. */
-export async function countRows(source: HistorySource, selection: ReportSelection): Promise<number | undefined> {
+export async function countRows(
+  source: HistorySource,
+  selection: ReportSelection,
+): Promise<number | undefined> {
   let rowCount = 0;
   for (const zonedTag of selection.zonedTags) {
     const tagRowCount = await countTagRows(source, zonedTag, selection, MAX_EXPORT_ROW_COUNT - rowCount);
@@ -40,7 +49,10 @@ export async function countRows(source: HistorySource, selection: ReportSelectio
 }
 
 /** The finest interval that is coarser than the selected one and fits the export limit. */
-export async function findCoarserInterval(source: HistorySource, selection: ReportSelection): Promise<Interval | null> {
+export async function findCoarserInterval(
+  source: HistorySource,
+  selection: ReportSelection,
+): Promise<Interval | null> {
   const intervals = intervalSchema.options;
   for (const interval of intervals.slice(intervals.indexOf(selection.interval) + 1)) {
     if ((await countRows(source, { ...selection, interval })) !== undefined) return interval;
@@ -50,7 +62,8 @@ export async function findCoarserInterval(source: HistorySource, selection: Repo
 
 /** The time that the report's rows cover. For raw rows, it is widened to whole minutes. */
 function getCoveredRange({ range, interval }: ReportSelection, timeZone: string): TimeRange {
-  if (interval === 'raw') return { fromMs: roundDown(range.fromMs, MINUTE_MS), toMs: roundUp(range.toMs, MINUTE_MS) };
+  if (interval === 'raw')
+    return { fromMs: roundDown(range.fromMs, MINUTE_MS), toMs: roundUp(range.toMs, MINUTE_MS) };
   const boundariesMs = listBucketBoundaries(range, BUCKET_DURATIONS_MS[interval], timeZone);
   return { fromMs: boundariesMs[0] ?? range.fromMs, toMs: boundariesMs.at(-1) ?? range.fromMs };
 }
@@ -71,7 +84,12 @@ export async function loadReport(source: HistorySource, selection: ReportSelecti
   const maxRowCount = MAX_EXPORT_ROW_COUNT;
   const rowCount = await countRows(source, selection);
   if (rowCount === undefined) {
-    return { rowCount: null, maxRowCount, fittingInterval: await findCoarserInterval(source, selection), trends: [] };
+    return {
+      rowCount: null,
+      maxRowCount,
+      fittingInterval: await findCoarserInterval(source, selection),
+      trends: [],
+    };
   }
   const trends = await loadReportTrends(source, selection);
   return { rowCount, maxRowCount, fittingInterval: selection.interval, trends };

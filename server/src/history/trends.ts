@@ -23,7 +23,9 @@ export async function loadTrends(
   const nowMs = clock.getTimeMs();
   const boundariesMs = listEvenBoundaries(range, bucketDurationMs);
   const buckets = await loadBuckets(database, { tagKeys: tags.map((tag) => tag.key), boundariesMs, nowMs });
-  return tags.map((tag, index) => describeTrend(tag, buckets[index] ?? [], { range, bucketDurationMs, nowMs }));
+  return tags.map((tag, index) =>
+    describeTrend(tag, buckets[index] ?? [], { range, bucketDurationMs, nowMs }),
+  );
 }
 
 /** The trends that end now. Their last bucket is still open. */
@@ -35,6 +37,9 @@ export function loadRecentTrends(
   const { rangeMinutes, bucketMinutes } = TREND_RESOLUTIONS[trendRange];
   const bucketDurationMs = bucketMinutes * MINUTE_MS;
   const openBucketStartMs = roundDown(source.clock.getTimeMs(), bucketDurationMs);
-  const range = { fromMs: openBucketStartMs - rangeMinutes * MINUTE_MS, toMs: openBucketStartMs + bucketDurationMs };
+  const range = {
+    fromMs: openBucketStartMs - rangeMinutes * MINUTE_MS,
+    toMs: openBucketStartMs + bucketDurationMs,
+  };
   return loadTrends(source, tags, range, bucketDurationMs);
 }
