@@ -1,3 +1,4 @@
+import { auditRoutes } from './audit/auditRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { dashboardRoutes } from './dashboards/dashboardRoutes.js';
 import { gatewayKeyRoutes } from './drivers/httpGateway/gatewayKeyRoutes.js';
@@ -7,6 +8,7 @@ import type { Route } from './http/defineRoute.js';
 import { healthRoutes } from './instance/healthRoutes.js';
 import { plantEditRoutes } from './plant/plantEditRoutes.js';
 import { plantReadRoutes } from './plant/plantReadRoutes.js';
+import { userRoutes } from './users/userRoutes.js';
 
 export const routes: readonly Route[] = [
   ...healthRoutes,
@@ -17,4 +19,6 @@ export const routes: readonly Route[] = [
   ...historyRoutes,
   ...gatewayKeyRoutes,
   ...gatewayRoutes,
+  ...userRoutes,
+  ...auditRoutes,
 ];

@@ -25,6 +25,8 @@ export const auditActionSchema = z
     'widget.deleted',
     'widgets.reordered',
     'thresholds.updated',
+    'communicationRule.updated',
+    'alarmSettings.updated',
     'alarm.acknowledged',
     'alarm.shelved',
     'alarm.unshelved',
