@@ -3,6 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useServices, useSessionState } from '../../app';
 import { DashboardEditorScreen } from '../editors/dashboard/DashboardEditorScreen';
+import { DeviceEditorScreen } from '../editors/plant/DeviceEditorScreen';
+import { SectionEditorScreen } from '../editors/plant/SectionEditorScreen';
+import { SiteEditorScreen } from '../editors/plant/SiteEditorScreen';
+import { TagEditorScreen } from '../editors/plant/TagEditorScreen';
 import { WidgetEditorScreen } from '../editors/widget/WidgetEditorScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SitePickerScreen } from '../screens/sitePicker/SitePickerScreen';
@@ -29,6 +33,10 @@ function SignedInStack(): ReactElement {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name="SitePicker" component={SitePickerScreen} />
         <Stack.Screen name="Site" component={SiteTabs} />
+        <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
+        <Stack.Screen name="SectionEditor" component={SectionEditorScreen} />
+        <Stack.Screen name="DeviceEditor" component={DeviceEditorScreen} />
+        <Stack.Screen name="TagEditor" component={TagEditorScreen} />
         <Stack.Screen name="DashboardEditor" component={DashboardEditorScreen} />
         <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
       </Stack.Navigator>

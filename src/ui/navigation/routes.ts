@@ -22,11 +22,12 @@ export type RootStackParamList = {
   SitePicker: undefined;
   Site: { siteId: string } & Partial<NavigatorScreenParams<SiteTabParamList>>;
   SiteEditor: { siteId?: string } | undefined;
-  SectionEditor: { siteId: string; sectionId?: string };
+  SectionEditor: { siteId: string; sectionId?: string; isDeviceNext?: boolean };
   DeviceDetail: { siteId: string; deviceId: string };
   DeviceEditor: { siteId: string; sectionId: string; deviceId?: string };
   TagEditor: { siteId: string; deviceId: string; tagId?: string };
   TagImport: { siteId: string; deviceId: string };
+  NodeBrowser: { siteId: string; deviceId: string };
   TagDetail: { siteId: string; tagId: string };
   ThresholdEditor: { siteId: string; tagId: string };
   DashboardEditor: { siteId: string };
