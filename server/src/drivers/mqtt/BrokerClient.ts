@@ -5,6 +5,7 @@ import { ErrorWithSubackPacket, MqttClient } from 'mqtt';
 import type { Clock } from '../../runtime/clock.js';
 import { splitIntoChunks } from '../../runtime/collections.js';
 import { DeviceError, type DriverDevice, type Endpoint, type WriteOutcome } from '../driver.js';
+import { PendingRequests } from '../network/PendingRequests.js';
 import { BROKER_CLOSED, BROKER_SILENT, describeBrokerError } from './brokerErrors.js';
 import type { BrokerAddress } from './mqttAddress.js';
 
@@ -35,7 +36,9 @@ export class BrokerClient {
   private readonly socket: net.Socket;
   private readonly client: MqttClient;
   private readonly subscribedTopics = new Set<string>();
-  private readonly pendingRejections = new Set<(error: DeviceError) => void>();
+  private readonly pendingRequests = new PendingRequests(BROKER_SILENT, (cause) =>
+    this.abortConnection(cause),
+  );
   private onConnectionLost: ((cause: string) => void) | undefined;
   private closeCause: string | undefined;
   private idleCheckTimer: NodeJS.Timeout | undefined;
@@ -166,27 +169,16 @@ export class BrokerClient {
   }
 
   /** Rejects with a DeviceError if the connection ends first. A timeout ends the connection. */
-  private awaitResponse<Result>(
+  private async awaitResponse<Result>(
     sendRequest: () => Promise<Result>,
     timeoutMs = RESPONSE_TIMEOUT_MS,
   ): Promise<Result> {
-    if (this.closeCause !== undefined) return Promise.reject(new DeviceError(this.closeCause));
-    return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => this.abortConnection(BROKER_SILENT), timeoutMs);
-      const rejectRequest = (error: DeviceError): void => {
-        clearTimeout(timer);
-        reject(error);
-      };
-      this.pendingRejections.add(rejectRequest);
-      sendRequest().then(
-        (result) => {
-          clearTimeout(timer);
-          this.pendingRejections.delete(rejectRequest);
-          resolve(result);
-        },
-        () => this.abortConnection(BROKER_CLOSED),
-      );
-    });
+    if (this.closeCause !== undefined) throw new DeviceError(this.closeCause);
+    try {
+      return await this.pendingRequests.awaitResponse(sendRequest(), timeoutMs);
+    } catch {
+      throw new DeviceError(this.closeCause ?? BROKER_CLOSED);
+    }
   }
 
   private abortConnection(cause: string): void {
@@ -197,7 +189,7 @@ export class BrokerClient {
     if (this.socket.readyState === 'open') this.socket.resetAndDestroy();
     else this.socket.destroy();
     this.client.end(true);
-    for (const rejectRequest of this.pendingRejections) rejectRequest(new DeviceError(cause));
+    this.pendingRequests.rejectRequests(cause);
     this.onConnectionLost?.(cause);
   }
 }

@@ -108,7 +108,7 @@ export class MqttConnection implements DeviceConnection {
 
     if (message) return describeMessage(tag, message);
     const silenceCause =
-      'No message arrived on this topic in 10 seconds. Check it, or try again as the device sends.';
+      'No message arrived on this topic. Check it, or try again just before the device sends.';
     return { value: null, cause: isRefused ? TOPIC_REFUSED : silenceCause };
   }
 

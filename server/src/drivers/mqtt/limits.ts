@@ -1,6 +1,6 @@
 export const MAX_PAYLOAD_BYTES = 1024 * 1024;
 export const PAYLOAD_TOO_LARGE = 'The message is larger than the limit of 1 MB.';
 
-/** How long a test read waits for the device to publish. */
-export const TEST_READ_TIMEOUT_MS = 10_000;
+/** How long a test read waits for the device to publish. The supervisor allows it 7.5 s in all. */
+export const TEST_READ_TIMEOUT_MS = 6000;
 export const MAX_TEST_READ_FIELD_COUNT = 200;

@@ -2,7 +2,7 @@ import type { CancelTimer, Clock } from '../../../runtime/clock.js';
 
 /** Each request makes the edge node send all of its metrics again, to every host. */
 const MIN_REQUEST_INTERVAL_MS = 2000;
-const BIRTH_TIMEOUT_MS = 6000;
+const BIRTH_TIMEOUT_MS = 5000;
 
 /** Limits the rate of rebirth requests, and reports a birth that does not arrive. */
 export class RebirthScheduler {
