@@ -4,6 +4,8 @@ import { tagValueSchema } from '../telemetry/readingSchemas.js';
 import { levelSchema, severitySchema } from './thresholdSchemas.js';
 
 export const alarmStateSchema = z.enum(['active', 'acknowledged', 'cleared']).meta({ id: 'AlarmState' });
+export type AlarmState = z.infer<typeof alarmStateSchema>;
+
 export const alarmKindSchema = z
   .enum(['limit', 'state', 'deviation', 'communication', 'pulseReset'])
   .meta({ id: 'AlarmKind' });
@@ -23,7 +25,10 @@ export const alarmSchema = z
     severity: severitySchema,
     value: tagValueSchema.nullable(),
     limit: z.number().nullable(),
+    summary: z.string().describe('For the user, such as “High · 6.3 bar, limit 6”'),
     state: alarmStateSchema,
+    isOpen: z.boolean().describe('Uncleared, shelved, or the latest of its rule to clear unacknowledged'),
+    earlierCount: z.int().describe('Earlier alarms of this rule that cleared unacknowledged. They are acknowledged with this one'),
     raisedAt: timeSchema,
     ackBy: idSchema.nullable(),
     ackByName: z.string().nullable(),
@@ -32,9 +37,9 @@ export const alarmSchema = z
     clearedAt: timeSchema.nullable(),
     clearReason: z.string().nullable(),
     shelvedUntil: timeSchema.nullable(),
+    shelvedByName: z.string().nullable(),
     shelveReason: z.string().nullable(),
   })
-  .describe('An alarm is open until it is both cleared and acknowledged')
   .meta({ id: 'Alarm' });
 export type Alarm = z.infer<typeof alarmSchema>;
 

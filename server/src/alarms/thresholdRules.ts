@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { FieldErrors } from '../http/ApiError.js';
+import { LEVEL_NAMES } from './alarmSummaries.js';
 import { type Level, levelSchema } from './thresholdSchemas.js';
 
 interface ThresholdValues {
@@ -7,8 +8,6 @@ interface ThresholdValues {
   readonly limit: number;
   readonly deadband: number;
 }
-
-const LEVEL_NAMES: Record<Level, string> = { LL: 'Low-low', L: 'Low', H: 'High', HH: 'High-high' };
 
 /**
  * Checks LL < L < H < HH, and that every deadband is below the smallest gap between two set levels.

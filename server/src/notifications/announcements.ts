@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns';
+import { type AlarmRecord, isAlarmCritical } from '../alarms/alarmRecord.js';
+import { summarizeLimit } from '../alarms/alarmSummaries.js';
+import type { CatalogSite, CatalogTag } from '../plant/catalogTypes.js';
+import type { Announcement, Occasion } from './deliveryRules.js';
+import { FLOOD_ALARM_COUNT, FLOOD_WINDOW_MINUTES } from './floodRules.js';
+
+const SEVERITY_TITLES = { info: 'Info', warning: 'Warning', critical: 'Critical' } as const;
+const OCCASION_TITLES = { unshelved: 'Back from the shelf', repeated: 'Still not acknowledged', escalated: 'Escalated' } as const;
+
+export interface Crossing {
+  readonly side: 'above' | 'below';
+  readonly value: number;
+  readonly limit: number;
+  readonly timeMs: number;
+}
+
+/** A notification may arrive late, so its text states the time. */
+function formatSiteTime(site: CatalogSite, timeMs: number): string {
+  return format(new TZDate(timeMs, site.timezone), 'd MMM HH:mm');
+}
+
+/** False once the alarm has been shelved, or a reminder has been answered. */
+export function isStillRelevant(record: AlarmRecord, occasion: Announcement['occasion']): boolean {
+  return !record.shelvedUntil && (occasion === 'raised' || !record.ackAt);
+}
+
+export function createAlarmAnnouncement(record: AlarmRecord, site: CatalogSite, occasion: Occasion): Announcement {
+  const { siteId, sectionId, deviceId, sourceName, sectionName, summary } = record;
+  const isCritical = isAlarmCritical(record);
+  const prefix = occasion === 'raised' ? SEVERITY_TITLES[isCritical ? 'critical' : record.severity] : OCCASION_TITLES[occasion];
+  const lines = [summary, `${site.name} › ${sectionName} · ${formatSiteTime(site, record.raisedAt.getTime())}`];
+  if (occasion === 'escalated') lines.push('Nobody has acknowledged this critical alarm.');
+  if (record.clearedAt) lines.push('It has since cleared.');
+  const ids = { id: randomUUID(), siteId, deviceId, tagId: record.tagId ?? undefined, alarmId: record.id };
+  const notification = { ...ids, title: `${prefix}: ${sourceName}`, body: lines.join('\n'), isCritical };
+  return { notification, scope: { siteId, sectionId }, occasion };
+}
+
+export function createCrossingAnnouncement(tag: CatalogTag, site: CatalogSite, crossing: Crossing): Announcement {
+  const { siteId, sectionId, deviceId } = tag;
+  const summary = summarizeLimit(tag, crossing.side === 'above' ? 'Above' : 'Below', crossing.value, crossing.limit);
+  const notification = {
+    id: randomUUID(),
+    title: `Your limit: ${tag.name}`,
+    body: `${summary}\n${site.name} · ${formatSiteTime(site, crossing.timeMs)}`,
+    isCritical: false,
+    siteId,
+    deviceId,
+    tagId: tag.id,
+  };
+  return { notification, scope: { siteId, sectionId }, occasion: 'personalLimit' };
+}
+
+export function createFloodAnnouncement({ scope }: Announcement): Announcement {
+  const notification = {
+    id: randomUUID(),
+    title: `More than ${FLOOD_ALARM_COUNT} alarms in ${FLOOD_WINDOW_MINUTES} minutes`,
+    body: 'Open Alarms to see them all. Until this passes, only critical alarms are sent one by one.',
+    isCritical: false,
+    siteId: scope.siteId,
+  };
+  return { notification, scope, occasion: 'flood' };
+}
