@@ -28,7 +28,9 @@ export class FakePushSender implements PushSender {
 
   send(userId: string, title: string, body: string, critical: boolean, ids?: PushIds): Promise<void> {
     if (this.failure) return Promise.reject(this.failure);
-    const tokens = [...this.userIdsByToken].filter(([, ownerId]) => ownerId === userId).map(([token]) => token);
+    const tokens = [...this.userIdsByToken]
+      .filter(([, ownerId]) => ownerId === userId)
+      .map(([token]) => token);
     const push = { userId, tokens, title, body, critical, ...ids };
     this.sentPushes.push(push);
     this.onSend?.(push);

@@ -9,7 +9,12 @@ import type { Telemetry } from '../telemetry/Telemetry.js';
 import { type AlarmSource, getSourceKey } from './alarmRecord.js';
 import type { AlarmStore } from './AlarmStore.js';
 import { PULSE_RESET_SUMMARY } from './alarmSummaries.js';
-import { type Condition, createCommunicationConditions, createTagConditions, createTagSource } from './conditions.js';
+import {
+  type Condition,
+  createCommunicationConditions,
+  createTagConditions,
+  createTagSource,
+} from './conditions.js';
 import { type MonitoredRule, RuleIndex } from './RuleIndex.js';
 import type { AlarmDetails, Transition } from './transitions.js';
 
@@ -44,7 +49,9 @@ export class AlarmMonitor {
     this.removeListeners = [
       events.on('liveReadings', (readings) => this.evaluateReadings(readings)),
       events.on('deviceStatusChanged', ({ device }) => {
-        this.evaluateRules(this.rules.listDeviceRules(device.id).filter(({ condition }) => !condition.source.tagId));
+        this.evaluateRules(
+          this.rules.listDeviceRules(device.id).filter(({ condition }) => !condition.source.tagId),
+        );
       }),
       events.on('catalogChanged', ({ deviceIds }) => this.applyCatalogChange(deviceIds)),
     ];
@@ -59,7 +66,13 @@ export class AlarmMonitor {
     const source = createTagSource(tag, 'pulseReset');
     if (this.pulseResetSources.has(getSourceKey(source))) return;
     this.pulseResetSources.set(getSourceKey(source), source);
-    const details = { sourceName: tag.name, unit: tag.unit, value: null, limit: null, summary: PULSE_RESET_SUMMARY };
+    const details = {
+      sourceName: tag.name,
+      unit: tag.unit,
+      value: null,
+      limit: null,
+      summary: PULSE_RESET_SUMMARY,
+    };
     this.addRaise(source, { ...details, severity: 'critical' });
     this.submitTransitions();
   }
@@ -139,11 +152,16 @@ export class AlarmMonitor {
     // Every removal precedes the evaluation, because a moved tag's old alarm must clear before its new one raises.
     for (const deviceId of affectedIds) this.rebuildDeviceRules(deviceId);
     this.clearRemovedPulseResetAlarms();
-    this.evaluateRules(affectedIds.flatMap((deviceId) => this.rules.listDeviceRules(deviceId)), EDIT_REASON);
+    this.evaluateRules(
+      affectedIds.flatMap((deviceId) => this.rules.listDeviceRules(deviceId)),
+      EDIT_REASON,
+    );
   }
 
   private rebuildDeviceRules(deviceId: string): void {
-    const previousRules = new Map(this.rules.removeDeviceRules(deviceId).map((rule) => [rule.sourceKey, rule]));
+    const previousRules = new Map(
+      this.rules.removeDeviceRules(deviceId).map((rule) => [rule.sourceKey, rule]),
+    );
     const rules = this.createConditions(deviceId).map((condition): MonitoredRule => {
       const sourceKey = getSourceKey(condition.source);
       const previous = previousRules.get(sourceKey);
@@ -156,7 +174,8 @@ export class AlarmMonitor {
 
     for (const removed of previousRules.values()) {
       this.resetDelay(removed);
-      if (removed.isRaised) this.addClearance(removed.sourceKey, this.describeRemoval(removed.condition.source));
+      if (removed.isRaised)
+        this.addClearance(removed.sourceKey, this.describeRemoval(removed.condition.source));
     }
   }
 
@@ -164,18 +183,24 @@ export class AlarmMonitor {
     const { catalog, deviceStatuses, telemetry } = this.dependencies;
     const device = catalog.getDevice(deviceId);
     if (!device) return [];
-    const tagConditions = device.tags.flatMap((tag) => createTagConditions(tag, (tagId) => catalog.getTag(tagId)));
+    const tagConditions = device.tags.flatMap((tag) =>
+      createTagConditions(tag, (tagId) => catalog.getTag(tagId)),
+    );
     for (const condition of tagConditions) {
       for (const reading of condition.inputTags.flatMap((tag) => telemetry.getLatestReading(tag) ?? [])) {
         condition.recordReading?.(reading);
       }
     }
-    return [...createCommunicationConditions(device, () => deviceStatuses.getStatus(deviceId)), ...tagConditions];
+    return [
+      ...createCommunicationConditions(device, () => deviceStatuses.getStatus(deviceId)),
+      ...tagConditions,
+    ];
   }
 
   private clearRemovedPulseResetAlarms(): void {
     for (const [sourceKey, source] of this.pulseResetSources) {
-      if (source.tagId && this.dependencies.catalog.getTag(source.tagId)?.sectionId === source.sectionId) continue;
+      if (source.tagId && this.dependencies.catalog.getTag(source.tagId)?.sectionId === source.sectionId)
+        continue;
       this.pulseResetSources.delete(sourceKey);
       this.addClearance(sourceKey, this.describeRemoval(source));
     }
@@ -194,7 +219,13 @@ export class AlarmMonitor {
   private addRaise(source: AlarmSource, details: AlarmDetails): void {
     const { catalog, clock } = this.dependencies;
     const sectionName = catalog.getSection(source.sectionId)?.name ?? '';
-    const alarm = { ...source, ...details, id: randomUUID(), sectionName, raisedAt: new Date(clock.getTimeMs()) };
+    const alarm = {
+      ...source,
+      ...details,
+      id: randomUUID(),
+      sectionName,
+      raisedAt: new Date(clock.getTimeMs()),
+    };
     this.transitions.push({ type: 'raise', alarm });
   }
 

@@ -2,7 +2,13 @@ import type { Actor } from '../access/permissions.js';
 import { ApiError } from '../http/ApiError.js';
 import type { CatalogTag } from '../plant/catalogTypes.js';
 import { PeriodicTask } from '../runtime/PeriodicTask.js';
-import { acknowledgeSupersededAlarms, removeShelves, writeAcknowledgements, writeReminders, writeShelf } from './alarmActions.js';
+import {
+  acknowledgeSupersededAlarms,
+  removeShelves,
+  writeAcknowledgements,
+  writeReminders,
+  writeShelf,
+} from './alarmActions.js';
 import { AlarmMonitor, type AlarmMonitorDependencies } from './AlarmMonitor.js';
 import { type AlarmRecord, getSourceKey } from './alarmRecord.js';
 import type { Alarm } from './alarmSchemas.js';
@@ -61,23 +67,32 @@ export class AlarmService {
 
   async acknowledgeAlarms(actor: Actor, alarmIds: readonly string[], note: string | null): Promise<void> {
     const acknowledgement = { actor, note, ackAt: this.getCurrentDate() };
-    await this.store.updateAlarms((transaction) => writeAcknowledgements(transaction, alarmIds, acknowledgement));
+    await this.store.updateAlarms((transaction) =>
+      writeAcknowledgements(transaction, alarmIds, acknowledgement),
+    );
     await acknowledgeSupersededAlarms(this.dependencies.database, alarmIds, acknowledgement);
   }
 
   /** Shelves the rule that raised `target`. */
-  shelveAlarm(actor: Actor, target: AlarmRecord, shelf: { durationMinutes: number; reason: string }): Promise<void> {
+  shelveAlarm(
+    actor: Actor,
+    target: AlarmRecord,
+    shelf: { durationMinutes: number; reason: string },
+  ): Promise<void> {
     const shelvedUntil = new Date(this.dependencies.clock.getTimeMs() + shelf.durationMinutes * 60_000);
     return this.store.updateAlarms((transaction) => {
       const alarmIds = listIds(this.store.openAlarms.listSourceRecords(getSourceKey(target)));
-      if (alarmIds.length === 0) throw new ApiError(409, 'alarmClosed', 'This alarm has ended, so it can’t be shelved.');
+      if (alarmIds.length === 0)
+        throw new ApiError(409, 'alarmClosed', 'This alarm has ended, so it can’t be shelved.');
       return writeShelf(transaction, target, alarmIds, { actor, shelvedUntil, reason: shelf.reason });
     });
   }
 
   unshelveAlarm(actor: Actor, target: AlarmRecord): Promise<void> {
     return this.store.updateAlarms((transaction) => {
-      const shelved = this.store.openAlarms.listSourceRecords(getSourceKey(target)).filter(({ shelvedUntil }) => shelvedUntil);
+      const shelved = this.store.openAlarms
+        .listSourceRecords(getSourceKey(target))
+        .filter(({ shelvedUntil }) => shelvedUntil);
       return removeShelves(transaction, listIds(shelved), { actor, now: this.getCurrentDate() });
     });
   }
@@ -89,7 +104,9 @@ export class AlarmService {
     const listExpired = (): AlarmRecord[] =>
       this.store.openAlarms.listRecords().filter((record) => hasShelfExpired(record, now.getTime()));
     if (listExpired().length === 0) return;
-    await this.store.updateAlarms((transaction) => removeShelves(transaction, listIds(listExpired()), { actor: null, now }));
+    await this.store.updateAlarms((transaction) =>
+      removeShelves(transaction, listIds(listExpired()), { actor: null, now }),
+    );
   }
 
   private async sendDueReminders(): Promise<void> {
@@ -102,7 +119,8 @@ export class AlarmService {
           .listRecords()
           .filter((record) => getDueReminder(record, getSettings(record.siteId), clock.getTimeMs()) === stage)
           .filter((record) => catalog.getSection(record.sectionId));
-      if (listDue().length > 0) await this.store.updateAlarms((transaction) => writeReminders(transaction, listDue(), stage));
+      if (listDue().length > 0)
+        await this.store.updateAlarms((transaction) => writeReminders(transaction, listDue(), stage));
     }
   }
 

@@ -6,10 +6,20 @@ import type { Clock } from '../runtime/clock.js';
 import type { Logger } from '../runtime/logger.js';
 import { SerialQueue } from '../runtime/SerialQueue.js';
 import type { ServerEvents } from '../serverEvents.js';
-import { insertAlarmRecords, selectAlarmRecords, selectOpenAlarmRecords, updateAlarmRecords } from './alarmQueries.js';
+import {
+  insertAlarmRecords,
+  selectAlarmRecords,
+  selectOpenAlarmRecords,
+  updateAlarmRecords,
+} from './alarmQueries.js';
 import { getSourceKey } from './alarmRecord.js';
 import { OpenAlarms } from './OpenAlarms.js';
-import { type AlarmChange, planTransitions, type TransitionGroup, type TransitionPlan } from './transitions.js';
+import {
+  type AlarmChange,
+  planTransitions,
+  type TransitionGroup,
+  type TransitionPlan,
+} from './transitions.js';
 
 const MAX_BATCH_GROUP_COUNT = 1000;
 export const MAX_QUEUED_GROUP_COUNT = 50_000;
@@ -23,13 +33,28 @@ export interface AlarmStoreDependencies {
   logger: Logger;
 }
 
-async function writePlan(transaction: Database, { changes, announcedAlarmIds }: TransitionPlan): Promise<void> {
-  const newIds = new Set(changes.filter(({ type }) => type === 'alarm.raised').map(({ record }) => record.id));
+async function writePlan(
+  transaction: Database,
+  { changes, announcedAlarmIds }: TransitionPlan,
+): Promise<void> {
+  const newIds = new Set(
+    changes.filter(({ type }) => type === 'alarm.raised').map(({ record }) => record.id),
+  );
   const finalRecords = [...new Map(changes.map(({ record }) => [record.id, record])).values()];
   // Updates first: an alarm must be cleared before the unique index admits its rule's next one.
-  await updateAlarmRecords(transaction, finalRecords.filter(({ id }) => !newIds.has(id)));
-  const insertedIds = await insertAlarmRecords(transaction, finalRecords.filter(({ id }) => newIds.has(id)));
-  await enqueueAlarmAnnouncement(transaction, 'raised', announcedAlarmIds.filter((id) => insertedIds.has(id)));
+  await updateAlarmRecords(
+    transaction,
+    finalRecords.filter(({ id }) => !newIds.has(id)),
+  );
+  const insertedIds = await insertAlarmRecords(
+    transaction,
+    finalRecords.filter(({ id }) => newIds.has(id)),
+  );
+  await enqueueAlarmAnnouncement(
+    transaction,
+    'raised',
+    announcedAlarmIds.filter((id) => insertedIds.has(id)),
+  );
 }
 
 /** The only writer of open alarms. Each change is stored, then applied to memory, then emitted, in order. */
@@ -48,7 +73,8 @@ export class AlarmStore {
   constructor(private readonly dependencies: AlarmStoreDependencies) {}
 
   async start(): Promise<void> {
-    for (const record of await selectOpenAlarmRecords(this.dependencies.database)) this.openAlarms.applyRecord(record);
+    for (const record of await selectOpenAlarmRecords(this.dependencies.database))
+      this.openAlarms.applyRecord(record);
   }
 
   async stop(): Promise<void> {
@@ -61,7 +87,10 @@ export class AlarmStore {
       });
     } catch (error) {
       const lostGroupCount = this.currentBatch.length + this.queuedGroups.length;
-      this.dependencies.logger.error({ err: error, lostGroupCount }, 'Stopped with unstored alarm transitions');
+      this.dependencies.logger.error(
+        { err: error, lostGroupCount },
+        'Stopped with unstored alarm transitions',
+      );
     }
   }
 
@@ -116,13 +145,17 @@ export class AlarmStore {
     }
     this.isFlushScheduled = false;
     if (this.isFailing) this.scheduleFlush(RETRY_DELAY_MS);
-    else if (this.queuedGroups.length + this.currentBatch.length + this.staleAlarmIds.length > 0) this.scheduleFlush(0);
+    else if (this.queuedGroups.length + this.currentBatch.length + this.staleAlarmIds.length > 0)
+      this.scheduleFlush(0);
   }
 
   private async storeNextBatch(): Promise<void> {
     await this.reloadStaleAlarms();
-    if (this.currentBatch.length === 0) this.currentBatch = this.queuedGroups.splice(0, MAX_BATCH_GROUP_COUNT);
-    const plan = planTransitions(this.currentBatch, (sourceKey) => this.openAlarms.listSourceRecords(sourceKey));
+    if (this.currentBatch.length === 0)
+      this.currentBatch = this.queuedGroups.splice(0, MAX_BATCH_GROUP_COUNT);
+    const plan = planTransitions(this.currentBatch, (sourceKey) =>
+      this.openAlarms.listSourceRecords(sourceKey),
+    );
     if (plan.changes.length > 0) {
       await this.dependencies.database.transaction().execute((transaction) => writePlan(transaction, plan));
     }
@@ -145,8 +178,12 @@ export class AlarmStore {
   private clearQueuedAlarms(): void {
     const clearedAt = new Date(this.dependencies.clock.getTimeMs());
     const reason = 'The server stopped watching the plant';
-    const raises = [...this.currentBatch, ...this.queuedGroups].flat().filter((transition) => transition.type === 'raise');
+    const raises = [...this.currentBatch, ...this.queuedGroups]
+      .flat()
+      .filter((transition) => transition.type === 'raise');
     const sourceKeys = new Set(raises.map(({ alarm }) => getSourceKey(alarm)));
-    this.queuedGroups.push([...sourceKeys].map((sourceKey) => ({ type: 'clear', sourceKey, clearedAt, reason })));
+    this.queuedGroups.push(
+      [...sourceKeys].map((sourceKey) => ({ type: 'clear', sourceKey, clearedAt, reason })),
+    );
   }
 }

@@ -42,7 +42,8 @@ export class RuleIndex {
   addDeviceRules(deviceId: string, rules: readonly MonitoredRule[]): void {
     this.rulesByDeviceId.set(deviceId, rules);
     for (const rule of rules) {
-      for (const { key } of rule.condition.inputTags) this.rulesByTagKey.set(key, [...this.listTagRules(key), rule]);
+      for (const { key } of rule.condition.inputTags)
+        this.rulesByTagKey.set(key, [...this.listTagRules(key), rule]);
     }
   }
 
@@ -52,7 +53,10 @@ export class RuleIndex {
     this.rulesByDeviceId.delete(deviceId);
     for (const rule of rules) {
       for (const { key } of rule.condition.inputTags) {
-        this.rulesByTagKey.set(key, this.listTagRules(key).filter((other) => other !== rule));
+        this.rulesByTagKey.set(
+          key,
+          this.listTagRules(key).filter((other) => other !== rule),
+        );
       }
     }
     return rules;

@@ -21,12 +21,21 @@ export interface Shelf {
   reason: string;
 }
 
-function createAuditEntry(actor: Actor | null, action: AuditAction, record: AlarmRecord, after?: object): NewAuditEntry {
+function createAuditEntry(
+  actor: Actor | null,
+  action: AuditAction,
+  record: AlarmRecord,
+  after?: object,
+): NewAuditEntry {
   const target = { id: record.id, name: record.sourceName };
   return { actor, scope: record, action, target, after: { summary: record.summary, ...after } };
 }
 
-function getAcknowledgementColumns({ actor, ackAt, note }: Acknowledgement): Pick<AlarmRecord, 'ackBy' | 'ackByName' | 'ackAt' | 'ackNote'> {
+function getAcknowledgementColumns({
+  actor,
+  ackAt,
+  note,
+}: Acknowledgement): Pick<AlarmRecord, 'ackBy' | 'ackByName' | 'ackAt' | 'ackNote'> {
   return { ackBy: actor.userId, ackByName: actor.displayName, ackAt, ackNote: note };
 }
 
@@ -87,7 +96,9 @@ export async function writeShelf(
     .set({ shelvedUntil, shelvedByName: actor.displayName, shelveReason: reason })
     .where(hasAlarmId(alarmIds))
     .execute();
-  await writeAuditEntries(transaction, [createAuditEntry(actor, 'alarm.shelved', target, { shelvedUntil, reason })]);
+  await writeAuditEntries(transaction, [
+    createAuditEntry(actor, 'alarm.shelved', target, { shelvedUntil, reason }),
+  ]);
   return alarmIds;
 }
 
@@ -104,10 +115,17 @@ export async function removeShelves(
     .where(hasAlarmId(alarmIds))
     .execute();
   const records = await selectAlarmRecords(transaction, alarmIds);
-  await writeAuditEntries(transaction, records.map((record) => createAuditEntry(actor, 'alarm.unshelved', record)));
+  await writeAuditEntries(
+    transaction,
+    records.map((record) => createAuditEntry(actor, 'alarm.unshelved', record)),
+  );
 
   const announced = filterAnnouncedAlarms(records.filter(({ ackAt, clearedAt }) => !ackAt && !clearedAt));
-  await enqueueAlarmAnnouncement(transaction, 'unshelved', announced.map(({ id }) => id));
+  await enqueueAlarmAnnouncement(
+    transaction,
+    'unshelved',
+    announced.map(({ id }) => id),
+  );
   return alarmIds;
 }
 
@@ -119,6 +137,10 @@ export async function writeReminders(
   const alarmIds = records.map(({ id }) => id);
   if (alarmIds.length === 0) return [];
   await transaction.updateTable('alarms').set({ reminderStage: stage }).where(hasAlarmId(alarmIds)).execute();
-  await enqueueAlarmAnnouncement(transaction, stage, filterAnnouncedAlarms(records).map(({ id }) => id));
+  await enqueueAlarmAnnouncement(
+    transaction,
+    stage,
+    filterAnnouncedAlarms(records).map(({ id }) => id),
+  );
   return alarmIds;
 }

@@ -31,7 +31,11 @@ export async function resolveAlarmFilter(
   const sections =
     siteIds.length === 0
       ? []
-      : await database.selectFrom('sections').select(['id as sectionId', 'siteId']).where('siteId', 'in', siteIds).execute();
+      : await database
+          .selectFrom('sections')
+          .select(['id as sectionId', 'siteId'])
+          .where('siteId', 'in', siteIds)
+          .execute();
   return {
     sectionIds: sections
       .filter((section) => isPermitted(principal, section))

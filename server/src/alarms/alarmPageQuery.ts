@@ -26,21 +26,33 @@ export interface AlarmPage {
 }
 
 /** The narrowest indexed column that the filter names, and a query for its permitted values. */
-function getOwners({ sectionIds, deviceIds, tagIds }: AlarmFilter): { column: string; ids: RawBuilder<unknown> } {
+function getOwners({ sectionIds, deviceIds, tagIds }: AlarmFilter): {
+  column: string;
+  ids: RawBuilder<unknown>;
+} {
   if (!deviceIds && !tagIds) return { column: 'section_id', ids: sql`select unnest(${sectionIds}::uuid[])` };
   const deviceCondition = deviceIds ? sql`and id = any(${deviceIds})` : sql``;
   const devices = sql`select id from devices where section_id = any(${sectionIds}) ${deviceCondition}`;
   if (!tagIds) return { column: 'device_id', ids: devices };
-  return { column: 'tag_id', ids: sql`select id from tags where id = any(${tagIds}) and device_id in (${devices})` };
+  return {
+    column: 'tag_id',
+    ids: sql`select id from tags where id = any(${tagIds}) and device_id in (${devices})`,
+  };
 }
 
 /**
  * Selects the sort keys of the newest `rowCount` alarms. It reads at most that many index entries per owner,
  * severity and state, so the cost does not depend on the table's size or on how rare the matches are.
  */
-function createKeyQuery(filter: AlarmFilter, cursor: string | undefined, rowCount: number): RawBuilder<unknown> {
+function createKeyQuery(
+  filter: AlarmFilter,
+  cursor: string | undefined,
+  rowCount: number,
+): RawBuilder<unknown> {
   const owners = getOwners(filter);
-  const conditions = [sql`${sql.ref(owners.column)} = owners.id and severity = severities.name and state = states.name`];
+  const conditions = [
+    sql`${sql.ref(owners.column)} = owners.id and severity = severities.name and state = states.name`,
+  ];
   if (owners.column !== 'section_id') conditions.push(sql`section_id = any(${filter.sectionIds})`);
   if (filter.fromMs !== undefined) conditions.push(sql`raised_at >= ${new Date(filter.fromMs)}`);
   if (filter.toMs !== undefined) conditions.push(sql`raised_at < ${new Date(filter.toMs)}`);
@@ -78,7 +90,11 @@ export async function selectAlarmPage(
 }
 
 /** Stops counting at `maxCount`. */
-export async function countMatchingAlarms(database: Database, filter: AlarmFilter, maxCount: number): Promise<number> {
+export async function countMatchingAlarms(
+  database: Database,
+  filter: AlarmFilter,
+  maxCount: number,
+): Promise<number> {
   const { rows } = await sql<{ count: number }>`
     select count(*)::int as count from (${createKeyQuery(filter, undefined, maxCount)}) as page
   `.execute(database);

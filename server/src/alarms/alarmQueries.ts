@@ -13,8 +13,16 @@ export function hasAlarmId(alarmIds: readonly string[]): RawBuilder<SqlBool> {
   return sql`alarms.id = any(${alarmIds})`;
 }
 
-export async function selectAlarmRecords(database: Database, alarmIds: readonly string[]): Promise<AlarmRecord[]> {
-  const rows = await database.selectFrom('alarms').selectAll().where(hasAlarmId(alarmIds)).orderBy('sequence').execute();
+export async function selectAlarmRecords(
+  database: Database,
+  alarmIds: readonly string[],
+): Promise<AlarmRecord[]> {
+  const rows = await database
+    .selectFrom('alarms')
+    .selectAll()
+    .where(hasAlarmId(alarmIds))
+    .orderBy('sequence')
+    .execute();
   return rows.map(toAlarmRecord);
 }
 
@@ -24,7 +32,9 @@ export async function selectOpenAlarmRecords(database: Database): Promise<AlarmR
     .selectFrom('alarms')
     .innerJoin('sections', 'sections.id', 'alarms.sectionId')
     .selectAll('alarms')
-    .where(sql<SqlBool>`(cleared_at is null or shelved_until is not null or (ack_at is null and not is_superseded))`)
+    .where(
+      sql<SqlBool>`(cleared_at is null or shelved_until is not null or (ack_at is null and not is_superseded))`,
+    )
     .where((where) => where('sections.archivedAt', 'is', null).or('clearedAt', 'is', null))
     .orderBy('sequence')
     .execute();
@@ -66,7 +76,10 @@ const TRANSITION_COLUMNS = sql`
   is_superseded, earlier_count, unacknowledged_since, reminder_stage`;
 
 /** Skips the alarms that are stored already, and gives the ids of the others. */
-export async function insertAlarmRecords(transaction: Database, records: readonly AlarmRecord[]): Promise<Set<string>> {
+export async function insertAlarmRecords(
+  transaction: Database,
+  records: readonly AlarmRecord[],
+): Promise<Set<string>> {
   if (records.length === 0) return new Set();
   const columns = sql`
     id, site_id, section_id, section_name, device_id, tag_id, source_name, unit,
@@ -79,7 +92,10 @@ export async function insertAlarmRecords(transaction: Database, records: readonl
 }
 
 /** Writes the columns that a transition changes. */
-export async function updateAlarmRecords(transaction: Database, records: readonly AlarmRecord[]): Promise<void> {
+export async function updateAlarmRecords(
+  transaction: Database,
+  records: readonly AlarmRecord[],
+): Promise<void> {
   if (records.length === 0) return;
   await sql`
     update alarms

@@ -17,7 +17,12 @@ const MAX_ACKNOWLEDGED_ALARM_COUNT = 1000;
 const alarmParamsSchema = z.object({ alarmId: idSchema });
 const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
-async function requireAlarm(services: Services, actor: Actor, alarmId: string, permission?: PermissionName): Promise<AlarmRecord> {
+async function requireAlarm(
+  services: Services,
+  actor: Actor,
+  alarmId: string,
+  permission?: PermissionName,
+): Promise<AlarmRecord> {
   const [record] = await selectAlarmRecords(services.database, [alarmId]);
   return requireScope(actor, record, 'alarm', permission);
 }
@@ -65,7 +70,8 @@ export const alarmRoutes = [
     async handle({ actor, body, services }) {
       const records = await selectAlarmRecords(services.database, body.alarmIds);
       const recordsById = new Map(records.map((record) => [record.id, record]));
-      for (const alarmId of body.alarmIds) requireScope(actor, recordsById.get(alarmId), 'alarm', 'canOperate');
+      for (const alarmId of body.alarmIds)
+        requireScope(actor, recordsById.get(alarmId), 'alarm', 'canOperate');
       await services.alarms.acknowledgeAlarms(actor, body.alarmIds, body.note || null);
     },
   }),

@@ -28,7 +28,10 @@ export const alarmRuleRoutes = [
     params: tagParamsSchema,
     body: z.object({
       thresholds: z.array(thresholdInputSchema).max(levelSchema.options.length),
-      alarmRule: z.union([alarmRuleSchema, z.null()]).optional().describe('Omitted keeps the rule; null removes it'),
+      alarmRule: z
+        .union([alarmRuleSchema, z.null()])
+        .optional()
+        .describe('Omitted keeps the rule; null removes it'),
       version: versionSchema.optional().describe('The tag’s version. The answer is 409 if it has changed'),
     }),
     result: tagSchema,
@@ -54,7 +57,10 @@ export const alarmRuleRoutes = [
     params: deviceParamsSchema,
     result: versionedCommunicationRuleSchema,
     handle({ actor, params, services }) {
-      const { communicationRule = DEFAULT_COMMUNICATION_RULE, version } = services.authorizer.requireDevice(actor, params.deviceId);
+      const { communicationRule = DEFAULT_COMMUNICATION_RULE, version } = services.authorizer.requireDevice(
+        actor,
+        params.deviceId,
+      );
       return { ...communicationRule, version };
     },
   }),
@@ -118,7 +124,12 @@ export const alarmRuleRoutes = [
       const settings = { ...times, version: version + 1 };
       await services.database.transaction().execute(async (transaction) => {
         // Serialises concurrent edits, also while the site has no settings row yet.
-        await transaction.selectFrom('sites').select('id').where('id', '=', site.id).forNoKeyUpdate().execute();
+        await transaction
+          .selectFrom('sites')
+          .select('id')
+          .where('id', '=', site.id)
+          .forNoKeyUpdate()
+          .execute();
         const getSettings = await selectAlarmSettings(transaction);
         const { version: storedVersion, ...before } = getSettings(site.id);
         if (storedVersion !== version) throw createVersionConflictError('setting');
@@ -128,7 +139,14 @@ export const alarmRuleRoutes = [
           .onConflict((conflict) => conflict.column('siteId').doUpdateSet(settings))
           .execute();
         const scope = { siteId: site.id, sectionId: null };
-        await writeAuditEntry(transaction, { actor, scope, action: 'alarmSettings.updated', target: site, before, after: times });
+        await writeAuditEntry(transaction, {
+          actor,
+          scope,
+          action: 'alarmSettings.updated',
+          target: site,
+          before,
+          after: times,
+        });
       });
       return settings;
     },

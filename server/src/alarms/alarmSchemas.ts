@@ -28,7 +28,11 @@ export const alarmSchema = z
     summary: z.string().describe('For the user, such as “High · 6.3 bar, limit 6”'),
     state: alarmStateSchema,
     isOpen: z.boolean().describe('Uncleared, shelved, or the latest of its rule to clear unacknowledged'),
-    earlierCount: z.int().describe('Earlier alarms of this rule that cleared unacknowledged. They are acknowledged with this one'),
+    earlierCount: z
+      .int()
+      .describe(
+        'Earlier alarms of this rule that cleared unacknowledged. They are acknowledged with this one',
+      ),
     raisedAt: timeSchema,
     ackBy: idSchema.nullable(),
     ackByName: z.string().nullable(),

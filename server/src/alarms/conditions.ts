@@ -2,7 +2,13 @@ import Big from 'big.js';
 import type { CatalogDevice, CatalogTag } from '../plant/catalogTypes.js';
 import { type DeviceStatus, getCurrentQuality, type Reading } from '../telemetry/reading.js';
 import type { AlarmRecord, AlarmSource } from './alarmRecord.js';
-import { LEVEL_NAMES, summarizeDeviation, summarizeLimit, summarizeOffline, summarizeState } from './alarmSummaries.js';
+import {
+  LEVEL_NAMES,
+  summarizeDeviation,
+  summarizeLimit,
+  summarizeOffline,
+  summarizeState,
+} from './alarmSummaries.js';
 import { type CompiledLimit, compileLimit, isLimitViolated } from './limitRules.js';
 import { type AlarmRule, DEFAULT_COMMUNICATION_RULE, type Threshold } from './thresholdSchemas.js';
 import type { AlarmDetails } from './transitions.js';
@@ -23,7 +29,11 @@ function getUsableValue(reading: Reading | undefined, nowMs: number): Reading['v
   return reading && getCurrentQuality(reading, nowMs) === 'good' ? reading.value : null;
 }
 
-export function createTagSource(tag: CatalogTag, kind: AlarmRecord['kind'], level: AlarmRecord['level'] = null): AlarmSource {
+export function createTagSource(
+  tag: CatalogTag,
+  kind: AlarmRecord['kind'],
+  level: AlarmRecord['level'] = null,
+): AlarmSource {
   return { siteId: tag.siteId, sectionId: tag.sectionId, deviceId: tag.deviceId, tagId: tag.id, kind, level };
 }
 
@@ -120,7 +130,14 @@ function createDeviationCondition(tag: CatalogTag, setpointTag: CatalogTag, rule
     describeViolation() {
       const value = Number(measureReading?.value);
       const summary = summarizeDeviation(tag, value, band.setpoint);
-      return { sourceName: tag.name, unit: tag.unit, severity: rule.severity, value, limit: rule.maxDeviation, summary };
+      return {
+        sourceName: tag.name,
+        unit: tag.unit,
+        severity: rule.severity,
+        value,
+        limit: rule.maxDeviation,
+        summary,
+      };
     },
   };
 }
@@ -131,7 +148,10 @@ export function canBeSetpointOf(tag: CatalogTag, candidate: CatalogTag | undefin
 }
 
 /** Leaves out the rules that no longer fit the tag's data type, or whose setpoint tag is gone. */
-export function createTagConditions(tag: CatalogTag, getTag: (tagId: string) => CatalogTag | undefined): Condition[] {
+export function createTagConditions(
+  tag: CatalogTag,
+  getTag: (tagId: string) => CatalogTag | undefined,
+): Condition[] {
   const rule = tag.alarmRule;
   if (tag.dataType === 'bool') return rule?.kind === 'state' ? [createStateCondition(tag, rule)] : [];
 
@@ -143,7 +163,10 @@ export function createTagConditions(tag: CatalogTag, getTag: (tagId: string) => 
   return conditions;
 }
 
-export function createCommunicationConditions(device: CatalogDevice, getStatus: () => DeviceStatus): Condition[] {
+export function createCommunicationConditions(
+  device: CatalogDevice,
+  getStatus: () => DeviceStatus,
+): Condition[] {
   const { isEnabled, severity, delaySeconds } = device.communicationRule ?? DEFAULT_COMMUNICATION_RULE;
   if (!isEnabled) return [];
   const { id: deviceId, siteId, sectionId, name } = device;

@@ -17,7 +17,8 @@ export function getDueReminder(
 ): 'repeated' | 'escalated' | undefined {
   if (!isAwaitingReminder(record)) return undefined;
   const elapsedMinutes = (nowMs - record.unacknowledgedSince.getTime()) / MINUTE_MS;
-  if (record.reminderStage === 'none') return elapsedMinutes >= settings.repeatMinutes ? 'repeated' : undefined;
+  if (record.reminderStage === 'none')
+    return elapsedMinutes >= settings.repeatMinutes ? 'repeated' : undefined;
   return elapsedMinutes >= settings.escalationMinutes ? 'escalated' : undefined;
 }
 

@@ -14,11 +14,16 @@ export interface TagRules {
   readonly alarmRule?: AlarmRule | null;
 }
 
-export function validateTagRules(catalog: PlantCatalog, tag: CatalogTag, { thresholds, alarmRule }: TagRules): FieldErrors {
+export function validateTagRules(
+  catalog: PlantCatalog,
+  tag: CatalogTag,
+  { thresholds, alarmRule }: TagRules,
+): FieldErrors {
   const errors = validateThresholds(thresholds);
   if (tag.dataType === 'bool') {
     if (thresholds.length > 0) errors.thresholds = 'An on/off tag can’t have limits. Use a state alarm.';
-    if (alarmRule?.kind === 'deviation') errors['alarmRule.kind'] = 'An on/off tag can’t have a deviation alarm.';
+    if (alarmRule?.kind === 'deviation')
+      errors['alarmRule.kind'] = 'An on/off tag can’t have a deviation alarm.';
   } else if (alarmRule?.kind === 'state') {
     errors['alarmRule.kind'] = 'Only an on/off tag can have a state alarm.';
   } else if (alarmRule) {
@@ -34,13 +39,24 @@ export function validateTagRules(catalog: PlantCatalog, tag: CatalogTag, { thres
 
 function describeRules({ thresholds, alarmRule }: TagRules): object {
   return {
-    thresholds: thresholds.map(({ level, limit, deadband, severity, delaySeconds }) => ({ level, limit, deadband, severity, delaySeconds })),
+    thresholds: thresholds.map(({ level, limit, deadband, severity, delaySeconds }) => ({
+      level,
+      limit,
+      deadband,
+      severity,
+      delaySeconds,
+    })),
     alarmRule: alarmRule ?? null,
   };
 }
 
 /** Gives 409 unless the stored tag is still `tag`, so the audit entry's previous values are exact. */
-export async function saveTagRules(transaction: Database, actor: Actor, tag: CatalogTag, rules: TagRules): Promise<void> {
+export async function saveTagRules(
+  transaction: Database,
+  actor: Actor,
+  tag: CatalogTag,
+  rules: TagRules,
+): Promise<void> {
   const { thresholds, alarmRule = tag.alarmRule } = rules;
   const { numUpdatedRows } = await transaction
     .updateTable('tags')

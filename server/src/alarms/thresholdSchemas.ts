@@ -58,4 +58,8 @@ export type AlarmRule = z.infer<typeof alarmRuleSchema>;
 export const communicationRuleSchema = z.object({ isEnabled: z.boolean(), ...commonRuleFields });
 export type CommunicationRule = z.infer<typeof communicationRuleSchema>;
 
-export const DEFAULT_COMMUNICATION_RULE: CommunicationRule = { isEnabled: true, severity: 'critical', delaySeconds: 0 };
+export const DEFAULT_COMMUNICATION_RULE: CommunicationRule = {
+  isEnabled: true,
+  severity: 'critical',
+  delaySeconds: 0,
+};

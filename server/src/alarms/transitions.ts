@@ -8,7 +8,10 @@ import {
   NO_SHELF,
 } from './alarmRecord.js';
 
-export type AlarmDetails = Pick<AlarmRecord, 'sourceName' | 'unit' | 'severity' | 'value' | 'limit' | 'summary'>;
+export type AlarmDetails = Pick<
+  AlarmRecord,
+  'sourceName' | 'unit' | 'severity' | 'value' | 'limit' | 'summary'
+>;
 type NewAlarm = AlarmSource & AlarmDetails & Pick<AlarmRecord, 'id' | 'sectionName' | 'raisedAt'>;
 
 interface Clearance {
@@ -39,7 +42,8 @@ const REMINDER_STAGES = ['none', 'repeated', 'escalated'] as const;
 /** A shelf belongs to the rule, so that it also silences the next alarms of a chattering one. */
 function planRaise(alarm: NewAlarm, openRecords: readonly AlarmRecord[]): AlarmChange[] {
   if (openRecords.some((record) => !record.clearedAt)) return [];
-  const shelf = openRecords.find(({ shelvedUntil }) => shelvedUntil && shelvedUntil > alarm.raisedAt) ?? NO_SHELF;
+  const shelf =
+    openRecords.find(({ shelvedUntil }) => shelvedUntil && shelvedUntil > alarm.raisedAt) ?? NO_SHELF;
   const record: AlarmRecord = {
     ...alarm,
     ackBy: null,
@@ -83,9 +87,10 @@ function planClearance({ clearedAt, reason }: Clearance, openRecords: readonly A
   const record = superseded.reduce(mergeEarlierAlarm, { ...uncleared, clearedAt, clearReason: reason });
   return [
     { type: 'alarm.cleared', record },
-    ...superseded.map(
-      (earlier): AlarmChange => ({ type: 'alarm.updated', record: { ...earlier, ...NO_SHELF, isSuperseded: true } }),
-    ),
+    ...superseded.map((earlier): AlarmChange => ({
+      type: 'alarm.updated',
+      record: { ...earlier, ...NO_SHELF, isSuperseded: true },
+    })),
   ];
 }
 
@@ -105,7 +110,9 @@ export function planTransitions(
     const sourceKey = transition.type === 'raise' ? getSourceKey(transition.alarm) : transition.sourceKey;
     const openRecords = plannedRecords.get(sourceKey) ?? listStoredRecords(sourceKey);
     const changes =
-      transition.type === 'raise' ? planRaise(transition.alarm, openRecords) : planClearance(transition, openRecords);
+      transition.type === 'raise'
+        ? planRaise(transition.alarm, openRecords)
+        : planClearance(transition, openRecords);
     plannedRecords.set(sourceKey, changes.map(({ record }) => record).reduce(replaceOpenRecord, openRecords));
     return changes;
   }

@@ -1,6 +1,13 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type Job, Logger as WorkerLogger, runTaskList, type Task, type WorkerEvents, type WorkerPool } from 'graphile-worker';
+import {
+  type Job,
+  Logger as WorkerLogger,
+  runTaskList,
+  type Task,
+  type WorkerEvents,
+  type WorkerPool,
+} from 'graphile-worker';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import { createPool } from '../database/database.js';
@@ -20,7 +27,9 @@ const SUPERVISION_INTERVAL_MS = 500;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const MAX_REMEMBERED_JOB_COUNT = 1000;
 
-export type JobHandlers = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name], job: Job) => Promise<void> };
+export type JobHandlers = {
+  [Name in keyof JobPayloads]: (payload: JobPayloads[Name], job: Job) => Promise<void>;
+};
 
 export interface JobRunnerDependencies {
   settings: Pick<Settings, 'DATABASE_URL'>;
@@ -80,7 +89,9 @@ export class JobRunner {
       // Unless batched, a completion that fails is an unhandled rejection, which would end the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     };
-    const tasks = Object.fromEntries(Object.keys(this.handlers).map((name) => [name, this.createTask(name as keyof JobPayloads)]));
+    const tasks = Object.fromEntries(
+      Object.keys(this.handlers).map((name) => [name, this.createTask(name as keyof JobPayloads)]),
+    );
     const workers = { pool: runTaskList(options, tasks, this.connectionPool), hasFailed: false };
     const markFailed = (): void => void (workers.hasFailed = true);
     events.on('worker:getJob:error', markFailed);

@@ -5,7 +5,12 @@ import type { Clock } from '../runtime/clock.js';
 import { SerialQueue } from '../runtime/SerialQueue.js';
 import { yieldToEventLoop } from '../runtime/yieldToEventLoop.js';
 import type { ServerEvents } from '../serverEvents.js';
-import { createAlarmAnnouncement, createCrossingAnnouncement, createFloodAnnouncement, isStillRelevant } from './announcements.js';
+import {
+  createAlarmAnnouncement,
+  createCrossingAnnouncement,
+  createFloodAnnouncement,
+  isStillRelevant,
+} from './announcements.js';
 import { type Announcement, isDeliveryAllowed, type Recipient } from './deliveryRules.js';
 import { applyFloodRule, type FloodState, NO_FLOOD } from './floodRules.js';
 import { enqueueDeliveries, type JobPayloads } from './notificationJobs.js';
@@ -42,7 +47,9 @@ export class NotificationDispatcher {
       const records = await selectAlarmRecords(database, alarmIds);
       const announcements = records.flatMap((record) => {
         const site = catalog.getSite(record.siteId);
-        return site && isStillRelevant(record, occasion) ? createAlarmAnnouncement(record, site, occasion) : [];
+        return site && isStillRelevant(record, occasion)
+          ? createAlarmAnnouncement(record, site, occasion)
+          : [];
       });
       const siteIds = new Set(records.map(({ siteId }) => siteId));
       await this.dispatchAnnouncements(await selectSiteRecipients(database, [...siteIds]), announcements);
@@ -55,25 +62,33 @@ export class NotificationDispatcher {
       const recipient = await selectRecipient(database, userId);
       const tag = catalog.getTag(tagId);
       const site = tag && catalog.getSite(tag.siteId);
-      if (recipient && tag && site) await this.dispatchAnnouncements([recipient], [createCrossingAnnouncement(tag, site, crossing)]);
+      if (recipient && tag && site)
+        await this.dispatchAnnouncements([recipient], [createCrossingAnnouncement(tag, site, crossing)]);
     });
   }
 
-  private async dispatchAnnouncements(recipients: readonly Recipient[], announcements: readonly Announcement[]): Promise<void> {
+  private async dispatchAnnouncements(
+    recipients: readonly Recipient[],
+    announcements: readonly Announcement[],
+  ): Promise<void> {
     const { database, events } = this.dependencies;
     const dispatches: UserDispatch[] = [];
     await database.transaction().execute(async (transaction) => {
       for (const recipient of recipients) {
         const dispatch = this.planDispatch(recipient, announcements);
         dispatches.push(dispatch);
-        await enqueueDeliveries(transaction, this.sender.createDeliveries(dispatch.userId, dispatch.announcements));
+        await enqueueDeliveries(
+          transaction,
+          this.sender.createDeliveries(dispatch.userId, dispatch.announcements),
+        );
         // A flood for many users must not hold up readings.
         await yieldToEventLoop();
       }
     });
     for (const { userId, floodState, announcements: userAnnouncements } of dispatches) {
       this.floodStatesByUserId.set(userId, floodState);
-      for (const { notification, scope } of userAnnouncements) events.emit('notificationDue', { userId, scope, notification });
+      for (const { notification, scope } of userAnnouncements)
+        events.emit('notificationDue', { userId, scope, notification });
     }
   }
 
@@ -81,7 +96,15 @@ export class NotificationDispatcher {
     const { userId } = recipient;
     const nowMs = this.dependencies.clock.getTimeMs();
     const allowed = announcements.filter((announcement) => isDeliveryAllowed(recipient, announcement, nowMs));
-    const { state, passed, summaryCause } = applyFloodRule(this.floodStatesByUserId.get(userId) ?? NO_FLOOD, allowed, nowMs);
-    return { userId, floodState: state, announcements: summaryCause ? [...passed, createFloodAnnouncement(summaryCause)] : passed };
+    const { state, passed, summaryCause } = applyFloodRule(
+      this.floodStatesByUserId.get(userId) ?? NO_FLOOD,
+      allowed,
+      nowMs,
+    );
+    return {
+      userId,
+      floodState: state,
+      announcements: summaryCause ? [...passed, createFloodAnnouncement(summaryCause)] : passed,
+    };
   }
 }

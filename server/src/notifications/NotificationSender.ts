@@ -39,7 +39,8 @@ export class NotificationSender {
   createDeliveries(userId: string, announcements: readonly Announcement[]): Delivery[] {
     const hasPush = this.getChannel(userId) === 'push';
     return announcements.flatMap((announcement) => {
-      const needsEmail = announcement.occasion === 'escalated' || (announcement.notification.isCritical && !hasPush);
+      const needsEmail =
+        announcement.occasion === 'escalated' || (announcement.notification.isCritical && !hasPush);
       const channels: Delivery['channel'][] = hasPush ? ['push'] : [];
       if (needsEmail && this.dependencies.mailSender) channels.push('email');
       return channels.map((channel) => ({ ...announcement, userId, channel }));
@@ -76,12 +77,16 @@ export class NotificationSender {
 
     const channel = this.getChannel(userId);
     if (channel === 'appOnly') {
-      const message = 'Shown in the app only. With no push and no email, nothing reaches you while the app is closed.';
+      const message =
+        'Shown in the app only. With no push and no email, nothing reaches you while the app is closed.';
       return { channel, isSent: false, message };
     }
     try {
       await (channel === 'push' ? this.sendPush(userId, notification) : this.sendEmail(email, notification));
-      const message = channel === 'push' ? 'The push relay accepted it. It should arrive in a few seconds.' : `Sent by email to ${email}.`;
+      const message =
+        channel === 'push'
+          ? 'The push relay accepted it. It should arrive in a few seconds.'
+          : `Sent by email to ${email}.`;
       return { channel, isSent: true, message };
     } catch (error) {
       this.dependencies.logger.warn({ err: error, userId, channel }, 'Test notification failed');
@@ -89,18 +94,27 @@ export class NotificationSender {
     }
   }
 
-  private async sendPush(userId: string, { id, title, body, isCritical, ...targetIds }: Notification): Promise<void> {
+  private async sendPush(
+    userId: string,
+    { id, title, body, isCritical, ...targetIds }: Notification,
+  ): Promise<void> {
     const { pushSender } = this.dependencies;
-    if (!pushSender || this.phones.countPhones(userId) === 0) throw new PushRejectedError(`User ${userId} has no registered phone`);
+    if (!pushSender || this.phones.countPhones(userId) === 0)
+      throw new PushRejectedError(`User ${userId} has no registered phone`);
     await pushSender.send(userId, title, body, isCritical, { notificationId: id, ...targetIds });
   }
 
   private async sendEmail(address: string, { title, body }: Notification): Promise<void> {
-    await this.dependencies.mailSender?.sendMail({ to: address, subject: title, text: `${body}\n\nSent by Gaugehouse.` });
+    await this.dependencies.mailSender?.sendMail({
+      to: address,
+      subject: title,
+      text: `${body}\n\nSent by Gaugehouse.`,
+    });
   }
 }
 
 function describeTestFailure(channel: Delivery['channel'], error: unknown): string {
-  if (error instanceof PushRejectedError) return 'The push service doesn’t recognise your phone. Sign out and in again.';
+  if (error instanceof PushRejectedError)
+    return 'The push service doesn’t recognise your phone. Sign out and in again.';
   return `The ${channel === 'push' ? 'push relay' : 'mail server'} didn’t accept it. Tell your administrator.`;
 }

@@ -8,7 +8,10 @@ import { PhoneRegistry } from './PhoneRegistry.js';
 
 const MAX_TESTS_PER_MINUTE = 5;
 
-type NotificationDependencies = JobRunnerDependencies & DispatcherDependencies & NotificationSenderDependencies & PersonalLimitDependencies;
+type NotificationDependencies = JobRunnerDependencies &
+  DispatcherDependencies &
+  NotificationSenderDependencies &
+  PersonalLimitDependencies;
 
 /** The parts of this feature, started and stopped together. */
 export class Notifications {

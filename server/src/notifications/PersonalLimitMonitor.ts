@@ -78,7 +78,12 @@ export class PersonalLimitMonitor {
     return this.writeQueue.runTask(async () => {
       const previous = this.limitsByTagKey.get(tag.key)?.find((limits) => limits.userId === userId);
       const areLimitsUnchanged = previous?.above === above && previous.below === below;
-      const columns = { isEnabled: enabled, aboveLimit: above, belowLimit: below, violatedSide: areLimitsUnchanged ? undefined : null };
+      const columns = {
+        isEnabled: enabled,
+        aboveLimit: above,
+        belowLimit: below,
+        violatedSide: areLimitsUnchanged ? undefined : null,
+      };
       await database
         .insertInto('tagPreferences')
         .values({ userId, tagId: tag.id, ...columns })
@@ -107,7 +112,14 @@ export class PersonalLimitMonitor {
       const side = findViolatedSide(limits, value);
       if (side === limits.violatedSide) continue;
       limits.violatedSide = side;
-      if (side) limits.unstoredCrossing ??= { id: randomUUID(), side, value, limit: Number(limits[side]), timeMs: receivedAtMs };
+      if (side)
+        limits.unstoredCrossing ??= {
+          id: randomUUID(),
+          side,
+          value,
+          limit: Number(limits[side]),
+          timeMs: receivedAtMs,
+        };
       this.changedLimits.add(limits);
     }
   }
@@ -116,9 +128,12 @@ export class PersonalLimitMonitor {
     return this.writeQueue.runTask(async () => {
       for (const limits of [...this.changedLimits]) {
         const written = { ...limits };
-        await this.dependencies.database.transaction().execute((transaction) => writeLimitState(transaction, written));
+        await this.dependencies.database
+          .transaction()
+          .execute((transaction) => writeLimitState(transaction, written));
         if (limits.unstoredCrossing === written.unstoredCrossing) limits.unstoredCrossing = undefined;
-        if (!limits.unstoredCrossing && limits.violatedSide === written.violatedSide) this.changedLimits.delete(limits);
+        if (!limits.unstoredCrossing && limits.violatedSide === written.violatedSide)
+          this.changedLimits.delete(limits);
       }
     });
   }
@@ -127,7 +142,10 @@ export class PersonalLimitMonitor {
 /** The stored crossing id makes a repeat after an unconfirmed commit enqueue nothing. */
 async function writeLimitState(transaction: Database, limits: PersonalLimits): Promise<void> {
   const { userId, tagId, violatedSide, unstoredCrossing: crossing } = limits;
-  const update = transaction.updateTable('tagPreferences').where('userId', '=', userId).where('tagId', '=', tagId);
+  const update = transaction
+    .updateTable('tagPreferences')
+    .where('userId', '=', userId)
+    .where('tagId', '=', tagId);
   await update.set({ violatedSide }).execute();
   if (!crossing) return;
   const { numUpdatedRows } = await update
@@ -135,5 +153,7 @@ async function writeLimitState(transaction: Database, limits: PersonalLimits): P
     .where('lastCrossingId', 'is distinct from', crossing.id)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) return;
-  await enqueueJobs(transaction, 'announceCrossing', [{ payload: { userId, tagId, crossing }, priority: JOB_PRIORITIES.announcement }]);
+  await enqueueJobs(transaction, 'announceCrossing', [
+    { payload: { userId, tagId, crossing }, priority: JOB_PRIORITIES.announcement },
+  ]);
 }

@@ -13,14 +13,20 @@ export class PhoneRegistry {
   private readonly writeQueue = new SerialQueue();
 
   constructor(
-    private readonly dependencies: { database: Database; events: ServerEvents; pushSender: PushSender | undefined },
+    private readonly dependencies: {
+      database: Database;
+      events: ServerEvents;
+      pushSender: PushSender | undefined;
+    },
   ) {}
 
   async start(): Promise<void> {
     const { database, events } = this.dependencies;
     for (const phone of await database.selectFrom('phones').selectAll().execute()) this.addPhone(phone);
     // The rows were deleted with the sessions.
-    events.on('sessionsEnded', ({ sessionIds }) => this.removePhones(({ sessionId }) => sessionIds.includes(sessionId)));
+    events.on('sessionsEnded', ({ sessionIds }) =>
+      this.removePhones(({ sessionId }) => sessionIds.includes(sessionId)),
+    );
   }
 
   /** The sender outlives this object, and another instance may change the rows before the next start. */

@@ -8,7 +8,11 @@ import type { Announcement, Occasion } from './deliveryRules.js';
 import { FLOOD_ALARM_COUNT, FLOOD_WINDOW_MINUTES } from './floodRules.js';
 
 const SEVERITY_TITLES = { info: 'Info', warning: 'Warning', critical: 'Critical' } as const;
-const OCCASION_TITLES = { unshelved: 'Back from the shelf', repeated: 'Still not acknowledged', escalated: 'Escalated' } as const;
+const OCCASION_TITLES = {
+  unshelved: 'Back from the shelf',
+  repeated: 'Still not acknowledged',
+  escalated: 'Escalated',
+} as const;
 
 export interface Crossing {
   readonly side: 'above' | 'below';
@@ -27,11 +31,21 @@ export function isStillRelevant(record: AlarmRecord, occasion: Announcement['occ
   return !record.shelvedUntil && (occasion === 'raised' || !record.ackAt);
 }
 
-export function createAlarmAnnouncement(record: AlarmRecord, site: CatalogSite, occasion: Occasion): Announcement {
+export function createAlarmAnnouncement(
+  record: AlarmRecord,
+  site: CatalogSite,
+  occasion: Occasion,
+): Announcement {
   const { siteId, sectionId, deviceId, sourceName, sectionName, summary } = record;
   const isCritical = isAlarmCritical(record);
-  const prefix = occasion === 'raised' ? SEVERITY_TITLES[isCritical ? 'critical' : record.severity] : OCCASION_TITLES[occasion];
-  const lines = [summary, `${site.name} › ${sectionName} · ${formatSiteTime(site, record.raisedAt.getTime())}`];
+  const prefix =
+    occasion === 'raised'
+      ? SEVERITY_TITLES[isCritical ? 'critical' : record.severity]
+      : OCCASION_TITLES[occasion];
+  const lines = [
+    summary,
+    `${site.name} › ${sectionName} · ${formatSiteTime(site, record.raisedAt.getTime())}`,
+  ];
   if (occasion === 'escalated') lines.push('Nobody has acknowledged this critical alarm.');
   if (record.clearedAt) lines.push('It has since cleared.');
   const ids = { id: randomUUID(), siteId, deviceId, tagId: record.tagId ?? undefined, alarmId: record.id };
@@ -39,9 +53,18 @@ export function createAlarmAnnouncement(record: AlarmRecord, site: CatalogSite, 
   return { notification, scope: { siteId, sectionId }, occasion };
 }
 
-export function createCrossingAnnouncement(tag: CatalogTag, site: CatalogSite, crossing: Crossing): Announcement {
+export function createCrossingAnnouncement(
+  tag: CatalogTag,
+  site: CatalogSite,
+  crossing: Crossing,
+): Announcement {
   const { siteId, sectionId, deviceId } = tag;
-  const summary = summarizeLimit(tag, crossing.side === 'above' ? 'Above' : 'Below', crossing.value, crossing.limit);
+  const summary = summarizeLimit(
+    tag,
+    crossing.side === 'above' ? 'Above' : 'Below',
+    crossing.value,
+    crossing.limit,
+  );
   const notification = {
     id: randomUUID(),
     title: `Your limit: ${tag.name}`,

@@ -26,9 +26,15 @@ export function isInQuietHours({ start, end, timezone }: QuietHours, nowMs: numb
 }
 
 /** The one rule for every channel: permission, the per-tag switch, and quiet hours. */
-export function isDeliveryAllowed(recipient: Recipient, { notification, scope, occasion }: Announcement, nowMs: number): boolean {
+export function isDeliveryAllowed(
+  recipient: Recipient,
+  { notification, scope, occasion }: Announcement,
+  nowMs: number,
+): boolean {
   const isPermitted =
-    occasion === 'escalated' ? resolvePermissions(recipient, scope).canManageUsers : canViewScope(recipient, scope);
+    occasion === 'escalated'
+      ? resolvePermissions(recipient, scope).canManageUsers
+      : canViewScope(recipient, scope);
   if (!isPermitted) return false;
   if (notification.tagId && recipient.mutedTagIds.has(notification.tagId)) return false;
   return notification.isCritical || !recipient.quietHours || !isInQuietHours(recipient.quietHours, nowMs);

@@ -20,17 +20,26 @@ interface FloodResult {
 }
 
 /** Above the flood rate, one summary per window replaces a user's non-critical notifications. Critical ones all pass. */
-export function applyFloodRule(state: FloodState, announcements: readonly Announcement[], nowMs: number): FloodResult {
+export function applyFloodRule(
+  state: FloodState,
+  announcements: readonly Announcement[],
+  nowMs: number,
+): FloodResult {
   const recentTimesMs = state.recentTimesMs.filter((timeMs) => nowMs - timeMs < FLOOD_WINDOW_MS);
   const passed: Announcement[] = [];
   let firstWithheld: Announcement | undefined;
   for (const announcement of announcements) {
     const isReminder = announcement.occasion === 'repeated' || announcement.occasion === 'escalated';
     if (!isReminder) recentTimesMs.push(nowMs);
-    if (announcement.notification.isCritical || recentTimesMs.length <= FLOOD_ALARM_COUNT) passed.push(announcement);
+    if (announcement.notification.isCritical || recentTimesMs.length <= FLOOD_ALARM_COUNT)
+      passed.push(announcement);
     else firstWithheld ??= announcement;
   }
   const summaryCause = nowMs - state.lastSummaryTimeMs >= FLOOD_WINDOW_MS ? firstWithheld : undefined;
   const lastSummaryTimeMs = summaryCause ? nowMs : state.lastSummaryTimeMs;
-  return { state: { recentTimesMs: recentTimesMs.slice(-FLOOD_ALARM_COUNT), lastSummaryTimeMs }, passed, summaryCause };
+  return {
+    state: { recentTimesMs: recentTimesMs.slice(-FLOOD_ALARM_COUNT), lastSummaryTimeMs },
+    passed,
+    summaryCause,
+  };
 }

@@ -34,15 +34,23 @@ export async function enqueueJobs<Name extends keyof JobPayloads>(
 }
 
 /** One job for all the alarms: the recipients are resolved later, outside the alarms' `transaction`. */
-export async function enqueueAlarmAnnouncement(transaction: Database, occasion: Occasion, alarmIds: readonly string[]): Promise<void> {
+export async function enqueueAlarmAnnouncement(
+  transaction: Database,
+  occasion: Occasion,
+  alarmIds: readonly string[],
+): Promise<void> {
   if (alarmIds.length === 0) return;
-  await enqueueJobs(transaction, 'announceAlarms', [{ payload: { occasion, alarmIds }, priority: JOB_PRIORITIES.announcement }]);
+  await enqueueJobs(transaction, 'announceAlarms', [
+    { payload: { occasion, alarmIds }, priority: JOB_PRIORITIES.announcement },
+  ]);
 }
 
 export function enqueueDeliveries(database: Database, deliveries: readonly Delivery[]): Promise<void> {
   const jobs = deliveries.map((payload) => ({
     payload,
-    priority: payload.notification.isCritical ? JOB_PRIORITIES.criticalDelivery : JOB_PRIORITIES.otherDelivery,
+    priority: payload.notification.isCritical
+      ? JOB_PRIORITIES.criticalDelivery
+      : JOB_PRIORITIES.otherDelivery,
   }));
   return enqueueJobs(database, 'deliverNotification', jobs);
 }

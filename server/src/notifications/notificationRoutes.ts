@@ -14,7 +14,10 @@ import {
 } from './notificationSchemas.js';
 import { selectRecipient } from './recipientQueries.js';
 
-async function describeSettings({ database, notifications, pushSender }: Services, userId: string): Promise<NotificationSettings> {
+async function describeSettings(
+  { database, notifications, pushSender }: Services,
+  userId: string,
+): Promise<NotificationSettings> {
   const recipient = await selectRecipient(database, userId);
   return {
     quietHours: recipient?.quietHours ?? null,
@@ -38,7 +41,9 @@ export const notificationRoutes = [
     path: '/me/phone/unregister',
     operationId: 'unregisterPhone',
     summary: 'Unregister this session’s phone, for example when notifications were declined',
-    body: z.object({ token: phoneTokenSchema.optional().describe('Also removes what an earlier session registered') }),
+    body: z.object({
+      token: phoneTokenSchema.optional().describe('Also removes what an earlier session registered'),
+    }),
     handle: ({ actor, body, services }) => services.notifications.phones.unregisterPhone(actor, body.token),
   }),
   defineRoute({
@@ -58,7 +63,11 @@ export const notificationRoutes = [
     result: notificationSettingsSchema,
     async handle({ actor: { userId }, body: { quietHours }, services }) {
       if (quietHours) {
-        const columns = { startTime: quietHours.start, endTime: quietHours.end, timeZone: quietHours.timezone };
+        const columns = {
+          startTime: quietHours.start,
+          endTime: quietHours.end,
+          timeZone: quietHours.timezone,
+        };
         await services.database
           .insertInto('quietHours')
           .values({ userId, ...columns })

@@ -48,7 +48,9 @@ export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 export const testResultSchema = z
   .object({
     channel: channelSchema,
-    isSent: z.boolean().describe('False if the relay or the mail server did not accept it, or neither applies'),
+    isSent: z
+      .boolean()
+      .describe('False if the relay or the mail server did not accept it, or neither applies'),
     message: z.string().describe('What happened, for the user'),
   })
   .meta({ id: 'TestNotificationResult' });

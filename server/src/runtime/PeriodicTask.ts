@@ -38,7 +38,8 @@ export class PeriodicTask {
       await this.options.run();
       this.isFailing = false;
     } catch (error) {
-      if (!this.isFailing) this.dependencies.logger.error({ err: error }, `${this.options.name} failed; retrying`);
+      if (!this.isFailing)
+        this.dependencies.logger.error({ err: error }, `${this.options.name} failed; retrying`);
       this.isFailing = true;
     }
     if (!this.isStopped) this.start();
