@@ -1,5 +1,6 @@
 import { runCommand, waitForStopSignal } from './cli/runCommand.js';
 import { createSmtpSender } from './mail/createSmtpSender.js';
+import { createRelayPushSender } from './notifications/RelayPushSender.js';
 import { systemClock } from './runtime/clock.js';
 import { createLogger } from './runtime/logger.js';
 import { readSettings } from './settings.js';
@@ -13,6 +14,7 @@ await runCommand(async () => {
     logger,
     clock: systemClock,
     mailSender: createSmtpSender(settings),
+    pushSender: createRelayPushSender(settings),
   });
   const stopSignal = waitForStopSignal();
   logger.info({ url: server.url, isStandby: !server.getServices() }, 'Listening');

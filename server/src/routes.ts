@@ -1,3 +1,5 @@
+import { alarmRoutes } from './alarms/alarmRoutes.js';
+import { alarmRuleRoutes } from './alarms/alarmRuleRoutes.js';
 import { auditRoutes } from './audit/auditRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { dashboardRoutes } from './dashboards/dashboardRoutes.js';
@@ -6,6 +8,7 @@ import { gatewayRoutes } from './drivers/httpGateway/gatewayRoutes.js';
 import { historyRoutes } from './history/historyRoutes.js';
 import type { Route } from './http/defineRoute.js';
 import { healthRoutes } from './instance/healthRoutes.js';
+import { notificationRoutes } from './notifications/notificationRoutes.js';
 import { plantEditRoutes } from './plant/plantEditRoutes.js';
 import { plantReadRoutes } from './plant/plantReadRoutes.js';
 import { userRoutes } from './users/userRoutes.js';
@@ -21,4 +24,7 @@ export const routes: readonly Route[] = [
   ...gatewayRoutes,
   ...userRoutes,
   ...auditRoutes,
+  ...alarmRoutes,
+  ...alarmRuleRoutes,
+  ...notificationRoutes,
 ];

@@ -1,5 +1,7 @@
+import type { Scope } from './access/permissions.js';
 import type { Alarm } from './alarms/alarmSchemas.js';
 import type { Command } from './commands/commandSchemas.js';
+import type { Notification } from './notifications/notificationSchemas.js';
 import type { CatalogDevice, CatalogTag } from './plant/catalogTypes.js';
 import type { EventBus } from './runtime/EventBus.js';
 import type { DeviceStatus, Reading } from './telemetry/reading.js';
@@ -20,6 +22,8 @@ export interface ServerEventPayloads {
   accessChanged: { userId: string };
   sessionsEnded: { sessionIds: readonly string[] };
   alarmChanged: { type: 'alarm.raised' | 'alarm.updated' | 'alarm.cleared'; alarm: Alarm };
+  /** It has passed the delivery rule. `scope` is null for a test notification. */
+  notificationDue: { userId: string; scope: Scope | null; notification: Notification };
   commandChanged: Command;
   /** An HTTP gateway reported the outcome of a command that it had fetched. */
   commandReported: {

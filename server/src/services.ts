@@ -1,5 +1,5 @@
 import type { Authorizer } from './access/authorize.js';
-import type { Alarm } from './alarms/alarmSchemas.js';
+import type { AlarmService } from './alarms/AlarmService.js';
 import type { AttemptThrottle } from './auth/AttemptThrottle.js';
 import type { SessionService } from './auth/SessionService.js';
 import type { Command } from './commands/commandSchemas.js';
@@ -11,6 +11,8 @@ import type { DeviceSupervisor } from './drivers/supervisor/DeviceSupervisor.js'
 import type { History } from './history/History.js';
 import type { PlantLock } from './instance/PlantLock.js';
 import type { MailSender } from './mail/MailSender.js';
+import type { Notifications } from './notifications/Notifications.js';
+import type { PushSender } from './notifications/PushSender.js';
 import type { PlantCatalog } from './plant/PlantCatalog.js';
 import type { RealtimeServer } from './realtime/RealtimeServer.js';
 import type { Clock } from './runtime/clock.js';
@@ -29,6 +31,8 @@ export interface Infrastructure {
   plantLock: PlantLock;
   /** Undefined without SMTP_URL. */
   mailSender: MailSender | undefined;
+  /** Undefined without PUSH_RELAY_URL. */
+  pushSender: PushSender | undefined;
 }
 
 /** What route handlers use. Created anew each time this instance becomes the active one. */
@@ -42,7 +46,8 @@ export interface Services extends Infrastructure {
   deviceStatuses: DeviceStatuses;
   supervisor: DeviceSupervisor;
   history: History;
-  alarms: { listOpenAlarms(siteId: string): readonly Alarm[] };
+  alarms: AlarmService;
+  notifications: Notifications;
   commands: { listOpenCommands(siteId: string): readonly Command[] };
   realtime: RealtimeServer;
   gatewayHub: GatewayHub;

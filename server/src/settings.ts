@@ -21,6 +21,7 @@ const environmentSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
     MAIL_FROM: z.string().optional(),
     PUSH_RELAY_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }).optional(),
+    PUSH_IOS_BUNDLE_ID: z.string().optional(),
     DEVICE_NETWORK_ALLOWLIST: z
       .string()
       .transform((list) => list.split(',').map((range) => range.trim()))

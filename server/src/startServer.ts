@@ -1,5 +1,6 @@
 import type { RequestHandler } from 'express';
 import { Authorizer } from './access/authorize.js';
+import { AlarmService } from './alarms/AlarmService.js';
 import { AttemptThrottle } from './auth/AttemptThrottle.js';
 import { SessionService } from './auth/SessionService.js';
 import { createDatabase, createPool } from './database/database.js';
@@ -17,6 +18,8 @@ import { Instance, type WiredServices } from './instance/Instance.js';
 import { PlantLock } from './instance/PlantLock.js';
 import type { MailSender } from './mail/MailSender.js';
 import { MetricsServer } from './metrics/MetricsServer.js';
+import { Notifications } from './notifications/Notifications.js';
+import type { PushSender } from './notifications/PushSender.js';
 import { PlantCatalog } from './plant/PlantCatalog.js';
 import { RealtimeServer, refuseUpgrade } from './realtime/RealtimeServer.js';
 import { routes } from './routes.js';
@@ -34,6 +37,7 @@ export interface ServerOptions {
   logger: Logger;
   clock: Clock;
   mailSender: MailSender | undefined;
+  pushSender: PushSender | undefined;
   /** Runs before the API's own middleware. */
   leadingMiddleware?: readonly RequestHandler[];
 }
@@ -66,7 +70,8 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
 
   const history = new History(base);
 
-  const alarms = { listOpenAlarms: () => [] };
+  const notifications = new Notifications(core);
+  const alarms = new AlarmService(core);
 
   const commands = { listOpenCommands: () => [] };
 
@@ -79,6 +84,7 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     gatewayBatches,
     history,
     alarms,
+    notifications,
     commands,
     realtime,
   };
@@ -91,6 +97,8 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     gatewayKeys,
     gatewayBatches,
     history,
+    notifications,
+    alarms,
     realtime,
     supervisor,
   ];
@@ -98,12 +106,12 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { settings, logger, clock, mailSender, leadingMiddleware = [] } = options;
+  const { settings, logger, clock, mailSender, pushSender, leadingMiddleware = [] } = options;
   const pool = createPool(settings.DATABASE_URL, logger);
   const database = createDatabase(pool);
   const plantLock = new PlantLock(settings.DATABASE_URL, logger);
   const instance = new Instance(
-    () => wireServices({ settings, logger, clock, database, plantLock, mailSender }),
+    () => wireServices({ settings, logger, clock, database, plantLock, mailSender, pushSender }),
     logger,
   );
 

@@ -164,7 +164,10 @@ export function buildAlarm(overrides: Partial<Alarm> = {}): Alarm {
     severity: 'warning',
     value: 6.3,
     limit: 6,
+    summary: 'High · 6.3 bar, limit 6',
     state: 'active',
+    isOpen: overrides.state !== 'cleared' || !overrides.ackAt,
+    earlierCount: 0,
     raisedAt: formatNow(),
     ackBy: null,
     ackByName: null,
@@ -173,6 +176,7 @@ export function buildAlarm(overrides: Partial<Alarm> = {}): Alarm {
     clearedAt: null,
     clearReason: null,
     shelvedUntil: null,
+    shelvedByName: null,
     shelveReason: null,
     ...overrides,
   };

@@ -57,6 +57,11 @@ export class AlarmService {
     return this.store.openAlarms.listSiteAlarms(siteId);
   }
 
+  /** Resolves once every transition so far is stored and emitted. */
+  flushTransitions(): Promise<void> {
+    return this.store.flushTransitions();
+  }
+
   raisePulseResetAlarm(tag: CatalogTag): void {
     this.monitor.raisePulseResetAlarm(tag);
   }

@@ -81,10 +81,7 @@ export class AlarmStore {
     this.isStopped = true;
     if (!this.dependencies.plantLock.isHeld()) this.clearQueuedAlarms();
     try {
-      await this.writeQueue.runTask(async () => {
-        do await this.storeNextBatch();
-        while (this.queuedGroups.length > 0);
-      });
+      await this.writeQueue.runTask(() => this.storeAllBatches());
     } catch (error) {
       const lostGroupCount = this.currentBatch.length + this.queuedGroups.length;
       this.dependencies.logger.error(
@@ -101,6 +98,10 @@ export class AlarmStore {
   submitTransitions(group: TransitionGroup): void {
     this.queuedGroups.push(group);
     this.scheduleFlush(0);
+  }
+
+  flushTransitions(): Promise<void> {
+    return this.runWriteTask(() => this.storeAllBatches());
   }
 
   /** Runs `write` in a transaction between two batches. It gives the ids of the alarms that it changed. */
@@ -147,6 +148,11 @@ export class AlarmStore {
     if (this.isFailing) this.scheduleFlush(RETRY_DELAY_MS);
     else if (this.queuedGroups.length + this.currentBatch.length + this.staleAlarmIds.length > 0)
       this.scheduleFlush(0);
+  }
+
+  private async storeAllBatches(): Promise<void> {
+    do await this.storeNextBatch();
+    while (this.queuedGroups.length > 0);
   }
 
   private async storeNextBatch(): Promise<void> {

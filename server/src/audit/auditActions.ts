@@ -27,6 +27,8 @@ export const auditActionSchema = z
     'thresholds.updated',
     'communicationRule.updated',
     'alarmSettings.updated',
+    'communicationRule.updated',
+    'alarmSettings.updated',
     'alarm.acknowledged',
     'alarm.shelved',
     'alarm.unshelved',

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { AlarmRule, CommunicationRule } from '../alarms/thresholdSchemas.js';
 import type { Database } from '../database/database.js';
 import {
   DEFAULT_STALE_TIMEOUT_SECONDS,
@@ -19,7 +20,12 @@ async function selectDevices(database: Database, siteId: string): Promise<Device
     .selectFrom('devices')
     .innerJoin('sections', 'sections.id', 'devices.sectionId')
     .select(['devices.id', 'devices.name', 'devices.version', 'siteId', 'sectionId', 'protocol', 'address'])
-    .select(['encryptedCredentials', 'lastSeenAt', sql<DeviceOptions>`options`.as('options')])
+    .select([
+      'encryptedCredentials',
+      'lastSeenAt',
+      'communicationRule',
+      sql<DeviceOptions>`options`.as('options'),
+    ])
     .where('siteId', '=', siteId)
     .where('sections.archivedAt', 'is', null)
     .where('devices.archivedAt', 'is', null)
@@ -29,6 +35,7 @@ async function selectDevices(database: Database, siteId: string): Promise<Device
   return rows.map(({ lastSeenAt, ...row }) => ({
     ...row,
     driver: getDriverName(row.protocol, row.options),
+    communicationRule: (row.communicationRule ?? undefined) as CommunicationRule | undefined,
     storedLastSeenMs: lastSeenAt?.getTime() ?? null,
   }));
 }
@@ -68,6 +75,7 @@ async function selectTagsByDevice(
       options: row.options as TagOptions,
       staleTimeoutMs: (device.options.staleTimeoutSeconds ?? DEFAULT_STALE_TIMEOUT_SECONDS) * 1000,
       thresholds: thresholdsByTagId.get(row.id) ?? [],
+      alarmRule: (row.alarmRule ?? undefined) as AlarmRule | undefined,
       version: row.version,
     }));
   return new Map(devices.map((device) => [device.id, createTags(device)]));

@@ -1,4 +1,4 @@
-import type { Threshold } from '../alarms/thresholdSchemas.js';
+import type { AlarmRule, CommunicationRule, Threshold } from '../alarms/thresholdSchemas.js';
 import type { DeviceOptions, DriverName, Protocol, TagOptions } from '../drivers/driverOptions.js';
 import type { DataType } from '../telemetry/readingSchemas.js';
 import type { TagKind } from './plantSchemas.js';
@@ -21,6 +21,7 @@ export interface CatalogTag {
   readonly staleTimeoutMs: number;
   /** From LL to HH. */
   readonly thresholds: readonly Threshold[];
+  readonly alarmRule?: AlarmRule;
   readonly version: number;
 }
 
@@ -34,6 +35,8 @@ export interface CatalogDevice {
   readonly address: string;
   readonly options: DeviceOptions;
   readonly encryptedCredentials: Buffer | null;
+  /** Undefined for the default rule. */
+  readonly communicationRule?: CommunicationRule;
   readonly storedLastSeenMs: number | null;
   readonly version: number;
   readonly tags: readonly CatalogTag[];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { grantSchema, permissionsSchema } from '../access/accessSchemas.js';
 import { alarmCountsSchema } from '../alarms/alarmSchemas.js';
-import { thresholdSchema } from '../alarms/thresholdSchemas.js';
+import { alarmRuleSchema, thresholdSchema } from '../alarms/thresholdSchemas.js';
 import {
   deviceOptionsSchema,
   driverNameSchema,
@@ -85,6 +85,7 @@ export const tagSchema = z
     options: tagOptionsSchema,
     staleTimeoutSeconds: z.int(),
     thresholds: z.array(thresholdSchema),
+    alarmRule: alarmRuleSchema.optional(),
     version: z.int(),
     permissions: permissionsSchema,
     latestReading: z.union([liveReadingSchema, z.null()]),

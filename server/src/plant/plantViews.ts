@@ -91,6 +91,7 @@ export function describeTag(services: Services, principal: Principal, tag: Catal
     options: tag.options,
     staleTimeoutSeconds: tag.staleTimeoutMs / 1000,
     thresholds: [...tag.thresholds],
+    alarmRule: tag.alarmRule,
     version: tag.version,
     permissions: resolvePermissions(principal, tag),
     latestReading: reading ? describeReading(reading, services.clock.getTimeMs()) : null,

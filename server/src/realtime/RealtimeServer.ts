@@ -1,7 +1,7 @@
 import { type IncomingMessage, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { type RawData, type WebSocket, WebSocketServer } from 'ws';
-import type { Actor } from '../access/permissions.js';
+import { type Actor, canViewScope } from '../access/permissions.js';
 import type { SessionService } from '../auth/SessionService.js';
 import { ApiError } from '../http/ApiError.js';
 import { parseInput } from '../http/parseInput.js';
@@ -56,6 +56,13 @@ export class RealtimeServer {
     events.on('sessionsEnded', ({ sessionIds }) => {
       for (const client of this.clients) {
         if (sessionIds.includes(client.actor.sessionId)) this.closeClient(client, CLOSE_CODE_UNAUTHORIZED);
+      }
+    });
+    events.on('notificationDue', ({ userId, scope, notification }) => {
+      for (const client of this.clients) {
+        if (client.actor.userId !== userId || client.pendingReloadCount > 0) continue;
+        if (!scope || canViewScope(client.actor, scope))
+          client.sendMessage({ type: 'notification', notification });
       }
     });
     events.on('accessChanged', ({ userId }) => {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { alarmSchema } from '../alarms/alarmSchemas.js';
 import { commandSchema } from '../commands/commandSchemas.js';
 import { idSchema, refusalSchema, timeSchema } from '../http/commonSchemas.js';
+import { notificationSchema } from '../notifications/notificationSchemas.js';
 import { deviceStatusSchema, liveReadingSchema } from '../telemetry/readingSchemas.js';
 
 export const MAX_SUBSCRIBED_TAG_COUNT = 20_000;
@@ -42,6 +43,9 @@ export const serverMessageSchema = z
     z.object({ type: z.literal('alarm.raised'), alarm: alarmSchema }),
     z.object({ type: z.literal('alarm.updated'), alarm: alarmSchema }),
     z.object({ type: z.literal('alarm.cleared'), alarm: alarmSchema }),
+    z
+      .object({ type: z.literal('notification'), notification: notificationSchema })
+      .describe('For this user, from any site. The app presents it'),
     z.object({ type: z.literal('command.state'), command: commandSchema }),
     z.object({ type: z.literal('device.online'), ...deviceStatusEntrySchema.shape }),
     z.object({ type: z.literal('configuration.changed'), siteId: idSchema }),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RequestHandler } from 'express';
 import supertest from 'supertest';
+import { FakePushSender } from '../../dev/FakePushSender.js';
 import {
   type DeviceSeed,
   insertDevice,
@@ -39,6 +40,7 @@ export interface TestServerOptions {
 export class TestServer {
   readonly clock = new AdjustableClock();
   readonly sentMail: MailMessage[] = [];
+  readonly pushSender = new FakePushSender();
   readonly logLines: string[] = [];
   database: TemporaryDatabase;
   databaseProxy: TcpProxy;
@@ -84,6 +86,7 @@ export class TestServer {
       logger: createLogger('info', { write: (line) => this.recordLogLine(line) }),
       clock: this.clock,
       mailSender: { sendMail: async (message) => void this.sentMail.push(message) },
+      pushSender: this.pushSender,
       leadingMiddleware: this.options.leadingMiddleware,
       ...this.options.overrides,
     });

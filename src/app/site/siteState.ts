@@ -114,16 +114,11 @@ export function applyDeviceStatus(state: SiteState, entry: DeviceStatusEntry): S
   return replaceDeviceStatuses(state, [...(state.deviceStatuses?.values() ?? []), entry]);
 }
 
-/** An alarm is open until it is both cleared and acknowledged. */
-function isOpenAlarm(alarm: Alarm): boolean {
-  return alarm.state !== 'cleared' || alarm.ackAt === null;
-}
-
 /** Later entries of `candidates` replace earlier ones with the same id. */
 export function replaceAlarms(candidates: readonly Alarm[]): SiteUpdate {
   // The server formats every time in UTC with the same precision, so the text sorts chronologically.
   const alarms = [...indexById(candidates).values()]
-    .filter(isOpenAlarm)
+    .filter((alarm) => alarm.isOpen)
     .sort(
       (first, second) => Number(first.raisedAt < second.raisedAt) - Number(first.raisedAt > second.raisedAt),
     );
