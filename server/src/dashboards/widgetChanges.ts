@@ -132,7 +132,7 @@ export async function createSuggestedWidgets(change: DashboardChange): Promise<W
   const suggestions = suggestWidgets(change.site.sections.flatMap((section) => section.devices));
   if (suggestions.length === 0)
     throw new ApiError(409, 'noTags', 'This site has no tags yet. Add a tag first.');
-  const widgets = [];
+  const widgets: Widget[] = [];
   for (const [position, content] of suggestions.entries())
     widgets.push(await addWidget(change, content, position));
   return widgets;

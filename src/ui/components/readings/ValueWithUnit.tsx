@@ -26,17 +26,15 @@ export function ValueWithUnit({
   color = 'text',
 }: ValueWithUnitProps): ReactElement {
   const { valueVariant, unitVariant, fullSizeLength } = SIZES[size];
-  const fontSize = Math.max(
-    typography.detail.fontSize,
-    typography[valueVariant].fontSize * Math.min(1, fullSizeLength / value.length),
-  );
+  const { fontSize, lineHeight } = typography[valueVariant];
+  const scale = Math.max(typography.detail.fontSize / fontSize, Math.min(1, fullSizeLength / value.length));
   return (
     <View style={styles.container}>
       <AppText
         variant={valueVariant}
         color={color}
         maxFontSizeMultiplier={1.1}
-        style={[styles.value, { fontSize }]}
+        style={[styles.value, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }]}
       >
         {value}
       </AppText>

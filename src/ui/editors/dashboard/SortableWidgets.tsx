@@ -109,7 +109,7 @@ const CORNER_CLEARANCE = 24;
 const styles = StyleSheet.create({
   container: { marginHorizontal: -CORNER_OVERHANG, zIndex: 1 },
   pressed: { opacity: opacities.pressed },
-  liveContent: { minHeight: 128, paddingBottom: CORNER_CLEARANCE },
+  liveContent: { minHeight: 132, paddingBottom: CORNER_CLEARANCE },
   summary: { gap: spacing.xs, paddingBottom: CORNER_CLEARANCE },
   summaryType: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

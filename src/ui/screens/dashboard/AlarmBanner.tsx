@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAlarmCounts, useConnection, useSite, useSiteState } from '../../../app';
 import { formatCount, formatInteger, formatTime } from '../../../app/formatting';
 import { Banner, SEVERITY_ICONS } from '../../components';
-import { metrics } from '../../theme';
+import { metrics, spacing } from '../../theme';
 
 const SEVERITIES_DESCENDING = ['critical', 'warning', 'info'] as const;
 
@@ -46,5 +46,9 @@ export function AlarmBanner({ onPress }: { readonly onPress: () => void }): Reac
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: metrics.screenPadding, marginTop: metrics.screenPadding },
+  banner: {
+    marginHorizontal: metrics.screenPadding,
+    marginTop: metrics.screenPadding,
+    marginBottom: spacing.sm,
+  },
 });

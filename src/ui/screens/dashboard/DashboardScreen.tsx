@@ -49,7 +49,7 @@ export function DashboardScreen({ navigation }: SiteTabScreenProps<'Dashboard'>)
         getItemType={(row) => row.map(({ type }) => type).join()}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        contentContainerStyle={listPadding}
+        contentContainerStyle={{ ...listPadding, paddingTop: spacing.xs }}
       />
     </PageBody>
   );

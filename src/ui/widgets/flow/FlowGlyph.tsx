@@ -47,7 +47,7 @@ function TankShape({ size = DEFAULT_SIZE, fraction, liquidColor }: FlowGlyphProp
         height={height - 2}
         rx={7}
         strokeWidth={1.5}
-        fill={colors.background}
+        fill={fraction === null ? colors.surface : colors.background}
       />
       <Rect
         x={4 - width / 2}

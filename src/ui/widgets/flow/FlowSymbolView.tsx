@@ -1,10 +1,11 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeTagDisplay, type TagDisplay } from '../../../app/dashboard/tagDisplay';
 import { formatTagValue, formatTagValueWithUnit } from '../../../app/formatting';
 import type { FlowSymbol } from '../../../protocol/generated';
-import { AppText, SeverityIcon, Touchable } from '../../components';
+import { AppText, Icon, SeverityIcon, Touchable } from '../../components';
 import { metrics, severityColors, typography, type ColorName } from '../../theme';
 import { FlowGlyph } from './FlowGlyph';
 import { GLYPH_SIZE, MAX_FONT_SCALE, TANK_SIZE, type StageLayout } from './flowLayout';
@@ -23,6 +24,7 @@ interface FlowSymbolViewProps {
 const MAX_TANK_TEXT_LENGTH = 6;
 /** The width of a digit as a fraction of the font size. */
 const DIGIT_WIDTH = 0.62;
+const PIPE_CLEARANCE = 10;
 
 function getValueColor({ isCurrent, alarm }: TagDisplay): ColorName {
   if (alarm) return severityColors[alarm.severity].text;
@@ -83,11 +85,13 @@ function createCaptions({
   stage,
   laneIndex,
 }: FlowSymbolViewProps): Partial<Record<'above' | 'inside' | 'below', ReactNode>> {
-  const value = <SymbolValue display={display} width={stage.width} color={getValueColor(display)} />;
+  const isBetweenPipes = laneIndex > 0 && laneIndex < stage.laneYs.length - 1;
+  const valueWidth = stage.width - (isBetweenPipes ? 2 * PIPE_CLEARANCE : 0);
+  const value = <SymbolValue display={display} width={valueWidth} color={getValueColor(display)} />;
   const shortLabel = <SymbolLabel label={symbol.label} lineCount={1} />;
   if (stage.laneYs.length > 1) {
     const caption = (
-      <View style={styles.inlineCaption}>
+      <View style={[styles.inlineCaption, isBetweenPipes && styles.narrowCaption]}>
         {shortLabel}
         {value}
       </View>
@@ -135,6 +139,11 @@ export function FlowSymbolView(props: FlowSymbolViewProps): ReactElement {
           size={size}
         />
         {inside ? <View style={styles.inside}>{inside}</View> : null}
+        {display.reading?.quality === 'bad' && (
+          <View style={styles.qualityIcon}>
+            <Icon icon={TriangleAlert} color="warning" size={12} />
+          </View>
+        )}
         {display.alarm && (
           <View style={styles.alarmIcon}>
             <SeverityIcon severity={display.alarm.severity} size={12} />
@@ -170,6 +179,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 4,
   },
+  narrowCaption: { paddingHorizontal: PIPE_CLEARANCE },
+  qualityIcon: { position: 'absolute', top: -2, left: -10 },
   alarmIcon: { position: 'absolute', top: -2, right: -10 },
   text: { maxWidth: '100%' },
 });

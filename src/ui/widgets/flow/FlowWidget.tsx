@@ -113,6 +113,6 @@ export function FlowWidget({ widget, onOpenTag, contentStyle }: WidgetProps): Re
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  // The outermost captions rarely use their second line.
-  diagram: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  // The lowest captions rarely use their second line.
+  diagram: { marginBottom: -spacing.sm },
 });
