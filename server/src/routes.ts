@@ -2,6 +2,7 @@ import { alarmRoutes } from './alarms/alarmRoutes.js';
 import { alarmRuleRoutes } from './alarms/alarmRuleRoutes.js';
 import { auditRoutes } from './audit/auditRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
+import { commandRoutes } from './commands/commandRoutes.js';
 import { dashboardRoutes } from './dashboards/dashboardRoutes.js';
 import { gatewayKeyRoutes } from './drivers/httpGateway/gatewayKeyRoutes.js';
 import { gatewayRoutes } from './drivers/httpGateway/gatewayRoutes.js';
@@ -27,4 +28,5 @@ export const routes: readonly Route[] = [
   ...alarmRoutes,
   ...alarmRuleRoutes,
   ...notificationRoutes,
+  ...commandRoutes,
 ];

@@ -2,7 +2,7 @@ import type { Authorizer } from './access/authorize.js';
 import type { AlarmService } from './alarms/AlarmService.js';
 import type { AttemptThrottle } from './auth/AttemptThrottle.js';
 import type { SessionService } from './auth/SessionService.js';
-import type { Command } from './commands/commandSchemas.js';
+import type { CommandService } from './commands/CommandService.js';
 import type { Database } from './database/database.js';
 import type { GatewayBatches } from './drivers/httpGateway/GatewayBatches.js';
 import type { GatewayHub } from './drivers/httpGateway/GatewayHub.js';
@@ -48,7 +48,7 @@ export interface Services extends Infrastructure {
   history: History;
   alarms: AlarmService;
   notifications: Notifications;
-  commands: { listOpenCommands(siteId: string): readonly Command[] };
+  commands: CommandService;
   realtime: RealtimeServer;
   gatewayHub: GatewayHub;
   gatewayKeys: GatewayKeys;

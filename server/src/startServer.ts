@@ -3,6 +3,7 @@ import { Authorizer } from './access/authorize.js';
 import { AlarmService } from './alarms/AlarmService.js';
 import { AttemptThrottle } from './auth/AttemptThrottle.js';
 import { SessionService } from './auth/SessionService.js';
+import { CommandService } from './commands/CommandService.js';
 import { createDatabase, createPool } from './database/database.js';
 import { assertMigrated } from './database/migrations.js';
 import { GatewayBatches } from './drivers/httpGateway/GatewayBatches.js';
@@ -73,7 +74,7 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
   const notifications = new Notifications(core);
   const alarms = new AlarmService(core);
 
-  const commands = { listOpenCommands: () => [] };
+  const commands = new CommandService({ ...core, supervisor, alarms });
 
   const realtime = new RealtimeServer({ ...core, alarms, commands });
 
@@ -88,7 +89,7 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     commands,
     realtime,
   };
-  // The drivers start last and stop first, so that every reading finds its consumers running.
+  // The drivers start after, and stop before, the modules that must see every reading.
   const modules = [
     core.sessions,
     catalog,
@@ -101,6 +102,8 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     alarms,
     realtime,
     supervisor,
+    // Stops before the drivers, which it needs to reset a running pulse.
+    commands,
   ];
   return { services, modules, router: createRouter(routes, services) };
 }

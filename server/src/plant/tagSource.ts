@@ -1,5 +1,7 @@
 import type { CatalogDevice, CatalogTag } from './catalogTypes.js';
 
+export type DeviceSource = Pick<CatalogDevice, 'driver' | 'address' | 'options'>;
+
 const DECODING_OPTION_NAMES = [
   'scale',
   'offset',
@@ -20,7 +22,7 @@ export function hasSameTagSource(previous: CatalogTag, current: CatalogTag): boo
   );
 }
 
-export function hasSameDeviceSource(previous: CatalogDevice, current: CatalogDevice): boolean {
+export function hasSameDeviceSource(previous: DeviceSource, current: DeviceSource): boolean {
   return (
     previous.driver === current.driver &&
     previous.address === current.address &&

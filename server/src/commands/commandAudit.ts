@@ -1,0 +1,30 @@
+import type { AuditAction } from '../audit/auditActions.js';
+import type { NewAuditEntry } from '../audit/writeAuditEntries.js';
+import type { Command } from './commandSchemas.js';
+
+export interface AuditedTag {
+  readonly name: string;
+  readonly unit: string;
+}
+
+export function createAuditEntry(action: AuditAction, command: Command, tag: AuditedTag): NewAuditEntry {
+  return {
+    actor: { userId: command.userId, displayName: command.userName },
+    scope: command,
+    action,
+    target: { id: command.tagId, name: tag.name },
+    before: { value: command.previous },
+    after: {
+      value: command.requested,
+      unit: tag.unit,
+      commandId: command.id,
+      reason: command.confirmedLateAt ? undefined : (command.reason ?? undefined),
+    },
+  };
+}
+
+/** The action that records the command's latest transition. An acknowledgement is not an outcome. */
+export function getOutcomeAction({ state, confirmedLateAt }: Command): AuditAction | undefined {
+  if (confirmedLateAt) return 'command.confirmedLate';
+  return state === 'pending' || state === 'acknowledged' ? undefined : `command.${state}`;
+}
