@@ -14,6 +14,7 @@ import { readSettings, type Settings } from '../src/settings.js';
 import { startServer } from '../src/startServer.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demo/demoAccounts.js';
 import { insertDemoSite } from './demo/insertDemoSite.js';
+import { FakePushSender } from './FakePushSender.js';
 import { connectSimulatedPlant } from './plant/insertSimulatedPlant.js';
 import { type SimulatedPlant, startSimulatedPlant } from './plant/startSimulatedPlant.js';
 import { getDevelopmentDatabaseUrl } from './postgres.js';
@@ -91,6 +92,7 @@ await runCommand(async () => {
     logger,
     clock: systemClock,
     mailSender: createSmtpSender(settings),
+    pushSender: new FakePushSender(({ title, body }) => console.log(`Push: ${title}: ${body}`)),
     // The browser preview comes from Expo's port, which is another origin.
     leadingMiddleware: [
       cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: '*' }),
