@@ -3,6 +3,8 @@ import { appState } from '../../src/platform/phone/appState';
 import { crypto } from '../../src/platform/phone/crypto';
 import { createNetworkAdapter } from '../../src/platform/phone/network';
 import type { PlatformAdapters, Unsubscribe } from '../../src/platform/PlatformAdapters';
+import { browserBiometrics } from './browserBiometrics';
+import { browserNotifications } from './browserNotifications';
 import { createBrowserStorage } from './browserStorage';
 
 /** In Chromium, netinfo listens to `navigator.connection`, which does not report DevTools' offline mode. */
@@ -40,6 +42,8 @@ export function createBrowserAdapters(): PlatformAdapters {
       signalSelection: () => undefined,
     },
     crypto,
+    biometrics: browserBiometrics,
+    notifications: browserNotifications,
     appVersion: `${appConfig.expo.version} (browser preview)`,
   };
 }

@@ -4,10 +4,13 @@ import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import type { ApiClient } from '../protocol/createApiClient';
 import { OfflineCache } from '../storage/OfflineCache';
 import { ConnectionManager } from './connection/ConnectionManager';
+import { CommandMonitor } from './control/CommandMonitor';
 import { createQueryClient } from './createQueryClient';
 import { ServerMessageBus } from './events/ServerMessageBus';
 import { ServerClock } from './live/ServerClock';
 import { RouteMemory } from './navigation/RouteMemory';
+import { NotificationInbox } from './notifications/NotificationInbox';
+import { PushRegistration } from './notifications/PushRegistration';
 import { SessionManager } from './session/SessionManager';
 import { SiteCache } from './site/SiteCache';
 import { SiteSubscription } from './site/SiteSubscription';
@@ -26,6 +29,9 @@ export interface Services {
   readonly siteCache: SiteCache;
   readonly siteSubscription: SiteSubscription;
   readonly routeMemory: RouteMemory;
+  readonly commandMonitor: CommandMonitor;
+  readonly pushRegistration: PushRegistration;
+  readonly notificationInbox: NotificationInbox;
 }
 
 /** Wires the services together. Nothing runs until `startServices`. */
@@ -59,5 +65,8 @@ export function createServices(adapters: PlatformAdapters, settings: AppSettings
     siteCache,
     siteSubscription,
     routeMemory: new RouteMemory(),
+    commandMonitor: new CommandMonitor({ adapters, session, serverClock, serverMessages }),
+    pushRegistration: new PushRegistration({ adapters, session, connection, queryClient }),
+    notificationInbox: new NotificationInbox({ adapters, serverMessages }),
   };
 }

@@ -20,7 +20,10 @@ async function restoreSession({ session, offlineCache, routeMemory }: Services):
 
 export function startServices(services: Services): RunningServices {
   const { session, connection, siteCache, queryClient, routeMemory } = services;
-  const stopConnection = connection.start();
+  const { commandMonitor, pushRegistration, notificationInbox } = services;
+  const stoppers = [commandMonitor, pushRegistration, notificationInbox, connection].map((service) =>
+    service.start(),
+  );
   const unsubscribeFromSession = session.store.subscribe(({ user, expiredUser }, previous) => {
     if (user || !previous.user) return;
     siteCache.closeSite();
@@ -31,7 +34,7 @@ export function startServices(services: Services): RunningServices {
     restoration: restoreSession(services),
     stop() {
       unsubscribeFromSession();
-      stopConnection();
+      stoppers.forEach((stopService) => stopService());
       queryClient.clear();
     },
   };

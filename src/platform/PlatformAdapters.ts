@@ -53,6 +53,46 @@ export interface CryptoAdapter {
   readonly computeSha256: (text: string) => Promise<string>;
 }
 
+export interface BiometricMethod {
+  readonly kind: 'face' | 'fingerprint';
+  /** As the user knows it, such as `Face ID`. */
+  readonly name: string;
+}
+
+export type BiometricResult = 'passed' | 'cancelled' | 'failed';
+
+/** Neither function rejects. */
+export interface BiometricsAdapter {
+  readonly getEnrolledMethod: () => Promise<BiometricMethod | null>;
+  readonly authenticateUser: (prompt: string) => Promise<BiometricResult>;
+}
+
+export interface PushToken {
+  readonly platform: 'ios' | 'android';
+  readonly token: string;
+}
+
+export interface LocalNotification {
+  readonly title: string;
+  readonly body: string;
+  readonly isCritical: boolean;
+  /** Reported back when the user taps the notification. */
+  readonly data: Record<string, string | undefined>;
+}
+
+export interface NotificationsAdapter {
+  readonly isPermitted: () => Promise<boolean>;
+  readonly requestPermission: () => Promise<void>;
+  /** Null when no push service is available. */
+  readonly getPushToken: () => Promise<PushToken | null>;
+  readonly presentNotification: (notification: LocalNotification) => Promise<void>;
+  /** Decides whether the system shows a push that arrives while the app is open. */
+  readonly filterForegroundPushes: (shouldPresent: (data: unknown) => boolean) => Unsubscribe;
+  /** Reports the tap that started the app, if any, and each later one. */
+  readonly subscribeToTaps: (listener: (data: unknown) => void) => Unsubscribe;
+  readonly openSystemSettings: () => void;
+}
+
 /** Everything that the app needs from the operating system. The entry point supplies the implementations. */
 export interface PlatformAdapters {
   /** Small secrets, encrypted by the operating system. */
@@ -66,5 +106,7 @@ export interface PlatformAdapters {
   readonly links: LinksAdapter;
   readonly haptics: HapticsAdapter;
   readonly crypto: CryptoAdapter;
+  readonly biometrics: BiometricsAdapter;
+  readonly notifications: NotificationsAdapter;
   readonly appVersion: string;
 }

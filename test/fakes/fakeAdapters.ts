@@ -1,7 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
-import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
+import type { BiometricMethod, BiometricResult, PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import type { FakeBackend } from './FakeBackend';
+import { FakeNotifications } from './fakeNotifications';
 import { FakeStorage } from './fakeStorage';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -44,6 +45,13 @@ export function createFakeAdapters(backend: FakeBackend) {
       createUuid: (): string => randomUUID(),
       computeSha256: (text: string) => Promise.resolve(createHash('sha256').update(text).digest('hex')),
     },
+    biometrics: {
+      getEnrolledMethod: jest.fn(() =>
+        Promise.resolve<BiometricMethod | null>({ kind: 'face', name: 'Face ID' }),
+      ),
+      authenticateUser: jest.fn((_prompt: string) => Promise.resolve<BiometricResult>('passed')),
+    },
+    notifications: new FakeNotifications(),
     appVersion: '1.0.0 (1)',
   } satisfies Record<keyof PlatformAdapters, unknown>;
 }

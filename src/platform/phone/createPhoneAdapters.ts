@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { appState } from './appState';
+import { biometrics } from './biometrics';
 import { crypto } from './crypto';
 import { fileCacheStorage } from './fileCacheStorage';
 import { haptics } from './haptics';
 import { links } from './links';
 import { createNetworkAdapter } from './network';
+import { notifications } from './notifications';
 import { secureStorage } from './secureStorage';
 
 export function createPhoneAdapters(): PlatformAdapters {
@@ -19,6 +21,8 @@ export function createPhoneAdapters(): PlatformAdapters {
     links,
     haptics,
     crypto,
+    biometrics,
+    notifications,
     appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
   };
 }

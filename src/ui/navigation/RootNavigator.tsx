@@ -8,8 +8,11 @@ import { SectionEditorScreen } from '../editors/plant/SectionEditorScreen';
 import { SiteEditorScreen } from '../editors/plant/SiteEditorScreen';
 import { TagEditorScreen } from '../editors/plant/TagEditorScreen';
 import { WidgetEditorScreen } from '../editors/widget/WidgetEditorScreen';
+import { NotificationHost } from '../notifications/NotificationHost';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SitePickerScreen } from '../screens/sitePicker/SitePickerScreen';
+import { TagDetailScreen } from '../screens/tagDetail/TagDetailScreen';
 import { navigationTheme } from '../theme';
 import type { RootStackParamList } from './routes';
 import { renderScreenLayout } from './SiteBoundary';
@@ -39,7 +42,10 @@ function SignedInStack(): ReactElement {
         <Stack.Screen name="TagEditor" component={TagEditorScreen} />
         <Stack.Screen name="DashboardEditor" component={DashboardEditorScreen} />
         <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
+        <Stack.Screen name="TagDetail" component={TagDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
+      <NotificationHost />
     </>
   );
 }

@@ -19,6 +19,7 @@ export type RootStackParamList = {
   AcceptInvitation: { code?: string } | undefined;
   PasswordReset: { code?: string } | undefined;
   ChangePassword: undefined;
+  OrganizationRoles: undefined;
   SitePicker: undefined;
   Site: { siteId: string } & Partial<NavigatorScreenParams<SiteTabParamList>>;
   SiteEditor: { siteId?: string } | undefined;

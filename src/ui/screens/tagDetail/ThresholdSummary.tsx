@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatExactNumber, formatNumber, LEVEL_LABELS, MISSING_VALUE_TEXT } from '../../../app/formatting';
+import type { Tag } from '../../../protocol/generated';
+import { AppText, Row, RowGroup, ValueRow } from '../../components';
+import { useRootNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
+
+const LEVELS = ['LL', 'L', 'H', 'HH'] as const;
+
+/** Padded to the tag's decimals, and never rounded to them. */
+function formatLimit(tag: Tag, level: (typeof LEVELS)[number]): string {
+  const limit = tag.thresholds.find((threshold) => threshold.level === level)?.limit;
+  if (limit === undefined) return MISSING_VALUE_TEXT;
+  const exactDecimals = formatExactNumber(limit).split('.')[1]?.length ?? 0;
+  return formatNumber(limit, Math.max(exactDecimals, tag.options.decimals ?? 0));
+}
+
+export function ThresholdSummary({ tag }: { readonly tag: Tag }): ReactElement {
+  const navigation = useRootNavigation();
+  const openEditor = (): void =>
+    navigation.navigate('ThresholdEditor', { siteId: tag.siteId, tagId: tag.id });
+  if (tag.dataType === 'bool') {
+    return (
+      <RowGroup title="Alarm">
+        <ValueRow label="Alarm rule and notifications" onPress={openEditor} />
+      </RowGroup>
+    );
+  }
+  // Everyone may open the editor, for their personal limits and notifications.
+  const action = { label: 'Edit', accessibilityLabel: 'Edit thresholds', onPress: openEditor };
+  return (
+    <RowGroup title="Thresholds" action={action}>
+      <Row style={styles.levels}>
+        {LEVELS.map((level) => (
+          <View accessible key={level} style={styles.level}>
+            <AppText variant="caption">{LEVEL_LABELS[level]}</AppText>
+            <AppText variant="bodyStrong">{formatLimit(tag, level)}</AppText>
+          </View>
+        ))}
+      </Row>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  levels: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.sm + 2 },
+  level: { flexGrow: 1, minWidth: 56, alignItems: 'center' },
+});
