@@ -5,6 +5,7 @@ import net from 'node:net';
 export class TcpProxy {
   port = 0;
   private isCut = false;
+  private isStalled = false;
   private readonly sockets = new Set<net.Socket>();
   private readonly server = net.createServer({ noDelay: true }, (socket) => this.forwardConnection(socket));
 
@@ -21,7 +22,15 @@ export class TcpProxy {
     for (const socket of this.sockets) socket.destroy();
   }
 
+  /** Keeps the sockets open and holds their bytes, which `restoreLink` then delivers late. */
+  stallLink() {
+    this.isStalled = true;
+    for (const socket of this.sockets) socket.cork();
+  }
+
   restoreLink() {
+    if (this.isStalled) for (const socket of this.sockets) socket.uncork();
+    this.isStalled = false;
     this.isCut = false;
   }
 
@@ -38,6 +47,7 @@ export class TcpProxy {
       [outgoing, incoming],
     ]) {
       this.sockets.add(source);
+      if (this.isStalled) source.cork();
       source.pipe(destination);
       source.on('error', () => destination.destroy());
       source.on('close', () => {
