@@ -5,6 +5,7 @@ import { createNetworkAdapter } from '../../src/platform/phone/network';
 import type { PlatformAdapters, Unsubscribe } from '../../src/platform/PlatformAdapters';
 import { browserBiometrics } from './browserBiometrics';
 import { browserNotifications } from './browserNotifications';
+import { browserFilePicker } from './browserFilePicker';
 import { createBrowserStorage } from './browserStorage';
 
 /** In Chromium, netinfo listens to `navigator.connection`, which does not report DevTools' offline mode. */
@@ -44,6 +45,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     crypto,
     biometrics: browserBiometrics,
     notifications: browserNotifications,
+    filePicker: browserFilePicker,
     appVersion: `${appConfig.expo.version} (browser preview)`,
   };
 }

@@ -93,6 +93,17 @@ export interface NotificationsAdapter {
   readonly openSystemSettings: () => void;
 }
 
+export interface PickedFile {
+  readonly name: string;
+  readonly byteCount: number;
+  readonly readBytes: () => Promise<ArrayBuffer>;
+}
+
+export interface FilePickerAdapter {
+  /** Resolves with null if the user cancels. */
+  readonly pickFile: () => Promise<PickedFile | null>;
+}
+
 /** Everything that the app needs from the operating system. The entry point supplies the implementations. */
 export interface PlatformAdapters {
   /** Small secrets, encrypted by the operating system. */
@@ -108,5 +119,6 @@ export interface PlatformAdapters {
   readonly crypto: CryptoAdapter;
   readonly biometrics: BiometricsAdapter;
   readonly notifications: NotificationsAdapter;
+  readonly filePicker: FilePickerAdapter;
   readonly appVersion: string;
 }

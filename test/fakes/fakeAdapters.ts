@@ -1,6 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
-import type { BiometricMethod, BiometricResult, PlatformAdapters } from '../../src/platform/PlatformAdapters';
+import type {
+  BiometricMethod,
+  BiometricResult,
+  PickedFile,
+  PlatformAdapters,
+} from '../../src/platform/PlatformAdapters';
 import type { FakeBackend } from './FakeBackend';
 import { FakeNotifications } from './fakeNotifications';
 import { FakeStorage } from './fakeStorage';
@@ -52,6 +57,7 @@ export function createFakeAdapters(backend: FakeBackend) {
       authenticateUser: jest.fn((_prompt: string) => Promise.resolve<BiometricResult>('passed')),
     },
     notifications: new FakeNotifications(),
+    filePicker: { pickFile: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null) },
     appVersion: '1.0.0 (1)',
   } satisfies Record<keyof PlatformAdapters, unknown>;
 }

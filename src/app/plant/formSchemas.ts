@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ParsedOptions } from './optionFields';
 
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 
 export const nameSchema = z
   .string()

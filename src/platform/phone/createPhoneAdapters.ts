@@ -5,6 +5,7 @@ import { appState } from './appState';
 import { biometrics } from './biometrics';
 import { crypto } from './crypto';
 import { fileCacheStorage } from './fileCacheStorage';
+import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { links } from './links';
 import { createNetworkAdapter } from './network';
@@ -23,6 +24,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     crypto,
     biometrics,
     notifications,
+    filePicker,
     appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
   };
 }

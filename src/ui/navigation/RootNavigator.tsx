@@ -10,9 +10,12 @@ import { TagEditorScreen } from '../editors/plant/TagEditorScreen';
 import { WidgetEditorScreen } from '../editors/widget/WidgetEditorScreen';
 import { NotificationHost } from '../notifications/NotificationHost';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { DeviceDetailScreen } from '../screens/device/DeviceDetailScreen';
+import { NodeBrowserScreen } from '../screens/device/NodeBrowserScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SitePickerScreen } from '../screens/sitePicker/SitePickerScreen';
 import { TagDetailScreen } from '../screens/tagDetail/TagDetailScreen';
+import { TagImportScreen } from '../screens/tagImport/TagImportScreen';
 import { navigationTheme } from '../theme';
 import type { RootStackParamList } from './routes';
 import { renderScreenLayout } from './SiteBoundary';
@@ -40,6 +43,9 @@ function SignedInStack(): ReactElement {
         <Stack.Screen name="SectionEditor" component={SectionEditorScreen} />
         <Stack.Screen name="DeviceEditor" component={DeviceEditorScreen} />
         <Stack.Screen name="TagEditor" component={TagEditorScreen} />
+        <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+        <Stack.Screen name="NodeBrowser" component={NodeBrowserScreen} />
+        <Stack.Screen name="TagImport" component={TagImportScreen} />
         <Stack.Screen name="DashboardEditor" component={DashboardEditorScreen} />
         <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
         <Stack.Screen name="TagDetail" component={TagDetailScreen} />

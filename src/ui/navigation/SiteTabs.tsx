@@ -2,6 +2,7 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import type { ReactElement } from 'react';
 import { useSite } from '../../app';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { PlantScreen } from '../screens/plant/PlantScreen';
 import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import type { SiteTabParamList } from './routes';
 import { SiteTabBar } from './SiteTabBar';
@@ -25,7 +26,7 @@ export function SiteTabs(): ReactElement {
     >
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />
       <Tabs.Screen name="Alarms" component={UnregisteredTab} options={SWIPE_DISABLED} />
-      <Tabs.Screen name="Plant" component={UnregisteredTab} />
+      <Tabs.Screen name="Plant" component={PlantScreen} />
       <Tabs.Screen name="Watchlist" component={WatchlistScreen} />
       {site.anySectionPermissions.canReport && (
         <Tabs.Screen name="Reports" component={UnregisteredTab} options={SWIPE_DISABLED} />

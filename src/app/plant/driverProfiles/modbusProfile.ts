@@ -1,10 +1,18 @@
-import type { DriverProfile, TagProfile } from './profileTypes';
+import type { DriverProfile, TagOptionField, TagProfile } from './profileTypes';
 import {
   BYTE_ORDER_CHOICES,
   POLL_INTERVAL_FIELD,
   RAW_TYPE_CHOICES,
   STALE_TIMEOUT_FIELD,
 } from './sharedFields';
+
+const RAW_TYPE_FIELD: TagOptionField = {
+  name: 'rawType',
+  label: 'Stored as',
+  input: 'choice',
+  choices: RAW_TYPE_CHOICES,
+  placeholder: 'uint16',
+};
 
 const TAG_PROFILE: TagProfile = {
   address: {
@@ -13,14 +21,8 @@ const TAG_PROFILE: TagProfile = {
     hint: 'Holding 40001, input 30001, coil 00001, discrete 10001. Or from zero: holding:0.',
   },
   readFields: [
-    {
-      name: 'rawType',
-      label: 'Stored as',
-      input: 'choice',
-      choices: RAW_TYPE_CHOICES,
-      placeholder: 'uint16',
-      dataType: 'number',
-    },
+    { ...RAW_TYPE_FIELD, dataType: 'number' },
+    { ...RAW_TYPE_FIELD, dataType: 'bool', isAdvanced: true },
     {
       name: 'byteOrder',
       label: 'Byte order',

@@ -63,7 +63,8 @@ export function PlantEditorFrame<Values extends FieldValues, Result>(
   const saving = usePlantMutation(props.sendRequest, ({ data }) => {
     allowRemoval();
     showToast(`${objectName} saved`);
-    onSaved(data);
+    // The user may have left while the request was in flight.
+    if (navigation.isFocused()) onSaved(data);
   });
   const deleting = usePlantMutation(
     async (client) => deletion?.sendRequest(client),

@@ -1,0 +1,31 @@
+import type { Device } from '../../protocol/generated';
+import { useConnection } from '../connection/useConnection';
+import { formatDateTime, formatRelativeDate, formatTimeWithZone } from '../formatting';
+import { useServerTime } from '../live/useServerTime';
+import { useSite } from '../site/siteHooks';
+
+const MINUTE_MS = 60_000;
+
+export interface DeviceStatusText {
+  readonly status: 'online' | 'offline' | 'unknown';
+  /** `Online`, or `Offline since 09:39`. */
+  readonly summary: string;
+  /** Why it is offline. */
+  readonly cause?: string;
+}
+
+export function useDeviceStatus({ online, offlineCause, offlineSince }: Device): DeviceStatusText {
+  const { isOffline } = useConnection();
+  const { timezone } = useSite();
+  const nowMs = useServerTime(MINUTE_MS);
+  if (isOffline) return { status: 'unknown', summary: 'Status unknown' };
+  if (online) return { status: 'online', summary: 'Online' };
+  if (offlineCause === null) return { status: 'unknown', summary: 'Waiting for the device' };
+  if (offlineSince === null) return { status: 'offline', summary: 'Offline', cause: offlineCause };
+
+  const isToday = formatRelativeDate(offlineSince, timezone, nowMs) === 'Today';
+  const time = isToday
+    ? formatTimeWithZone(offlineSince, timezone)
+    : formatDateTime(offlineSince, timezone, nowMs).replace('Yesterday', 'yesterday');
+  return { status: 'offline', summary: `Offline since ${time}`, cause: offlineCause };
+}

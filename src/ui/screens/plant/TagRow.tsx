@@ -1,0 +1,75 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeTagDisplay } from '../../../app/dashboard/tagDisplay';
+import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
+import { formatTagValueWithUnit } from '../../../app/formatting';
+import { AppText, Icon, Touchable } from '../../components';
+import { TagAlarmBadge, TagQualityLine } from '../../tags/TagIndicators';
+import { useOpenTag } from '../../tags/useOpenTag';
+import { metrics, spacing } from '../../theme';
+import { CHEVRON_SIZE, TREE_INDENT } from './treeMetrics';
+
+/** Subscribes to its own tag, so that a reading renders this row only. */
+export const TagRow = memo(function TagRow({ tagId }: { readonly tagId: string }): ReactElement | null {
+  const display = useTagDisplay(tagId);
+  const openTag = useOpenTag();
+  if (!display) return null;
+  const { tag, reading, isCurrent, alarm } = display;
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-label={describeTagDisplay(tag.name, display)}
+      onPress={() => openTag(tagId)}
+      style={[styles.row, styles.paddedEnd]}
+    >
+      <View style={styles.labels}>
+        <AppText numberOfLines={2}>{tag.name}</AppText>
+        {reading?.quality !== 'good' && <TagQualityLine display={display} />}
+      </View>
+      <TagAlarmBadge alarm={alarm} />
+      <AppText
+        variant="bodyStrong"
+        color={isCurrent ? 'text' : 'secondary'}
+        align="right"
+        style={styles.value}
+      >
+        {formatTagValueWithUnit(tag, reading?.value)}
+      </AppText>
+      <Icon icon={ChevronRight} size={CHEVRON_SIZE} />
+    </Touchable>
+  );
+});
+
+/** A row at the tags' indentation that is not itself pressable. */
+export function IndentedRow({
+  label,
+  isMuted = false,
+  children,
+}: {
+  readonly label: string;
+  readonly isMuted?: boolean;
+  readonly children?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AppText color={isMuted ? 'secondary' : 'text'} numberOfLines={2} style={styles.labels}>
+        {label}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: metrics.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: TREE_INDENT,
+  },
+  paddedEnd: { paddingRight: spacing.md },
+  labels: { flex: 1, paddingVertical: 6 },
+  value: { maxWidth: '50%' },
+});
