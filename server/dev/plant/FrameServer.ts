@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import {
+  createFrameSplitter,
+  type FrameLengthReader,
+} from '../../src/drivers/network/createFrameSplitter.js';
 
 export interface FrameProtocol {
-  /** The length of the frame at the start of `bytes`, or undefined until its header has arrived. */
-  getFrameLength(bytes: Buffer): number | undefined;
+  readonly getFrameLength: FrameLengthReader;
   /** Undefined sends nothing. An error closes the connection, as a PLC does on a malformed frame. */
   answerFrame(frame: Buffer): Buffer | undefined | Promise<Buffer | undefined>;
 }
@@ -41,15 +44,9 @@ export class FrameServer {
     this.sockets.add(socket);
     socket.on('close', () => this.sockets.delete(socket));
     socket.on('error', () => socket.destroy());
-    let pendingBytes = Buffer.alloc(0);
+    const splitFrames = createFrameSplitter(this.protocol.getFrameLength);
     socket.on('data', (chunk: Buffer) => {
-      pendingBytes = Buffer.concat([pendingBytes, chunk]);
-      for (;;) {
-        const length = this.protocol.getFrameLength(pendingBytes);
-        if (!length || pendingBytes.length < length) return;
-        void this.answerFrame(socket, pendingBytes.subarray(0, length));
-        pendingBytes = pendingBytes.subarray(length);
-      }
+      for (const frame of splitFrames(chunk)) void this.answerFrame(socket, frame);
     });
   }
 

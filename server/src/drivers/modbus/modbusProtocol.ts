@@ -1,8 +1,7 @@
-import type { TagValue } from '../../telemetry/readingSchemas.js';
 import type { DriverDevice, DriverTag } from '../driver.js';
 import type { TestRead } from '../inspectionSchemas.js';
 import { formatEndpoint } from '../network/hostAndPort.js';
-import type { PolledProtocol, ReadBlock } from '../polling/PolledProtocol.js';
+import type { PolledProtocol, ReadBlock, TagWrite } from '../polling/PolledProtocol.js';
 import { isRefusal } from '../polling/RequestError.js';
 import { requireRawValue } from '../polling/requireRawValue.js';
 import { convertToTestRead } from '../values/decodeValue.js';
@@ -35,8 +34,7 @@ async function probeDevice(session: ModbusSession, device: DriverDevice): Promis
 async function writeTag(
   session: ModbusSession,
   device: DriverDevice,
-  tag: DriverTag,
-  value: TagValue,
+  { tag, value }: TagWrite,
 ): Promise<void> {
   const target = { ...locateTag(tag), unitId: getUnitId(device) };
   const { bitIndex, byteOrder } = tag.options;

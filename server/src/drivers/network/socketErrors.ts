@@ -1,6 +1,8 @@
 const UNREACHABLE = 'The device can’t be reached. Check its address, power and network.';
 
+export const COMMAND_EXPIRED = 'The command expired before it could be sent.';
 export const CONNECTION_CLOSED = 'The device closed the connection.';
+export const INVALID_RESPONSE = 'The device’s answer can’t be understood. Check the protocol and the port.';
 export const NO_ANSWER = 'The device isn’t answering.';
 
 const CAUSES_BY_ERROR_CODE: Readonly<Record<string, string>> = {

@@ -1,6 +1,6 @@
 import type { Logger } from '../../runtime/logger.js';
 import { DeviceError } from '../driver.js';
-import { CONNECTION_CLOSED, NO_ANSWER } from '../network/socketErrors.js';
+import { CONNECTION_CLOSED, INVALID_RESPONSE, NO_ANSWER } from '../network/socketErrors.js';
 import { withTimeout } from '../network/withTimeout.js';
 import { isRefusal, RequestError } from './RequestError.js';
 import { type RequestPriority, RequestQueue } from './RequestQueue.js';
@@ -10,7 +10,6 @@ const CONNECT_TIMEOUT_MS = 4000;
 const RESPONSE_TIMEOUT_MS = 2000;
 /** Many devices close a connection that has been idle. That is no outage. */
 const MIN_IDLE_CLOSE_MS = 5000;
-const INVALID_RESPONSE = 'The device’s answer makes no sense. Check the protocol and the port.';
 
 export interface LinkOptions<Session> {
   readonly openSession: (lifetime: SessionLifetime) => Promise<Session>;

@@ -12,7 +12,7 @@ import {
 } from '../driver.js';
 import { DEFAULT_POLL_INTERVAL_MS } from '../driverOptions.js';
 import type { TestRead } from '../inspectionSchemas.js';
-import { CONNECTION_CLOSED, NO_ANSWER } from '../network/socketErrors.js';
+import { COMMAND_EXPIRED, CONNECTION_CLOSED, NO_ANSWER } from '../network/socketErrors.js';
 import { createBadReading } from '../values/decodeValue.js';
 import type { DeviceLink } from './DeviceLink.js';
 import type { PolledProtocol, ReadBlock } from './PolledProtocol.js';
@@ -64,18 +64,17 @@ export class PolledConnection<Session> implements DeviceConnection {
   async writeValue({ tag, value, deadlineMs }: WriteRequest): Promise<WriteOutcome> {
     const { link, protocol, device, clock } = this.dependencies;
     const { readInFlight } = this;
-    const findObstacle = (): string | undefined => {
-      if (this.isClosed) return CONNECTION_CLOSED;
+    const assertSendable = (): void => {
+      if (this.isClosed) throw new RequestError('undelivered', CONNECTION_CLOSED);
       // The write was queued behind a read of this device that then went unanswered: an outage has begun.
-      if (readInFlight && !readInFlight.isAnswered) return NO_ANSWER;
-      return clock.getTimeMs() > deadlineMs ? 'The command expired before it could be sent.' : undefined;
+      if (readInFlight && !readInFlight.isAnswered) throw new RequestError('undelivered', NO_ANSWER);
+      if (clock.getTimeMs() > deadlineMs) throw new RequestError('undelivered', COMMAND_EXPIRED);
     };
 
     try {
       await link.runRequest('write', async (session) => {
-        const obstacle = findObstacle();
-        if (obstacle) throw new RequestError('undelivered', obstacle);
-        await protocol.writeTag(session, device, tag, value);
+        assertSendable();
+        await protocol.writeTag(session, device, { tag, value, assertSendable });
       });
       void this.readBack(tag);
       return { status: 'accepted' };

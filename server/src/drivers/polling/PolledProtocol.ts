@@ -10,6 +10,13 @@ export interface ReadBlock<Session> {
   readTags(session: Session): Promise<DriverReading[]>;
 }
 
+export interface TagWrite {
+  readonly tag: DriverTag;
+  readonly value: TagValue;
+  /** Has just passed. A protocol that makes another request before the write calls it again afterwards. */
+  readonly assertSendable: () => void;
+}
+
 /**
  * What a request-response protocol supplies, to be polled. Tags and values have passed validation.
  * A method that takes a session rejects with a RequestError; any other error counts as an invalid response.
@@ -23,6 +30,6 @@ export interface PolledProtocol<Session> {
   planReads(device: DriverDevice, tags: readonly DriverTag[]): ReadBlock<Session>[];
   /** Any request that shows a device without tags to be alive. A refusal shows that too. */
   probeDevice(session: Session, device: DriverDevice): Promise<void>;
-  writeTag(session: Session, device: DriverDevice, tag: DriverTag, value: TagValue): Promise<void>;
+  writeTag(session: Session, device: DriverDevice, write: TagWrite): Promise<void>;
   inspectTag(session: Session, device: DriverDevice, tag: DriverTag): Promise<TestRead>;
 }

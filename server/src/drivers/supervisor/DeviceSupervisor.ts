@@ -18,6 +18,7 @@ import type {
 import { convertToDriverTag } from '../driverInputs.js';
 import type { DriverName } from '../driverOptions.js';
 import type { BrowsedNode, ConnectionTest, TestRead } from '../inspectionSchemas.js';
+import { COMMAND_EXPIRED } from '../network/socketErrors.js';
 import { DeviceConnector } from './DeviceConnector.js';
 import { DeviceInspector } from './DeviceInspector.js';
 import { LastSeenRecorder } from './LastSeenRecorder.js';
@@ -83,8 +84,7 @@ export class DeviceSupervisor {
     if (!tag.writable) return refuseWrite('This tag is read-only.');
     if (!open || deviceStatuses.getStatus(deviceId).state !== 'online')
       return refuseWrite('The device is offline.');
-    if (clock.getTimeMs() > request.deadlineMs)
-      return refuseWrite('The command expired before it could be sent.');
+    if (clock.getTimeMs() > request.deadlineMs) return refuseWrite(COMMAND_EXPIRED);
 
     try {
       const problem =
