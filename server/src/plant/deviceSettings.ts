@@ -48,7 +48,7 @@ export function validateDeviceSettings(settings: ConnectionSettings, candidate: 
   if (settings.protocol !== 'proprietary' && settings.options.driver) {
     return { 'options.driver': 'Only a proprietary device names a driver.' };
   }
-  return driverRegistry[candidate.driver]?.validateDevice(candidate) ?? {};
+  return driverRegistry[candidate.driver].validateDevice(candidate);
 }
 
 /** A device edit must not break a tag that is valid today. */

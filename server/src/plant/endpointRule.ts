@@ -22,7 +22,7 @@ const ENDPOINT_IN_USE_REASON =
   'This address is already used in a section where you aren’t an engineer. Ask an engineer of that section.';
 
 function parseEndpoint(device: DriverDevice): Endpoint | undefined {
-  return driverRegistry[device.driver]?.parseEndpoint(device);
+  return driverRegistry[device.driver].parseEndpoint(device);
 }
 
 /** A broker serves many tenants and tells them apart by user name. */

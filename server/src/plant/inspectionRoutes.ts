@@ -66,7 +66,7 @@ export const inspectionRoutes = [
     handle({ actor, params, body, services }) {
       const device = services.authorizer.requireDevice(actor, params.deviceId, 'canConfigure');
       const tag = { ...body, id: UNSAVED_ID, writable: false, options: body.options ?? {} };
-      assertNoFieldErrors(driverRegistry[device.driver]?.validateTag(tag, device) ?? {});
+      assertNoFieldErrors(driverRegistry[device.driver].validateTag(tag, device));
       return inspectDevice(services, device, (target) => services.supervisor.inspectTag(target, tag));
     },
   }),

@@ -42,7 +42,7 @@ function validateCommonOptions({ kind, options }: TagSettings): FieldErrors {
 
 function validateWithDriver(settings: TagSettings, device: DriverDevice): FieldErrors {
   const definition = driverRegistry[device.driver];
-  if (!definition || settings.address === null) return {};
+  if (settings.address === null) return {};
   const tag: DriverTag = { ...settings, id: UNSAVED_ID, address: settings.address };
   const fieldErrors = { ...definition.validateTag(tag, device) };
   if (Object.keys(fieldErrors).length > 0 || !tag.writable || tag.dataType !== 'number') return fieldErrors;

@@ -34,7 +34,9 @@ function encodeUint16(value: number): Buffer {
 }
 
 function createTagPath({ segments }: LogixAddress): Buffer {
-  return Buffer.concat(segments.map((segment) => DATA.build(String(segment))));
+  // The library takes any text that converts to a number for an index. Logix ignores the case of a name.
+  const texts = segments.map((segment) => (segment === 'Infinity' ? 'INFINITY' : String(segment)));
+  return Buffer.concat(texts.map((text) => DATA.build(text)));
 }
 
 function createObjectPath(classId: number): Buffer {

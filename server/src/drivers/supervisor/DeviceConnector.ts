@@ -27,24 +27,18 @@ export class DeviceConnector {
   private readonly drivers = new Map<DriverName, Promise<Driver>>();
 
   constructor(
-    private readonly registry: Partial<Record<DriverName, DriverDefinition>>,
+    private readonly registry: Readonly<Record<DriverName, DriverDefinition>>,
     private readonly context: DriverContext,
     private readonly allowlist: readonly string[] | undefined,
   ) {}
 
-  getDefinition(driverName: DriverName): DriverDefinition {
-    const definition = this.registry[driverName];
-    if (!definition) throw new DeviceError('This server doesn’t support the device’s protocol.');
-    return definition;
-  }
-
   /** A sentence for the user if the driver cannot read `tag`. */
   findTagProblem(tag: DriverTag, device: DriverDevice): string | undefined {
-    return Object.values(this.getDefinition(device.driver).validateTag(tag, device))[0];
+    return Object.values(this.registry[device.driver].validateTag(tag, device))[0];
   }
 
   async resolveEndpoint(device: DriverDevice): Promise<Endpoint | undefined> {
-    const definition = this.getDefinition(device.driver);
+    const definition = this.registry[device.driver];
     const [problem] = Object.values(definition.validateDevice(device));
     if (problem) throw new DeviceError(problem);
     const endpoint = definition.parseEndpoint(device);
@@ -76,7 +70,7 @@ export class DeviceConnector {
   }
 
   private async loadDriver(driverName: DriverName): Promise<Driver> {
-    const createDriver = (): Promise<Driver> => this.getDefinition(driverName).createDriver(this.context);
+    const createDriver = (): Promise<Driver> => this.registry[driverName].createDriver(this.context);
     try {
       return await getOrCreate(this.drivers, driverName, createDriver);
     } catch (error) {

@@ -27,7 +27,7 @@ import { SupervisedDevice } from './SupervisedDevice.js';
 const NO_ADDRESS = 'This tag isn’t connected to the device yet.';
 
 export interface SupervisorDependencies extends Omit<DriverContext, 'secretKey'> {
-  readonly driverRegistry: Partial<Record<DriverName, DriverDefinition>>;
+  readonly driverRegistry: Readonly<Record<DriverName, DriverDefinition>>;
   readonly settings: Settings;
   readonly plantLock: Pick<PlantLock, 'isHeld'>;
   readonly events: ServerEvents;
@@ -103,7 +103,7 @@ export class DeviceSupervisor {
     if ((tag.dataType === 'bool') !== (typeof value === 'boolean')) {
       return tag.dataType === 'bool' ? 'This tag takes on or off.' : 'This tag takes a number.';
     }
-    return this.dependencies.driverRegistry[device.driver]?.findWriteProblem(tag, value);
+    return this.dependencies.driverRegistry[device.driver].findWriteProblem(tag, value);
   }
 
   /** Undefined if the device connects to the server. Throws a DeviceError if it is invalid or not allowed. */
