@@ -1,0 +1,68 @@
+import { scaleLinear } from 'd3-scale';
+import {
+  formatDayAndMonth,
+  formatNumber,
+  formatDate,
+  formatTime,
+  getUtcOffsetMinutes,
+} from '../../app/formatting';
+import type { TimeRange } from '../../app/history/trendPoints';
+
+const MINUTE_MS = 60_000;
+const DAY_MINUTES = 1440;
+const TIME_STEPS_MINUTES = [1, 2, 5, 10, 15, 30, 60, 120, 180, 360, 720].concat(
+  [1, 2, 3, 7, 14, 30, 60, 180, 365].map((dayCount) => dayCount * DAY_MINUTES),
+);
+/** From this step on, labels name the year. */
+const YEAR_LABEL_STEP_MINUTES = 180 * DAY_MINUTES;
+
+export interface Tick {
+  readonly value: number;
+  readonly label: string;
+}
+
+export interface ValueAxis {
+  readonly domain: readonly [number, number];
+  readonly ticks: readonly Tick[];
+}
+
+/** A domain with round ends that holds every value. A constant value lies in its middle. */
+export function createValueAxis(values: readonly number[], tickCount: number): ValueAxis {
+  const [min, max] = values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 1];
+  const margin = min === max ? Math.abs(min) / 10 || 1 : 0;
+  const scale = scaleLinear()
+    .domain([min - margin, max + margin])
+    .nice(tickCount);
+  const [domainMin = 0, domainMax = 1] = scale.domain();
+  const tickValues = scale.ticks(tickCount);
+  const step = (tickValues[1] ?? domainMax) - (tickValues[0] ?? domainMin);
+  // The factor absorbs the rounding error of `step`, which is 1, 2 or 5 times a power of ten.
+  const decimals = Math.max(0, -Math.floor(Math.log10(step * 1.01)));
+  const ticks = tickValues.map((value) => ({ value, label: formatNumber(value, decimals) }));
+  return { domain: [domainMin, domainMax], ticks };
+}
+
+function formatTimeTick(timeMs: number, timeZone: string, stepMinutes: number): string {
+  if (stepMinutes >= YEAR_LABEL_STEP_MINUTES) return formatDate(timeMs, timeZone);
+  const time = formatTime(timeMs, timeZone);
+  return stepMinutes >= DAY_MINUTES || time === '00:00' ? formatDayAndMonth(timeMs, timeZone) : time;
+}
+
+/** At most `maxCount` ticks, at round times of the site's clock. Midnight is labelled with its date. */
+export function listTimeTicks({ fromMs, toMs }: TimeRange, timeZone: string, maxCount: number): Tick[] {
+  const minStepMinutes = (toMs - fromMs) / MINUTE_MS / maxCount;
+  const stepMinutes =
+    TIME_STEPS_MINUTES.find((step) => step >= minStepMinutes) ??
+    Math.ceil(minStepMinutes / DAY_MINUTES) * DAY_MINUTES;
+  const stepMs = stepMinutes * MINUTE_MS;
+  const getOffsetMs = (timeMs: number): number => getUtcOffsetMinutes(timeMs, timeZone) * MINUTE_MS;
+  const startOffsetMs = getOffsetMs(fromMs);
+
+  const ticks: Tick[] = [];
+  for (let wallMs = Math.ceil((fromMs + startOffsetMs) / stepMs) * stepMs; ; wallMs += stepMs) {
+    // Steps of an hour or less stay round across a change of offset, and must not skip the repeated hour.
+    const value = wallMs - (stepMinutes > 60 ? getOffsetMs(wallMs - startOffsetMs) : startOffsetMs);
+    if (value > toMs) return ticks;
+    ticks.push({ value, label: formatTimeTick(value, timeZone, stepMinutes) });
+  }
+}

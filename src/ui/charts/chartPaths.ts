@@ -1,0 +1,46 @@
+import { area, curveStepAfter, line } from 'd3-shape';
+import { getMidpointMs, type TrendPoint } from '../../app/history/trendPoints';
+
+const PATH_DIGITS = 1;
+
+export interface ChartScales {
+  readonly scaleTime: (timeMs: number) => number;
+  readonly scaleValue: (value: number) => number;
+}
+
+export interface SeriesPaths {
+  readonly linePath: string;
+  /** Between each point's minimum and maximum. */
+  readonly bandPath: string;
+  /** Between the line and `baselineY`. */
+  readonly fillPath: string;
+}
+
+/** A step covers its whole bucket, at the state that lasted longer. The band shows a change within the bucket. */
+function convertToSteps(points: readonly TrendPoint[]): TrendPoint[] {
+  return points.flatMap((point) => {
+    const value = point.value === null ? null : Math.round(point.value);
+    return [point.fromMs, point.toMs].map((timeMs) => ({ ...point, value, fromMs: timeMs, toMs: timeMs }));
+  });
+}
+
+/** Each path breaks at a gap. */
+export function createSeriesPaths(
+  points: readonly TrendPoint[],
+  { scaleTime, scaleValue }: ChartScales,
+  { isStepped, baselineY = 0 }: { readonly isStepped: boolean; readonly baselineY?: number },
+): SeriesPaths {
+  const vertices = isStepped ? convertToSteps(points) : points;
+  const getX = (point: TrendPoint): number => scaleTime(getMidpointMs(point));
+  const getY = (point: TrendPoint): number => scaleValue(point.value ?? 0);
+  const hasValue = (point: TrendPoint): boolean => point.value !== null;
+  const lineShape = line(getX, getY).defined(hasValue).digits(PATH_DIGITS);
+  const areaShape = area(getX, baselineY, getY).defined(hasValue).digits(PATH_DIGITS);
+  if (isStepped) {
+    lineShape.curve(curveStepAfter);
+    areaShape.curve(curveStepAfter);
+  }
+  const fillPath = areaShape(vertices) ?? '';
+  areaShape.y0((point) => scaleValue(point.min ?? 0)).y1((point) => scaleValue(point.max ?? 0));
+  return { linePath: lineShape(vertices) ?? '', bandPath: areaShape(vertices) ?? '', fillPath };
+}
