@@ -12,27 +12,31 @@ const MAX_VALUE_LENGTH = 300;
 const OMITTED_FIELDS = new Set(['commandId', 'summary', 'version']);
 
 /** Fields that are not listed get their name as words: `byteOrder` becomes "Byte order". */
-const FIELD_LABELS: Partial<Record<string, string>> = {
-  caCertificate: 'CA certificate',
-  createdCount: 'Tags added',
-  creatorRoles: 'Their roles',
-  delaySeconds: 'Delay (s)',
-  deviceCount: 'Devices',
-  earlierCount: 'Earlier repeats',
-  feedbackTagId: 'Feedback tag',
-  maxWrite: 'Highest setpoint',
-  minWrite: 'Lowest setpoint',
-  organizationRole: 'Organisation role',
-  pollIntervalMs: 'Poll interval (ms)',
-  pulseDurationMs: 'Pulse (ms)',
-  qos: 'QoS',
-  setpointTagId: 'Setpoint tag',
-  staleTimeoutSeconds: 'Stale after (s)',
-  tagCount: 'Tags',
-  timezone: 'Time zone',
-  unitId: 'Unit ID',
-  updatedCount: 'Tags updated',
-};
+const FIELD_LABELS = new Map(
+  Object.entries({
+    caCertificate: 'CA certificate',
+    createdCount: 'Tags added',
+    creatorRoles: 'Their roles',
+    delaySeconds: 'Delay (s)',
+    deviceCount: 'Devices',
+    earlierCount: 'Earlier repeats',
+    escalationMinutes: 'Escalate after (min)',
+    feedbackTagId: 'Feedback tag',
+    maxWrite: 'Highest setpoint',
+    minWrite: 'Lowest setpoint',
+    organizationRole: 'Organisation role',
+    pollIntervalMs: 'Poll interval (ms)',
+    pulseDurationMs: 'Pulse (ms)',
+    qos: 'QoS',
+    repeatMinutes: 'Repeat after (min)',
+    setpointTagId: 'Setpoint tag',
+    staleTimeoutSeconds: 'Stale after (s)',
+    tagCount: 'Tags',
+    timezone: 'Time zone',
+    unitId: 'Unit ID',
+    updatedCount: 'Tags updated',
+  }),
+);
 
 const ENUM_FIELDS = new Set([
   'roles',
@@ -48,20 +52,22 @@ const ENUM_FIELDS = new Set([
   'pulseAction',
 ]);
 
-const ENUM_LABELS: Partial<Record<string, string>> = {
-  bool: 'On or off',
-  ethernetIp: 'EtherNet/IP',
-  flow: 'Process flow',
-  httpGateway: 'HTTP gateway',
-  kpi: 'KPI number',
-  lamp: 'Status lamp',
-  mqtt: 'MQTT',
-  opc: 'OPC UA',
-  s7: 'Siemens S7',
-  sparkline: 'Trend sparkline',
-};
+const ENUM_LABELS = new Map(
+  Object.entries({
+    bool: 'On or off',
+    ethernetIp: 'EtherNet/IP',
+    flow: 'Process flow',
+    httpGateway: 'HTTP gateway',
+    kpi: 'KPI number',
+    lamp: 'Status lamp',
+    mqtt: 'MQTT',
+    opc: 'OPC UA',
+    s7: 'Siemens S7',
+    sparkline: 'Trend sparkline',
+  }),
+);
 
-const LEVEL_LABELS: Partial<Record<string, string>> = { LL: 'Low-low', L: 'Low', H: 'High', HH: 'High-high' };
+const LEVEL_LABELS = new Map(Object.entries({ LL: 'Low-low', L: 'Low', H: 'High', HH: 'High-high' }));
 
 function convertToWords(identifier: string): string {
   const words = identifier
@@ -72,7 +78,7 @@ function convertToWords(identifier: string): string {
 }
 
 function getFieldLabel(field: string): string {
-  return FIELD_LABELS[field] ?? convertToWords(field);
+  return FIELD_LABELS.get(field) ?? convertToWords(field);
 }
 
 function isRecord(value: unknown): value is AuditValues {
@@ -80,7 +86,7 @@ function isRecord(value: unknown): value is AuditValues {
 }
 
 function formatText(field: string, text: string, context: ValueContext): string {
-  if (ENUM_FIELDS.has(field)) return ENUM_LABELS[text] ?? convertToWords(text);
+  if (ENUM_FIELDS.has(field)) return ENUM_LABELS.get(text) ?? convertToWords(text);
   if (field.endsWith('TagId')) return context.getTagName(text) ?? 'Another tag';
   if (field === 'shelvedUntil') return context.formatTime(text);
   return text.length > MAX_VALUE_LENGTH ? `${[...text].slice(0, MAX_VALUE_LENGTH).join('')}…` : text;
@@ -104,7 +110,10 @@ function flattenThreshold({ level, ...settings }: AuditValues): [string, Labelle
   const statedSettings = Object.entries(settings).filter(
     ([field, value]) => field === 'limit' || value !== 0,
   );
-  return flattenValues(Object.fromEntries(statedSettings), LEVEL_LABELS[String(level)]);
+  return flattenValues(
+    Object.fromEntries(statedSettings),
+    typeof level === 'string' ? LEVEL_LABELS.get(level) : undefined,
+  );
 }
 
 /** Gives each leaf of `values` under its label, such as "High limit" for the limit of the H threshold. */

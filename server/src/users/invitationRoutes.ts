@@ -45,7 +45,7 @@ async function listManagedInvitations(
   const invitations = await selectInvitations(services.database, 'siteId', siteId);
   return invitations
     .filter(({ grants }) => canManageAllGrants(actor, siteId, grants))
-    .map(({ invitedBy: _invitedBy, ...invitation }) => invitation);
+    .map((invitation) => invitationSchema.parse(invitation));
 }
 
 async function requireInvitation(

@@ -16,3 +16,11 @@ export function createServerAddressSchema(allowsCleartext: boolean): z.ZodType<s
     return z.NEVER;
   });
 }
+
+export const MIN_PASSWORD_LENGTH = 12;
+
+export const passwordSchema = z.string().min(1, 'Enter your password');
+export const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`);
+export const codeSchema = z.string().trim().min(1, 'Enter the code from your email');

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { formatServerAddress } from '../../config/serverAddress';
 import { signIn } from '../../protocol/generated';
 import { useServices } from '../useServices';
-import { createServerAddressSchema, emailSchema } from './accountSchemas';
+import { createServerAddressSchema, emailSchema, passwordSchema } from './accountSchemas';
 
 export interface SignInValues {
   readonly serverAddress: string;
@@ -28,7 +28,7 @@ export function useSignInForm(): SignInForm {
       z.object({
         serverAddress: createServerAddressSchema(settings.allowsCleartext),
         email: emailSchema,
-        password: z.string().min(1, 'Enter your password'),
+        password: passwordSchema,
       }),
     ),
     defaultValues: {

@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useServices, useSessionState } from '../../app';
@@ -12,6 +12,15 @@ import { NotificationHost } from '../notifications/NotificationHost';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { DeviceDetailScreen } from '../screens/device/DeviceDetailScreen';
 import { NodeBrowserScreen } from '../screens/device/NodeBrowserScreen';
+import { AcceptInvitationScreen } from '../screens/account/AcceptInvitationScreen';
+import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
+import { PasswordResetScreen } from '../screens/account/PasswordResetScreen';
+import { AuditLogScreen, OrganizationAuditLogScreen } from '../screens/audit/AuditLogScreens';
+import { AccountEditorScreen } from '../screens/people/AccountEditorScreen';
+import { InviteUserScreen } from '../screens/people/InviteUserScreen';
+import { OrganizationRolesScreen } from '../screens/people/OrganizationRolesScreen';
+import { UserEditorScreen } from '../screens/people/UserEditorScreen';
+import { UsersScreen } from '../screens/people/UsersScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SitePickerScreen } from '../screens/sitePicker/SitePickerScreen';
 import { TagDetailScreen } from '../screens/tagDetail/TagDetailScreen';
@@ -20,6 +29,7 @@ import { navigationTheme } from '../theme';
 import type { RootStackParamList } from './routes';
 import { renderScreenLayout } from './SiteBoundary';
 import { SiteTabs } from './SiteTabs';
+import { useAppLinks } from './useAppLinks';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -29,6 +39,8 @@ function SignedOutStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
+      <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
     </Stack.Navigator>
   );
 }
@@ -50,6 +62,15 @@ function SignedInStack(): ReactElement {
         <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
         <Stack.Screen name="TagDetail" component={TagDetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Users" component={UsersScreen} />
+        <Stack.Screen name="InviteUser" component={InviteUserScreen} />
+        <Stack.Screen name="UserEditor" component={UserEditorScreen} />
+        <Stack.Screen name="OrganizationRoles" component={OrganizationRolesScreen} />
+        <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
+        <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+        <Stack.Screen name="OrganizationAuditLog" component={OrganizationAuditLogScreen} />
+        <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       </Stack.Navigator>
       <NotificationHost />
     </>
@@ -59,10 +80,13 @@ function SignedInStack(): ReactElement {
 export function RootNavigator({ onReady }: { readonly onReady?: () => void }): ReactElement {
   const { routeMemory } = useServices();
   const userId = useSessionState((state) => state.user?.id);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  useAppLinks(navigationRef);
   return (
     // The key discards every screen when the user changes, without asking any of them for confirmation.
     <NavigationContainer
       key={userId}
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       initialState={userId === undefined ? undefined : routeMemory.getState(userId)}

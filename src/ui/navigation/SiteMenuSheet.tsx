@@ -26,7 +26,7 @@ export function SiteMenuSheet({ isOpen, onClose }: SiteMenuSheetProps): ReactEle
   };
   return (
     <BottomSheet isOpen={isOpen} title={name} subtitle={formatTimeZoneName(timezone)} onClose={onClose}>
-      <RowGroup>
+      <RowGroup isInset>
         <ValueRow icon={ArrowLeftRight} label="Switch site" onPress={switchSite} />
         {permissions.canConfigure && (
           <ValueRow icon={SlidersHorizontal} label="Site settings" onPress={() => openRoute('SiteEditor')} />

@@ -16,7 +16,7 @@ export type SiteTabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
-  AcceptInvitation: { code?: string } | undefined;
+  AcceptInvitation: { code?: string; serverAddress?: string } | undefined;
   PasswordReset: { code?: string } | undefined;
   ChangePassword: undefined;
   OrganizationRoles: undefined;
@@ -34,7 +34,12 @@ export type RootStackParamList = {
   DashboardEditor: { siteId: string };
   WidgetEditor: { siteId: string; type: 'kpi' | 'lamp' | 'sparkline' | 'flow'; widgetId?: string };
   Users: { siteId: string };
+  InviteUser: { siteId: string };
+  UserEditor: { siteId: string; userId: string };
+  OrganizationRoles: undefined;
+  AccountEditor: { userId: string };
   AuditLog: { siteId: string };
+  OrganizationAuditLog: undefined;
   Settings: undefined;
 };
 

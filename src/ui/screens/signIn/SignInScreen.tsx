@@ -19,6 +19,7 @@ import {
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { iconSizes, spacing } from '../../theme';
+import { ServerAddressField } from '../account/AccountFields';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const serverAddress = useSessionState((state) => state.serverAddress);
@@ -40,14 +41,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         <Banner tone="neutral" message="Your session has ended. Sign in to carry on where you were." />
       )}
       {isServerFieldVisible && (
-        <FormTextField
+        <ServerAddressField
           control={form.control}
           name="serverAddress"
-          label="Server address"
-          kind="url"
-          placeholder="plant.example.com"
-          returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('email')}
         />
       )}

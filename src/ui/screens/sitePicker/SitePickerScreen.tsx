@@ -3,11 +3,11 @@ import Factory from 'lucide-react-native/icons/factory';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useConnection, useCurrentUser, useServices } from '../../../app';
 import { useSiteList } from '../../../app/site/useSiteList';
 import { getErrorMessage } from '../../../protocol/apiErrors';
-import { Banner, IconButton, MessageView, PageFrame, RaisedButton } from '../../components';
+import { Banner, IconButton, MessageView, PageFrame, RaisedButton, TextLink } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -76,6 +76,20 @@ export function SitePickerScreen({ navigation }: RootScreenProps<'SitePicker'>):
           onPress={() => navigation.navigate('Site', { siteId: site.id })}
         />
       ))}
+      {siteList && (
+        <View style={styles.invitationLink}>
+          <TextLink
+            variant="body"
+            label="I have an invitation code"
+            isDisabled={!isOnline}
+            onPress={() => navigation.navigate('AcceptInvitation')}
+          />
+        </View>
+      )}
     </PageFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  invitationLink: { alignItems: 'center' },
+});

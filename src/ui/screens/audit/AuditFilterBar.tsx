@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useConnection } from '../../../app';
+import type { AuditFilter } from '../../../app/audit/useAuditEntries';
+import type { AuditCategory, Section } from '../../../protocol/generated';
+import {
+  ChoiceSheet,
+  FilterChip,
+  useDisclosure,
+  type ChoiceOption,
+  type ChoiceValue,
+} from '../../components';
+import { metrics, spacing } from '../../theme';
+
+const CATEGORY_OPTIONS: readonly ChoiceOption<AuditCategory | null>[] = [
+  { value: null, label: 'All activity' },
+  { value: 'commands', label: 'Commands' },
+  { value: 'alarms', label: 'Alarms' },
+  { value: 'configuration', label: 'Configuration' },
+  { value: 'people', label: 'People' },
+];
+
+const PERIOD_OPTIONS: readonly ChoiceOption<number | null>[] = [
+  { value: null, label: 'Any time' },
+  { value: 1, label: 'Last 24 h' },
+  { value: 7, label: 'Last 7 days' },
+  { value: 30, label: 'Last 30 days' },
+  { value: 365, label: 'Last year' },
+];
+
+interface ChoiceChipProps<Value extends ChoiceValue> {
+  readonly title: string;
+  readonly options: readonly ChoiceOption<Value>[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+}
+
+function ChoiceChip<Value extends ChoiceValue>(props: ChoiceChipProps<Value>): ReactElement {
+  const sheet = useDisclosure();
+  const { isOffline } = useConnection();
+  const label = props.options.find(({ value }) => value === props.value)?.label ?? props.title;
+  return (
+    <>
+      <FilterChip label={label} isActive={props.value !== null} isDisabled={isOffline} onPress={sheet.open} />
+      <ChoiceSheet {...props} isOpen={sheet.isOpen} onClose={sheet.close} />
+    </>
+  );
+}
+
+interface AuditFilterBarProps {
+  readonly filter: AuditFilter;
+  /** Null for the organisation's log, which has neither sections nor categories. */
+  readonly sections: readonly Section[] | null;
+  readonly onChange: (filter: AuditFilter) => void;
+}
+
+export function AuditFilterBar({ filter, sections, onChange }: AuditFilterBarProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      {filter.user && (
+        <ChoiceChip
+          title="Person"
+          options={[
+            { value: null, label: 'Everyone' },
+            { value: filter.user.id, label: filter.user.name },
+          ]}
+          value={filter.user.id}
+          onChange={(userId) => onChange({ ...filter, user: userId === null ? null : filter.user })}
+        />
+      )}
+      {sections && (
+        <ChoiceChip
+          title="Activity"
+          options={CATEGORY_OPTIONS}
+          value={filter.category}
+          onChange={(category) => onChange({ ...filter, category })}
+        />
+      )}
+      {sections && sections.length > 1 && (
+        <ChoiceChip
+          title="Section"
+          options={[
+            { value: null, label: 'All sections' },
+            ...sections.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={filter.sectionId}
+          onChange={(sectionId) => onChange({ ...filter, sectionId })}
+        />
+      )}
+      <ChoiceChip
+        title="Period"
+        options={PERIOD_OPTIONS}
+        value={filter.dayCount}
+        onChange={(dayCount) => onChange({ ...filter, dayCount })}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: metrics.screenPadding, paddingTop: spacing.sm },
+});
