@@ -34,10 +34,7 @@ export class AlarmService {
     this.deadlineCheck = new PeriodicTask(dependencies, {
       name: 'Alarm deadline check',
       intervalMs: DEADLINE_CHECK_INTERVAL_MS,
-      run: async () => {
-        await this.removeExpiredShelves();
-        await this.sendDueReminders();
-      },
+      run: () => this.checkDeadlines(),
     });
   }
 
@@ -100,6 +97,12 @@ export class AlarmService {
         .filter(({ shelvedUntil }) => shelvedUntil);
       return removeShelves(transaction, listIds(shelved), { actor, now: this.getCurrentDate() });
     });
+  }
+
+  /** Runs every second. */
+  async checkDeadlines(): Promise<void> {
+    await this.removeExpiredShelves();
+    await this.sendDueReminders();
   }
 
   // Both deadline checks select again inside the write, because a queued change may precede it.

@@ -17,12 +17,11 @@ export const alarmFilterQuerySchema = z.object({
   to: inputTimeSchema.optional().describe('Raised before this time'),
 });
 
-/** Limits the query to the sections that pass `isPermitted`. Archived sections count, because their alarms remain. */
+/** Limits the query to the user’s visible sections. Archived sections count, because their alarms remain. */
 export async function resolveAlarmFilter(
   { authorizer, database }: Services,
   principal: Principal,
   query: z.output<typeof alarmFilterQuerySchema>,
-  isPermitted = canViewScope,
 ): Promise<AlarmFilter> {
   const siteIds = authorizer
     .listVisibleSites(principal)
@@ -38,7 +37,7 @@ export async function resolveAlarmFilter(
           .execute();
   return {
     sectionIds: sections
-      .filter((section) => isPermitted(principal, section))
+      .filter((section) => canViewScope(principal, section))
       .map(({ sectionId }) => sectionId)
       .filter((sectionId) => query.sectionId?.includes(sectionId) ?? true),
     deviceIds: query.deviceId,

@@ -89,14 +89,15 @@ export async function selectAlarmPage(
   };
 }
 
-/** Stops counting at `maxCount`. */
-export async function countMatchingAlarms(
+/** Newest first. */
+export async function selectMatchingAlarmIds(
   database: Database,
   filter: AlarmFilter,
   maxCount: number,
-): Promise<number> {
-  const { rows } = await sql<{ count: number }>`
-    select count(*)::int as count from (${createKeyQuery(filter, undefined, maxCount)}) as page
+): Promise<string[]> {
+  const { rows } = await sql<{ ids: string[] }>`
+    select coalesce(json_agg(id order by raised_at desc, sequence desc), '[]') as ids
+    from (${createKeyQuery(filter, undefined, maxCount)}) as page
   `.execute(database);
-  return rows[0]?.count ?? 0;
+  return rows[0]?.ids ?? [];
 }

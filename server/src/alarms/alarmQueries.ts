@@ -21,6 +21,7 @@ export async function selectAlarmRecords(
     .selectFrom('alarms')
     .selectAll()
     .where(hasAlarmId(alarmIds))
+    .orderBy('raisedAt')
     .orderBy('sequence')
     .execute();
   return rows.map(toAlarmRecord);

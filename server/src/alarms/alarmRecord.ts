@@ -38,7 +38,7 @@ export function filterAnnouncedAlarms(records: readonly AlarmRecord[]): AlarmRec
   });
 }
 
-function getAlarmState(record: AlarmRecord): AlarmState {
+export function getAlarmState(record: AlarmRecord): AlarmState {
   if (record.clearedAt) return 'cleared';
   return record.ackAt ? 'acknowledged' : 'active';
 }

@@ -17,15 +17,15 @@ function formatLimit(tag: FormattedTag, limit: number): string {
   return Big(limit).round(decimals).eq(limit) ? Big(limit).toFixed(decimals) : Big(limit).toFixed();
 }
 
-function appendUnit(tag: FormattedTag, text: string): string {
-  return tag.unit ? `${text} ${tag.unit}` : text;
+export function appendUnit(text: string, unit: string): string {
+  return unit ? `${text} ${unit}` : text;
 }
 
 /** Rounded as the tag is shown, unless the result would no longer be beyond `limit`. */
 function formatValue(tag: FormattedTag, value: number, limit: number): string {
   const rounded = Big(value).round(tag.options.decimals ?? DEFAULT_DECIMAL_COUNT);
   const isOnSameSide = rounded.cmp(limit) === Big(value).cmp(limit);
-  return appendUnit(tag, formatLimit(tag, isOnSameSide ? rounded.toNumber() : value));
+  return appendUnit(formatLimit(tag, isOnSameSide ? rounded.toNumber() : value), tag.unit);
 }
 
 export function summarizeLimit(tag: FormattedTag, label: string, value: number, limit: number): string {

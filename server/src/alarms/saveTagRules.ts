@@ -19,7 +19,7 @@ export function validateTagRules(
   tag: CatalogTag,
   { thresholds, alarmRule }: TagRules,
 ): FieldErrors {
-  const errors = validateThresholds(thresholds);
+  const errors = validateThresholds(thresholds, tag.unit);
   if (tag.dataType === 'bool') {
     if (thresholds.length > 0) errors.thresholds = 'An on/off tag can’t have limits. Use a state alarm.';
     if (alarmRule?.kind === 'deviation')

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { FieldErrors } from '../http/ApiError.js';
-import { LEVEL_NAMES } from './alarmSummaries.js';
+import { appendUnit, LEVEL_NAMES } from './alarmSummaries.js';
 import { type Level, levelSchema } from './thresholdSchemas.js';
 
 interface ThresholdValues {
@@ -13,7 +13,7 @@ interface ThresholdValues {
  * Checks LL < L < H < HH, and that every deadband is below the smallest gap between two set levels.
  * The app has the same rule; `test/alarms/thresholdCases.json` tests both.
  */
-export function validateThresholds(thresholds: readonly ThresholdValues[]): FieldErrors {
+export function validateThresholds(thresholds: readonly ThresholdValues[], unit: string): FieldErrors {
   const sorted = thresholds
     .map((threshold, index) => ({ ...threshold, path: `thresholds.${index}` }))
     .sort(
@@ -30,7 +30,7 @@ export function validateThresholds(thresholds: readonly ThresholdValues[]): Fiel
       errors[`${upper.path}.level`] = 'Set each level once.';
     } else if (gap.lte(0)) {
       errors[`${upper.path}.limit`] =
-        `${LEVEL_NAMES[upper.level]} must be above ${LEVEL_NAMES[lower.level]} (${lower.limit}).`;
+        `${LEVEL_NAMES[upper.level]} must be above ${LEVEL_NAMES[lower.level]} (${appendUnit(Big(lower.limit).toFixed(), unit)})`;
     }
     if (!smallestGap || gap.lt(smallestGap)) smallestGap = gap;
   }
@@ -39,7 +39,7 @@ export function validateThresholds(thresholds: readonly ThresholdValues[]): Fiel
   for (const { deadband, path } of sorted) {
     if (smallestGap.gt(deadband)) continue;
     errors[`${path}.deadband`] =
-      `The deadband must be less than ${smallestGap.toFixed()}, the smallest gap between limits.`;
+      `The deadband must be less than ${appendUnit(smallestGap.toFixed(), unit)}, the smallest gap between limits`;
   }
   return errors;
 }

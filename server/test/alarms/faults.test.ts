@@ -1,0 +1,193 @@
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { MAX_QUEUED_GROUP_COUNT } from '../../src/alarms/AlarmStore.js';
+import type { Database } from '../../src/database/database.js';
+import {
+  arrangeAlarmPlant,
+  flushAlarms,
+  HIGH_THRESHOLD,
+  waitForNotifications,
+} from '../support/alarmFixtures.js';
+import type { TestServer } from '../support/TestServer.js';
+
+const arrangeProxiedPlant = () => arrangeAlarmPlant({}, { hasDatabaseProxy: true });
+
+async function cutDatabase(server: TestServer) {
+  server.databaseProxy.cutLink();
+  await expect.poll(() => server.services.plantLock.isHeld()).toBe(false);
+}
+
+async function restoreDatabase(server: TestServer) {
+  server.databaseProxy.restoreLink();
+  await expect.poll(() => server.services.plantLock.isHeld()).toBe(true);
+}
+
+/** The next transaction commits, and then rejects as if the connection had dropped before the answer. */
+function loseNextCommitAnswer(database: Database) {
+  const builder = database.transaction();
+  const executeTransaction = builder.execute.bind(builder);
+  vi.spyOn(builder, 'execute').mockImplementation(async (callback) => {
+    await executeTransaction(callback);
+    throw new Error('Connection terminated unexpectedly');
+  });
+  const spy = vi.spyOn(database, 'transaction').mockReturnValueOnce(builder);
+  onTestFinished(() => spy.mockRestore());
+}
+
+async function countRows(server: TestServer, expression = 'id') {
+  const { rows } = await sql<{
+    count: number;
+  }>`select count(distinct ${sql.raw(expression)})::int from alarms`.execute(server.services.database);
+  return rows[0].count;
+}
+
+describe('a restart', () => {
+  it('neither duplicates nor loses an uncleared alarm', async () => {
+    const { server, publishValues } = await arrangeAlarmPlant();
+    const [alarm] = await publishValues(6.3);
+
+    await server.restart();
+
+    expect(await publishValues(6.3, 5.9)).toMatchObject([{ id: alarm.id, state: 'active' }]);
+  });
+
+  it('clears an alarm that was raised before it', async () => {
+    const { server, publishValues } = await arrangeAlarmPlant();
+    await publishValues(6.3);
+
+    await server.restart();
+
+    expect(await publishValues(5.8)).toMatchObject([{ state: 'cleared' }]);
+  });
+
+  it('stores and notifies an alarm that was raised just before the stop', async () => {
+    const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
+
+    server.publishValue(tag, 6.3);
+    await server.restart();
+
+    await waitForNotifications(server);
+    expect(await listStoredAlarms()).toMatchObject([{ state: 'active' }]);
+    expect(server.pushSender.sentPushes).toHaveLength(1);
+  });
+});
+
+describe('a database outage', () => {
+  it('emits nothing until the alarms are stored, then each once and in order', async () => {
+    const { server, site, tag, operator } = await arrangeProxiedPlant();
+    const socket = await operator.connectSocket();
+    await socket.subscribeToSite(site.id);
+    const listEventTypes = () =>
+      socket.messages.map(({ type }) => type).filter((type) => type.startsWith('alarm.'));
+    await cutDatabase(server);
+    for (const value of [6.3, 5, 6.4]) server.publishValue(tag, value);
+    await expect.poll(() => server.logLines.join()).toContain('Storing alarms failed');
+    const eventTypesDuringOutage = listEventTypes();
+
+    await restoreDatabase(server);
+
+    await expect.poll(listEventTypes).toEqual(['alarm.raised', 'alarm.cleared', 'alarm.raised']);
+    await waitForNotifications(server);
+    expect(eventTypesDuringOutage).toEqual([]);
+    expect([await countRows(server), server.pushSender.sentPushes.length]).toEqual([2, 2]);
+  });
+
+  it('stores and notifies an alarm once when the commit’s answer is lost', async () => {
+    const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
+    loseNextCommitAnswer(server.services.database);
+    server.publishValue(tag, 6.3);
+    await expect(flushAlarms(server)).rejects.toThrow('Connection terminated');
+
+    server.publishValue(tag, 5);
+
+    await waitForNotifications(server);
+    expect(await listStoredAlarms()).toMatchObject([{ state: 'cleared' }]);
+    expect(server.pushSender.sentPushes).toHaveLength(1);
+  });
+
+  it('shows an acknowledgement whose commit’s answer was lost', async () => {
+    const { server, site, operator, publishValues } = await arrangeAlarmPlant();
+    const [alarm] = await publishValues(6.3);
+    await waitForNotifications(server);
+    loseNextCommitAnswer(server.services.database);
+
+    await operator.api.post(`/alarms/${alarm.id}/acknowledge`).expect(503);
+
+    await expect
+      .poll(() => server.services.alarms.listOpenAlarms(site.id))
+      .toMatchObject([{ state: 'acknowledged' }]);
+  });
+
+  it('sends a push once when the outage begins before its job is completed', async () => {
+    const { server, tag } = await arrangeProxiedPlant();
+    const sendPush = server.pushSender.send.bind(server.pushSender);
+    vi.spyOn(server.pushSender, 'send').mockImplementationOnce(async (...parameters) => {
+      await cutDatabase(server);
+      await sendPush(...parameters);
+    });
+    server.publishValue(tag, 6.3);
+    await expect.poll(() => server.logLines.join()).toContain('job workers did not stop cleanly');
+
+    await restoreDatabase(server);
+
+    await waitForNotifications(server);
+    expect(server.pushSender.sentPushes).toHaveLength(1);
+  });
+
+  it('bounds the queue by holding an alarm raised, and clears it with the first reading afterwards', async () => {
+    const { server, site, tag } = await arrangeProxiedPlant();
+    await server.services.database.deleteFrom('roleGrants').execute();
+    await cutDatabase(server);
+    for (let index = 0; index < MAX_QUEUED_GROUP_COUNT + 5000; index += 1)
+      server.publishValue(tag, index % 2 ? 5 : 6.3);
+
+    await restoreDatabase(server);
+    await flushAlarms(server);
+    server.publishValue(tag, 5);
+
+    await flushAlarms(server);
+    expect(await countRows(server)).toBe(MAX_QUEUED_GROUP_COUNT / 2 + 1);
+    expect(server.services.alarms.listOpenAlarms(site.id)).toMatchObject([{ state: 'cleared' }]);
+  });
+});
+
+describe('1,000 alarms at once', () => {
+  async function raiseThousandAlarms(severity: 'warning' | 'critical') {
+    const { server, site, device, operator } = await arrangeAlarmPlant();
+    const seeds = Array.from({ length: 1000 }, (_, index) => ({
+      name: `Tag ${index}`,
+      thresholds: [{ ...HIGH_THRESHOLD, severity }],
+    }));
+    const tags = await server.createTags(device, seeds);
+    const socket = await operator.connectSocket();
+    await socket.subscribeToSite(site.id, []);
+    for (const tag of tags) server.publishValue(tag, 6.3);
+    await waitForNotifications(server);
+    await socket.waitForRoundTrip();
+    return { server, socket };
+  }
+
+  it('stores them in one transaction, and emits each once', async () => {
+    const { server, socket } = await raiseThousandAlarms('warning');
+
+    expect([await countRows(server), await countRows(server, 'xmin::text')]).toEqual([1000, 1]);
+    expect(socket.listMessages('alarm.raised')).toHaveLength(1000);
+  });
+
+  it('sends ten warnings and one summary', async () => {
+    const { server, socket } = await raiseThousandAlarms('warning');
+
+    const summaries = server.pushSender.sentPushes.filter(({ alarmId }) => !alarmId);
+    expect(summaries).toMatchObject([{ title: 'More than 10 alarms in 10 minutes' }]);
+    expect([server.pushSender.sentPushes.length, socket.listMessages('notification').length]).toEqual([
+      11, 11,
+    ]);
+  });
+
+  it('sends every critical alarm once', async () => {
+    const { server } = await raiseThousandAlarms('critical');
+
+    const alarmIds = server.pushSender.sentPushes.map(({ alarmId }) => alarmId);
+    expect([alarmIds.length, new Set(alarmIds).size]).toEqual([1000, 1000]);
+  });
+});

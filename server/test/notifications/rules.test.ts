@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { type Announcement, isInQuietHours } from '../../src/notifications/deliveryRules.js';
+import { applyFloodRule, NO_FLOOD } from '../../src/notifications/floodRules.js';
+
+const MINUTE_MS = 60_000;
+
+function createAnnouncements(count: number, isCritical = false): Announcement[] {
+  const notification = { id: 'id', title: 'Title', body: 'Body', isCritical };
+  return Array(count).fill({
+    notification,
+    scope: { siteId: 'site', sectionId: 'section' },
+    occasion: 'raised',
+  });
+}
+
+describe('isInQuietHours', () => {
+  it.each([
+    { time: '2026-07-01T19:59:59Z', expected: false },
+    { time: '2026-07-01T20:00:00Z', expected: true },
+    { time: '2026-07-01T22:30:00Z', expected: true },
+    { time: '2026-07-02T04:00:00Z', expected: false },
+    { time: '2026-12-02T04:00:00Z', expected: true },
+  ])('gives $expected at $time for 22:00–06:00 in Berlin', ({ time, expected }) => {
+    expect(
+      isInQuietHours({ start: '22:00', end: '06:00', timezone: 'Europe/Berlin' }, Date.parse(time)),
+    ).toBe(expected);
+  });
+
+  it('puts every instant in exactly one of a range and its complement', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 4e12 }), (timeMs) => {
+        const isInDay = isInQuietHours({ start: '08:15', end: '17:00', timezone: 'Asia/Kolkata' }, timeMs);
+
+        expect(isInQuietHours({ start: '17:00', end: '08:15', timezone: 'Asia/Kolkata' }, timeMs)).toBe(
+          !isInDay,
+        );
+      }),
+    );
+  });
+});
+
+describe('applyFloodRule', () => {
+  it('passes ten alarms without a summary', () => {
+    expect(applyFloodRule(NO_FLOOD, createAnnouncements(10), 0)).toMatchObject({
+      passed: { length: 10 },
+      summaryCause: undefined,
+    });
+  });
+
+  it('counts critical alarms towards the flood', () => {
+    const { state } = applyFloodRule(NO_FLOOD, createAnnouncements(10, true), 0);
+
+    expect(applyFloodRule(state, createAnnouncements(1), MINUTE_MS)).toMatchObject({
+      passed: [],
+      summaryCause: {},
+    });
+  });
+
+  it('sends no second summary within ten minutes', () => {
+    const { state } = applyFloodRule(NO_FLOOD, createAnnouncements(11), 0);
+
+    expect(applyFloodRule(state, createAnnouncements(5), 9 * MINUTE_MS)).toMatchObject({
+      passed: [],
+      summaryCause: undefined,
+    });
+  });
+
+  it('passes alarms again once the flood is ten minutes old', () => {
+    const { state } = applyFloodRule(NO_FLOOD, createAnnouncements(500), 0);
+
+    expect(applyFloodRule(state, createAnnouncements(1), 10 * MINUTE_MS).passed).toHaveLength(1);
+  });
+});
