@@ -1,3 +1,4 @@
+import { alarmExportRoutes } from './alarms/alarmExportRoutes.js';
 import { alarmRoutes } from './alarms/alarmRoutes.js';
 import { alarmRuleRoutes } from './alarms/alarmRuleRoutes.js';
 import { auditRoutes } from './audit/auditRoutes.js';
@@ -27,6 +28,7 @@ export const routes: readonly Route[] = [
   ...auditRoutes,
   ...alarmRoutes,
   ...alarmRuleRoutes,
+  ...alarmExportRoutes,
   ...notificationRoutes,
   ...commandRoutes,
 ];

@@ -27,8 +27,6 @@ export const auditActionSchema = z
     'thresholds.updated',
     'communicationRule.updated',
     'alarmSettings.updated',
-    'communicationRule.updated',
-    'alarmSettings.updated',
     'alarm.acknowledged',
     'alarm.shelved',
     'alarm.unshelved',
