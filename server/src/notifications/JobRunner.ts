@@ -70,7 +70,10 @@ export class JobRunner {
   }
 
   private async replaceFailedWorkers(): Promise<void> {
-    if (this.workers?.hasFailed) await this.stopWorkers();
+    if (this.workers?.hasFailed) {
+      await this.stopWorkers();
+      this.dependencies.logger.warn('Job workers stopped after a database error; restarting them');
+    }
     if (!this.workers && this.dependencies.plantLock.isHeld()) await this.startWorkers();
   }
 

@@ -126,7 +126,7 @@ describe('a database outage', () => {
       await sendPush(...parameters);
     });
     server.publishValue(tag, 6.3);
-    await expect.poll(() => server.logLines.join()).toContain('job workers did not stop cleanly');
+    await expect.poll(() => server.logLines.join()).toContain('Job workers stopped');
 
     await restoreDatabase(server);
 
