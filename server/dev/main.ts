@@ -51,7 +51,7 @@ async function seedOnce(databaseUrl: string, plant: SimulatedPlant, logger: Logg
   const database = createDatabase(createPool(databaseUrl, logger));
   if (!(await database.selectFrom('users').select('id').executeTakeFirst())) {
     console.log('Creating the demo site with seven days of history…');
-    await database.transaction().execute((transaction) => insertDemoSite(transaction, plant));
+    await insertDemoSite(database, plant);
   }
   await database.destroy();
 }
