@@ -6,6 +6,7 @@ import type { PlatformAdapters, Unsubscribe } from '../../src/platform/PlatformA
 import { browserBiometrics } from './browserBiometrics';
 import { browserNotifications } from './browserNotifications';
 import { browserFilePicker } from './browserFilePicker';
+import { browserExports } from './browserExports';
 import { createBrowserStorage } from './browserStorage';
 
 /** In Chromium, netinfo listens to `navigator.connection`, which does not report DevTools' offline mode. */
@@ -46,6 +47,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     biometrics: browserBiometrics,
     notifications: browserNotifications,
     filePicker: browserFilePicker,
+    exports: browserExports,
     appVersion: `${appConfig.expo.version} (browser preview)`,
   };
 }

@@ -9,6 +9,9 @@ export const DEVICE_REQUEST_TIMEOUT_MS = 30_000;
 /** A tag list can be 10 MB. */
 export const TAG_IMPORT_TIMEOUT_MS = 120_000;
 
+/** An export fails after this long without data. */
+export const EXPORT_IDLE_TIMEOUT_MS = 30_000;
+
 /** The link counts as dead after this long without any socket message, heartbeats included. */
 export const HEARTBEAT_TIMEOUT_MS = 10_000;
 

@@ -104,6 +104,30 @@ export interface FilePickerAdapter {
   readonly pickFile: () => Promise<PickedFile | null>;
 }
 
+/** The part of a `fetch` response that a streamed download uses. */
+export interface DownloadResponse {
+  readonly status: number;
+  readonly headers: Pick<Headers, 'get'>;
+  readonly body: { getReader(): Pick<ReadableStreamDefaultReader<Uint8Array>, 'read'> } | null;
+  readonly json: () => Promise<unknown>;
+}
+
+export interface ExportFile {
+  readonly appendBytes: (bytes: Uint8Array) => void;
+  /** Opens the share sheet, and resolves when it closes. */
+  readonly shareFile: () => Promise<void>;
+  readonly deleteFile: () => void;
+}
+
+export interface ExportsAdapter {
+  readonly fetchStream: (
+    url: string,
+    options: { headers: Record<string, string>; signal: AbortSignal },
+  ) => Promise<DownloadResponse>;
+  /** Creates an empty CSV file, and deletes that of the previous export. */
+  readonly createFile: (fileName: string) => ExportFile;
+}
+
 /** Everything that the app needs from the operating system. The entry point supplies the implementations. */
 export interface PlatformAdapters {
   /** Small secrets, encrypted by the operating system. */
@@ -120,5 +144,6 @@ export interface PlatformAdapters {
   readonly biometrics: BiometricsAdapter;
   readonly notifications: NotificationsAdapter;
   readonly filePicker: FilePickerAdapter;
+  readonly exports: ExportsAdapter;
   readonly appVersion: string;
 }

@@ -8,6 +8,7 @@ import type {
 } from '../../src/platform/PlatformAdapters';
 import type { FakeBackend } from './FakeBackend';
 import { FakeNotifications } from './fakeNotifications';
+import { FakeExports } from './FakeExports';
 import { FakeStorage } from './fakeStorage';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -58,6 +59,7 @@ export function createFakeAdapters(backend: FakeBackend) {
     },
     notifications: new FakeNotifications(),
     filePicker: { pickFile: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null) },
+    exports: new FakeExports(),
     appVersion: '1.0.0 (1)',
   } satisfies Record<keyof PlatformAdapters, unknown>;
 }

@@ -4,6 +4,7 @@ import type { PlatformAdapters } from '../PlatformAdapters';
 import { appState } from './appState';
 import { biometrics } from './biometrics';
 import { crypto } from './crypto';
+import { exportsAdapter } from './exportsAdapter';
 import { fileCacheStorage } from './fileCacheStorage';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
@@ -25,6 +26,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     biometrics,
     notifications,
     filePicker,
+    exports: exportsAdapter,
     appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
   };
 }

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { CacheStorage } from '../PlatformAdapters';
 
-function getCacheDirectory(): Directory {
+export function getCacheDirectory(): Directory {
   return new Directory(Paths.cache, 'offline-cache');
 }
 

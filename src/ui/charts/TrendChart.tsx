@@ -41,8 +41,8 @@ const SeriesShapes = memo(function SeriesShapes({ series, layout }: SeriesShapes
   );
 });
 
-function PlottedChart({ label, isEndingNow = false, ...content }: TrendChartProps): ReactElement {
-  const { series, timeRange, limits, height } = content;
+function PlottedChart(props: TrendChartProps): ReactElement {
+  const { label, series, timeRange, limits, height, isEndingNow = false } = props;
   const { timezone } = useSite();
   const { width, onLayout } = useMeasuredWidth();
   const [cursorTimeMs, setCursorTimeMs] = useState<number | null>(null);
@@ -55,7 +55,7 @@ function PlottedChart({ label, isEndingNow = false, ...content }: TrendChartProp
   const lastIndex = points.length - 1;
   const cursorIndex = cursorTimeMs === null ? lastIndex : findNearestIndex(points, cursorTimeMs);
   const cursorPoint = cursorTimeMs === null ? undefined : points[cursorIndex];
-  const cursorLines = describeCursor(content, cursorIndex, timezone);
+  const cursorLines = describeCursor(props, cursorIndex, timezone);
 
   function adjustCursor({ nativeEvent }: AccessibilityActionEvent): void {
     const step =
