@@ -19,7 +19,6 @@ export type RootStackParamList = {
   AcceptInvitation: { code?: string; serverAddress?: string } | undefined;
   PasswordReset: { code?: string } | undefined;
   ChangePassword: undefined;
-  OrganizationRoles: undefined;
   SitePicker: undefined;
   Site: { siteId: string } & Partial<NavigatorScreenParams<SiteTabParamList>>;
   SiteEditor: { siteId?: string } | undefined;
