@@ -180,3 +180,26 @@ test('a tag on the watchlist shows its live value', async ({ page, server }) => 
 
   await expect(page.getByRole('button', { name: 'Outlet pressure, 4.8 bar' })).toBeVisible();
 });
+
+test('dragging a sheet down by its title closes it', async ({ page, server }) => {
+  const { site, engineer } = await arrangeSite(server, ['First', 'Second']);
+  await openSite(page, engineer, site);
+  await pressButton(page, 'Edit dashboard');
+  await pressButton(page, 'Move First');
+  await page.getByRole('heading', { name: 'Move First' }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(195, 800, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('tapping a widget opens its tag', async ({ page, server }) => {
+  const { site, engineer } = await arrangeSite(server, ['Discharge']);
+  await openSite(page, engineer, site);
+
+  await page.getByRole('button', { name: 'Discharge' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Outlet pressure' })).toBeVisible();
+});

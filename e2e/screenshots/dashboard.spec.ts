@@ -83,6 +83,14 @@ async function arrangeStation(server: TestServer, widgetSeeds: WidgetSeed[]) {
     server.publishValue(getTag(key), TAGS[key].value);
     return getTag(key).id;
   };
+  server.services.deviceStatuses.markOnline(device.id);
+  for (let minuteCount = 60; minuteCount > 0; minuteCount -= 1) {
+    const value = 400 + 30 * Math.sin(minuteCount / 8) + (minuteCount % 3) * 3;
+    server.publishValue(getTag('flow'), value, {
+      deviceTimeMs: server.clock.getTimeMs() - minuteCount * 60_000,
+    });
+  }
+  await server.services.history.flushReadings();
   const engineer = await server.createUserWithRole('engineer', site);
   for (const seed of widgetSeeds) {
     const input =
@@ -190,6 +198,17 @@ test('Edit dashboard and its sheets', async ({ page, server }) => {
   await pressButton(page, 'Dismiss');
   await pressButton(page, 'Delete Chlorine residual');
   await captureScreen(page, 'dashboard-editor-delete');
+});
+
+test('Edit dashboard with 200 widgets', async ({ page, server }) => {
+  const { site, engineer } = await arrangeStation(
+    server,
+    Array.from({ length: 200 }, () => ['kpi', 'chlorine']),
+  );
+  await openSite(page, engineer, site);
+  await pressButton(page, 'Edit dashboard');
+  await page.getByText('A dashboard holds at most 200 widgets.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dashboard-editor-full');
 });
 
 test('KPI editor', async ({ page, server, context }) => {

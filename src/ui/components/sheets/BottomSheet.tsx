@@ -1,5 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../theme';
@@ -30,21 +31,24 @@ function SheetModal(props: SheetPanelProps): ReactElement | null {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
-      >
-        <Pressable
-          accessible={false}
-          aria-hidden
-          tabIndex={-1}
-          onPress={props.onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <ParentSheetIdContext value={sheetId}>
-          <SheetPanel {...props} />
-        </ParentSheetIdContext>
-      </KeyboardAvoidingView>
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+        >
+          <Pressable
+            accessible={false}
+            aria-hidden
+            tabIndex={-1}
+            onPress={props.onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <ParentSheetIdContext value={sheetId}>
+            <SheetPanel {...props} />
+          </ParentSheetIdContext>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

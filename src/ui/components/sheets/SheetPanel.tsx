@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +12,7 @@ import { IconButton } from '../basics/IconButton';
 export interface SheetPanelProps {
   readonly title: string;
   readonly subtitle?: string;
-  /** Called for the close button, the scrim and Android's back button. */
+  /** Called for the close button, the scrim, a downward drag and Android's back button. */
   readonly onClose: () => void;
   readonly children: ReactNode;
   /** Stays below the content, above the home bar and the keyboard. */
@@ -22,6 +23,8 @@ export interface SheetPanelProps {
 
 const SLIDE_DISTANCE = 64;
 const SLIDE_DURATION_MS = 180;
+const DRAG_START_DISTANCE = 10;
+const DRAG_CLOSE_DISTANCE = 80;
 
 export function SheetPanel({
   title,
@@ -37,6 +40,15 @@ export function SheetPanel({
   useEffect(() => {
     translateY.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
   }, [translateY]);
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(DRAG_START_DISTANCE)
+    .onUpdate(({ translationY }) => translateY.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }, isCompleted) => {
+      // The panel returns in every case, because the owner may keep it open.
+      translateY.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
+      if (isCompleted && translationY > DRAG_CLOSE_DISTANCE) onClose();
+    });
 
   return (
     <Animated.View
@@ -48,20 +60,24 @@ export function SheetPanel({
         slideStyle,
       ]}
     >
-      <View style={styles.handle} />
-      <View style={styles.header}>
-        <View style={styles.fill}>
-          <AppText role="heading" variant="title" numberOfLines={3}>
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          )}
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <View style={styles.fill}>
+              <AppText role="heading" variant="title" numberOfLines={3}>
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="caption" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            <IconButton icon={X} label="Dismiss" onPress={onClose} />
+          </View>
         </View>
-        <IconButton icon={X} label="Dismiss" onPress={onClose} />
-      </View>
+      </GestureDetector>
       {isFullHeight ? (
         <View style={styles.fill}>{children}</View>
       ) : (
