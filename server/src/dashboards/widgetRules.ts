@@ -12,7 +12,6 @@ type Presentation = Exclude<Widget['type'], 'flow'> | FlowStage['symbols'][numbe
 /** A presentation that is not listed accepts both data types. */
 const REQUIRED_DATA_TYPES: Partial<Record<Presentation, CatalogTag['dataType']>> = {
   kpi: 'number',
-  sparkline: 'number',
   lamp: 'bool',
   tank: 'number',
   gauge: 'number',

@@ -26,7 +26,6 @@ export const SHAPE_LABELS: Readonly<Record<FlowSymbol['shape'], string>> = {
 /** The tags that the picker offers. A widget type or shape that is not listed accepts both data types. */
 export const SELECTABLE_DATA_TYPES: Partial<Record<WidgetType | FlowSymbol['shape'], Tag['dataType']>> = {
   kpi: 'number',
-  sparkline: 'number',
   lamp: 'bool',
   tank: 'number',
   gauge: 'number',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isValueOn } from '../../app/dashboard/flowState';
 import { formatTagValue } from '../../app/formatting';
+import { Sparkline } from '../charts/Sparkline';
 import { AppText, ValueWithUnit } from '../components';
 import { TagAlarmBadge, TagQualityLine, TagRangeBar, type TagDisplayProps } from '../tags/TagIndicators';
 import { colors, severityColors, spacing } from '../theme';
@@ -13,7 +14,7 @@ function TagValue({ display: { tag, reading, isCurrent } }: TagDisplayProps): Re
   return (
     <ValueWithUnit
       value={formatTagValue(tag, reading?.value)}
-      unit={tag.unit}
+      unit={tag.dataType === 'number' ? tag.unit : undefined}
       color={isCurrent ? 'text' : 'secondary'}
     />
   );
@@ -78,7 +79,9 @@ export function SparklineContent({ title, display }: TagWidgetProps): ReactEleme
           <TagValue display={display} />
           <TagQualityLine display={display} />
         </View>
-        <View style={styles.fill}></View>
+        <View style={styles.fill}>
+          <Sparkline tagId={display.tag.id} isStale={!display.isCurrent} />
+        </View>
       </View>
     </>
   );
