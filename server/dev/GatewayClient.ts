@@ -6,6 +6,7 @@ import type {
   GatewayReadingInput,
   GatewayReceipt,
 } from '../src/drivers/httpGateway/gatewaySchemas.js';
+import { type Clock, systemClock } from '../src/runtime/clock.js';
 
 const POLL_RETRY_DELAY_MS = 500;
 
@@ -19,6 +20,7 @@ export class GatewayClient {
   constructor(
     private readonly serverUrl: string,
     private readonly key: string,
+    private readonly clock: Clock = systemClock,
   ) {}
 
   async sendReadings(
@@ -61,7 +63,8 @@ export class GatewayClient {
     while (!signal.aborted) {
       try {
         for (const command of await this.pollCommands(undefined, signal)) {
-          if (!this.isConfirming) continue;
+          // The network can hold a response back for longer than the command is valid.
+          if (!this.isConfirming || this.clock.getTimeMs() >= Date.parse(command.expiresAt)) continue;
           await applyCommand(command);
           await this.reportCommand(command.id, { state: 'applied' });
         }

@@ -1,0 +1,90 @@
+import { expect, it } from 'vitest';
+import { writeTag } from '../../support/deviceActions.js';
+import { waitForDeviceState } from '../../support/waitForDevice.js';
+import { PUMP_TAG, startMqttPlant } from './startMqttPlant.js';
+
+const listPayloads = (messages: { payload: string | Buffer }[]) =>
+  messages.map(({ payload }) => payload.toString());
+
+it('publishes a command at QoS 0 and not retained, whatever the device’s QoS', async () => {
+  const { server, clientMessages, tags } = await startMqttPlant([PUMP_TAG], { qos: 2 });
+
+  const outcome = await writeTag(server, tags[0], true);
+
+  expect(outcome).toEqual({ status: 'accepted' });
+  await expect.poll(() => clientMessages).toMatchObject([{ topic: 'pump/set', qos: 0, retain: false }]);
+});
+
+it.each([
+  [
+    { dataType: 'bool', options: { falseValue: 'OFF', commandTemplate: '{"state":"{{value}}"}' } },
+    false,
+    '{"state":"OFF"}',
+  ],
+  [{ dataType: 'number', options: { scale: 0.01, commandTemplate: '{"v":{{value}}}' } }, 1.15, '{"v":115}'],
+  [{ dataType: 'number', options: {} }, 0, '0'],
+] as const)('fills in the template of %j', async ({ dataType, options }, value, payload) => {
+  const seed = { ...PUMP_TAG, dataType, options: { ...PUMP_TAG.options, ...options } };
+  const { server, clientMessages, tags } = await startMqttPlant([seed]);
+
+  await writeTag(server, tags[0], value);
+
+  await expect.poll(() => listPayloads(clientMessages)).toEqual([payload]);
+});
+
+it('fails Start at once while the broker is stopped, and does not send it when the broker returns a minute later', async () => {
+  const { server, broker, device, clientMessages, tags } = await startMqttPlant([PUMP_TAG]);
+  await broker.stop();
+
+  const outcome = await writeTag(server, tags[0], true);
+  await waitForDeviceState(server, device, 'offline');
+  await broker.start();
+  server.clock.advanceTime(60_000);
+  await waitForDeviceState(server, device, 'online');
+  await writeTag(server, tags[0], false);
+
+  expect(outcome.status).toBe('refused');
+  await expect.poll(() => listPayloads(clientMessages)).toEqual(['false']);
+});
+
+it('does not publish a command whose deadline passes while the link is stalled', async () => {
+  const { server, proxy, clientMessages, tags } = await startMqttPlant([PUMP_TAG]);
+  proxy.stallLink();
+
+  const outcome = writeTag(server, tags[0], true);
+  server.clock.advanceTime(15_000);
+  proxy.restoreLink();
+
+  expect(await outcome).toEqual({ status: 'refused', cause: 'The command couldn’t be sent in time.' });
+  expect(clientMessages).toEqual([]);
+});
+
+it('reports an unknown outcome if the link is cut after the command has left', async () => {
+  const plant = await startMqttPlant(
+    [PUMP_TAG],
+    {},
+    {
+      authorizePublish(_client, _packet, done) {
+        plant.proxy.cutLink();
+        done();
+      },
+    },
+  );
+
+  const outcome = await writeTag(plant.server, plant.tags[0], true);
+
+  expect(outcome.status).toBe('unknown');
+});
+
+it('refuses a command on a topic that another tag reads, where it would confirm itself', async () => {
+  const echoTag = { name: 'Feedback', dataType: 'bool', address: 'pump/set' } as const;
+  const { server, clientMessages, tags } = await startMqttPlant([PUMP_TAG, echoTag]);
+
+  const outcome = await writeTag(server, tags[0], true);
+
+  expect(outcome).toMatchObject({
+    status: 'refused',
+    cause: expect.stringContaining('reads this command topic'),
+  });
+  expect(clientMessages).toEqual([]);
+});
