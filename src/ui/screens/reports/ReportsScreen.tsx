@@ -1,0 +1,115 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useConnection, useServices, useSiteTree } from '../../../app';
+import { useCsvExport } from '../../../app/exports/useCsvExport';
+import { NO_DATA_TEXT } from '../../../app/history/trendLabels';
+import { useReport, useReportRows } from '../../../app/reports/reportQueries';
+import { useReportSelection } from '../../../app/reports/useReportSelection';
+import type { ExportReadingsData } from '../../../protocol/generated';
+import { MessageView, PageBody, RaisedButton, RowGroup } from '../../components';
+import { LoadingState } from '../../connection/LoadingState';
+import { ExportSheet } from '../../exports/ExportSheet';
+import { TagPickerRow } from '../../tags/TagPicker';
+import { metrics, spacing } from '../../theme';
+import { ReportControls } from './ReportControls';
+import { ReportOverview } from './ReportOverview';
+import { ReportTableHeader, ReportTableRow } from './ReportTable';
+
+/** Rows are only ever appended, and a new report must not scroll the controls away. */
+const NO_POSITION_ANCHORING = { disabled: true };
+
+function ReportView(): ReactElement {
+  const { isOnline } = useConnection();
+  const selection = useReportSelection();
+  const { tags, tagIds, query, aggregate } = selection;
+  const reportQuery = useReport(query);
+  const csvExport = useCsvExport();
+  const [tableTagId, setTableTagId] = useState<string>();
+  useFocusEffect(selection.advanceRange);
+
+  const hasRows = tags.length > 0 && Boolean(reportQuery.data?.rowCount);
+  const tableTag = hasRows ? (tags.find(({ id }) => id === tableTagId) ?? tags[0]) : undefined;
+  const { rows, isComplete, error, loadNextPage } = useReportRows(tableTag?.id, query);
+  const isRaw = selection.interval === 'raw';
+
+  const exportRequest: ExportReadingsData = { url: '/exports/readings', query: { ...query, aggregate } };
+  const exportButton = (
+    <RaisedButton
+      label="Export CSV"
+      icon={Share}
+      isDisabled={!isOnline || !hasRows}
+      onPress={() => csvExport.startExport(exportRequest)}
+    />
+  );
+  const header = (
+    <View style={styles.header}>
+      <ReportControls selection={selection} />
+      <ReportOverview selection={selection} reportQuery={reportQuery} />
+      {tableTag && tags.length > 1 && (
+        <RowGroup>
+          <TagPickerRow
+            label="Table"
+            value={tableTag.id}
+            isSelectable={({ id }) => tagIds.includes(id)}
+            isDisabled={!isOnline}
+            onChange={setTableTagId}
+          />
+        </RowGroup>
+      )}
+      {tableTag && rows.length > 0 && <ReportTableHeader tag={tableTag} isRaw={isRaw} />}
+    </View>
+  );
+  const footer = tableTag && (
+    <View style={styles.footer}>
+      {!isComplete && <LoadingState error={error} onRetry={loadNextPage} count={1} label="Loading rows" />}
+      {isComplete && rows.length === 0 && <MessageView isCompact kind="empty" title={NO_DATA_TEXT} />}
+    </View>
+  );
+
+  return (
+    <PageBody isScrollable={false} footer={exportButton}>
+      <FlashList
+        data={rows}
+        renderItem={({ item, index }) =>
+          tableTag ? (
+            <ReportTableRow
+              tag={tableTag}
+              isRaw={isRaw}
+              row={item}
+              previousTime={rows[index - 1]?.ts}
+              isLast={index === rows.length - 1}
+            />
+          ) : null
+        }
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onEndReached={error ? undefined : loadNextPage}
+        onEndReachedThreshold={3}
+        maintainVisibleContentPosition={NO_POSITION_ANCHORING}
+        tabIndex={0}
+        contentContainerStyle={styles.list}
+      />
+      <ExportSheet csvExport={csvExport} />
+    </PageBody>
+  );
+}
+
+export function ReportsScreen(): ReactElement {
+  const { siteCache } = useServices();
+  const { tree, error } = useSiteTree();
+  if (tree) return <ReportView />;
+  return (
+    <PageBody>
+      <LoadingState error={error} onRetry={() => void siteCache.reload()} />
+    </PageBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: metrics.screenPadding, paddingHorizontal: metrics.screenPadding },
+  header: { gap: spacing.md },
+  footer: { paddingTop: spacing.sm },
+});
