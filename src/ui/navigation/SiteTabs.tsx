@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSite } from '../../app';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { PlantScreen } from '../screens/plant/PlantScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import type { SiteTabParamList } from './routes';
 import { SiteTabBar } from './SiteTabBar';
@@ -29,7 +30,7 @@ export function SiteTabs(): ReactElement {
       <Tabs.Screen name="Plant" component={PlantScreen} />
       <Tabs.Screen name="Watchlist" component={WatchlistScreen} />
       {site.anySectionPermissions.canReport && (
-        <Tabs.Screen name="Reports" component={UnregisteredTab} options={SWIPE_DISABLED} />
+        <Tabs.Screen name="Reports" component={ReportsScreen} options={SWIPE_DISABLED} />
       )}
     </Tabs.Navigator>
   );

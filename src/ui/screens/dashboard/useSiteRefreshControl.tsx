@@ -6,9 +6,10 @@ import { getErrorMessage } from '../../../protocol/apiErrors';
 import { showToast } from '../../components';
 import { colors } from '../../theme';
 
-export function useSiteRefreshControl(): ReactElement<RefreshControlProps> {
+export function useSiteRefreshControl(onRefreshStart?: () => void): ReactElement<RefreshControlProps> {
   const { isRefreshing, refresh } = useSiteRefresh();
   const refreshAndReport = async (): Promise<void> => {
+    onRefreshStart?.();
     const error = await refresh();
     if (error) showToast(getErrorMessage(error), 'error');
   };

@@ -14,6 +14,7 @@ import { LoadingState } from '../../connection/LoadingState';
 import { ExportSheet } from '../../exports/ExportSheet';
 import { TagPickerRow } from '../../tags/TagPicker';
 import { metrics, spacing } from '../../theme';
+import { useSiteRefreshControl } from '../dashboard/useSiteRefreshControl';
 import { ReportControls } from './ReportControls';
 import { ReportOverview } from './ReportOverview';
 import { ReportTableHeader, ReportTableRow } from './ReportTable';
@@ -28,6 +29,7 @@ function ReportView(): ReactElement {
   const reportQuery = useReport(query);
   const csvExport = useCsvExport();
   const [tableTagId, setTableTagId] = useState<string>();
+  const refreshControl = useSiteRefreshControl(selection.advanceRange);
   useFocusEffect(selection.advanceRange);
 
   const hasRows = tags.length > 0 && Boolean(reportQuery.data?.rowCount);
@@ -89,6 +91,7 @@ function ReportView(): ReactElement {
         onEndReached={error ? undefined : loadNextPage}
         onEndReachedThreshold={3}
         maintainVisibleContentPosition={NO_POSITION_ANCHORING}
+        refreshControl={refreshControl}
         tabIndex={0}
         contentContainerStyle={styles.list}
       />
