@@ -69,8 +69,9 @@ export function createKeywordParser<Value extends string>(
 }
 
 /** The synonyms are the names in IEC 61131-3 and in Kepware. */
-export const parseTypeCell = createKeywordParser<DataType | RawType>({
+export const parseTypeCell = createKeywordParser<DataType | RawType | 'byte'>({
   bool: ['boolean', 'bit', 'onoff'],
+  byte: ['usint'],
   int16: ['int', 'short'],
   uint16: ['uint', 'word', 'ushort'],
   int32: ['dint', 'long'],

@@ -1,4 +1,4 @@
-import type { DriverName, TagOptions } from '../../drivers/driverOptions.js';
+import { type DriverName, rawTypeSchema, type TagOptions } from '../../drivers/driverOptions.js';
 import type { TagSettings } from '../tagSettings.js';
 import { parseByteOrderCell, parseKindCell, parseNumberListCell, parseTypeCell } from './cellValues.js';
 import { NUMBER_OPTION_FIELDS, TEXT_OPTION_FIELDS } from './columns.js';
@@ -47,7 +47,10 @@ function applyType(row: RowReader, settings: TagSettings, driver: DriverName): T
   if (type === undefined || (type === 'bool' && settings.dataType === 'bool')) return settings;
   const dataType = type === 'bool' ? 'bool' : 'number';
   if (!RAW_TYPE_DRIVERS.includes(driver)) return { ...settings, dataType };
-  const rawType = type === 'bool' || type === 'number' ? undefined : type;
+  if (type === 'byte' && driver === 'modbus')
+    row.reportProblem('type', 'A Modbus register has 16 bits. Use uint16.');
+  // An S7 byte needs no raw type, because its address gives the width.
+  const rawType = rawTypeSchema.safeParse(type).data;
   return { ...settings, dataType, options: { ...settings.options, rawType } };
 }
 

@@ -6,6 +6,9 @@ export type TagCells = Partial<Record<ExportedField, string | number | null>>;
 /** A change to any other field alters what a command to the tag would do. */
 const DISPLAY_FIELDS: readonly ExportedField[] = ['name', 'decimals', 'rangeMin', 'rangeMax'];
 
+/** Spelling out a default is no change. */
+const DEFAULT_CELLS: TagCells = { scale: 1, offset: 0, byteOrder: 'ABCD' };
+
 /** A tag as a row of a tag list. */
 export function convertToCells({ options, ...tag }: TagSettings): TagCells {
   return {
@@ -19,7 +22,10 @@ export function convertToCells({ options, ...tag }: TagSettings): TagCells {
 export function listChangedFields(previous: TagSettings, current: TagSettings): ExportedField[] {
   const previousCells = convertToCells(previous);
   const currentCells = convertToCells(current);
-  return EXPORTED_FIELDS.filter((field) => (previousCells[field] ?? '') !== (currentCells[field] ?? ''));
+  return EXPORTED_FIELDS.filter((field) => {
+    const defaultCell = DEFAULT_CELLS[field] ?? '';
+    return (previousCells[field] ?? defaultCell) !== (currentCells[field] ?? defaultCell);
+  });
 }
 
 export function affectsCommands(changedFields: readonly ExportedField[]): boolean {
