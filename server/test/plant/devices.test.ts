@@ -153,14 +153,12 @@ describe('an endpoint of another section', () => {
   test.each(['devices', 'connection-tests'])('is refused for %s, also under a host name', async (route) => {
     const { plc, dosingRoom, dosingEngineer } = await startTwoSections();
 
-    const response = await dosingEngineer.api
-      .post(`/sections/${dosingRoom.id}/${route}`)
-      .send({
-        name: 'Copy',
-        protocol: 'modbus',
-        address: `alias.example:${plc.port}`,
-        options: { unitId: 2 },
-      });
+    const response = await dosingEngineer.api.post(`/sections/${dosingRoom.id}/${route}`).send({
+      name: 'Copy',
+      protocol: 'modbus',
+      address: `alias.example:${plc.port}`,
+      options: { unitId: 2 },
+    });
 
     expect(response.status).toBe(403);
     expect(response.body).toMatchObject({

@@ -55,7 +55,7 @@ export function TestReadResult({
       {tag.dataType === 'number' && decodings.length > 0 && (
         <RowGroup
           title="Tap the value that the device shows"
-          note="Before scaling. Several can look plausible, so compare with the device’s display or manual."
+          note="Several can look plausible, so compare with the device’s display or manual."
         >
           {decodings.map((decoding) => {
             const { rawType, byteOrder } = decoding;
