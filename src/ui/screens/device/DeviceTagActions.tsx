@@ -1,19 +1,27 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useConnection } from '../../../app';
+import { useCsvExport } from '../../../app/exports/useCsvExport';
 import { formatCount } from '../../../app/formatting';
 import { DRIVER_PROFILES } from '../../../app/plant/driverProfiles';
-import type { Device } from '../../../protocol/generated';
+import type { Device, ExportTagsData } from '../../../protocol/generated';
 import { RowGroup, ValueRow } from '../../components';
+import { ExportSheet } from '../../exports/ExportSheet';
 import { useRootNavigation } from '../../navigation/routes';
 
 export function DeviceTagActions({ device }: { readonly device: Device }): ReactElement {
   const navigation = useRootNavigation();
   const isDisabled = !useConnection().isOnline;
-  const { canConfigure } = device.permissions;
+  const { canConfigure, canReport } = device.permissions;
   const params = { siteId: device.siteId, deviceId: device.id };
+  const csvExport = useCsvExport();
+  const exportRequest: ExportTagsData = {
+    url: '/devices/{deviceId}/tag-export',
+    path: { deviceId: device.id },
+  };
   return (
     <RowGroup title="Tags">
       <ValueRow
@@ -50,6 +58,16 @@ export function DeviceTagActions({ device }: { readonly device: Device }): React
           />
         </>
       )}
+      {canReport && device.tagCount > 0 && (
+        <ValueRow
+          icon={FileDown}
+          label="Export tags"
+          hasChevron={false}
+          isDisabled={isDisabled}
+          onPress={() => csvExport.startExport(exportRequest)}
+        />
+      )}
+      <ExportSheet csvExport={csvExport} />
     </RowGroup>
   );
 }
