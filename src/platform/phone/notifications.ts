@@ -45,8 +45,8 @@ export const notifications: NotificationsAdapter = {
 
   async getPushToken() {
     try {
-      const { type, data } = await Notifications.getDevicePushTokenAsync();
-      return { platform: type === 'ios' ? 'ios' : 'android', token: String(data) };
+      const pushToken = await Notifications.getDevicePushTokenAsync();
+      return { platform: pushToken.type === 'ios' ? 'ios' : 'android', token: String(pushToken.data) };
     } catch {
       // Expo Go, and an Android build without the organisation's Firebase file, have no push service.
       return null;

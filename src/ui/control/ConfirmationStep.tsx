@@ -6,7 +6,7 @@ import {
   getActionOfValue,
   type TagValue,
 } from '../../app/control/controlRules';
-import { usePin } from '../../app/pin/usePin';
+import type { Pin } from '../../app/pin/usePin';
 import type { Tag } from '../../protocol/generated';
 import { ErrorText, RangeBar, Skeleton } from '../components';
 import { PinConfirmationPad } from '../pin/PinConfirmationPad';
@@ -18,14 +18,14 @@ interface ConfirmationStepProps {
   readonly tag: Tag;
   readonly current: TagValue | null;
   readonly requested: TagValue;
+  readonly pinState: Pin['state'];
   readonly notice: string | undefined;
   readonly disabledReason: string | null;
   readonly onConfirmed: () => void;
 }
 
 export function ConfirmationStep(props: ConfirmationStepProps): ReactElement {
-  const { tag, current, requested, disabledReason, onConfirmed } = props;
-  const pinState = usePin().state;
+  const { tag, current, requested, pinState, disabledReason, onConfirmed } = props;
   const [initialValue] = useState(current);
   if (pinState && pinState.status !== 'ready') return <PinSetupSteps status={pinState.status} />;
 

@@ -3,6 +3,7 @@ import { useDevice, useSection, useSite } from '../../app';
 import { useCommandProgress, useControlConditions } from '../../app/control/controlHooks';
 import { findDisabledReason, formatCommandTitle } from '../../app/control/controlRules';
 import type { ControlFlow, ControlStep } from '../../app/control/useControlFlow';
+import { usePin, type Pin } from '../../app/pin/usePin';
 import type { Tag } from '../../protocol/generated';
 import { BottomSheet, RaisedButton } from '../components';
 import { CommandTimeline } from './CommandTimeline';
@@ -15,7 +16,12 @@ interface ControlSheetProps {
   readonly flow: ControlFlow;
 }
 
-function StepContent({ tag, flow, step }: ControlSheetProps & { readonly step: ControlStep }): ReactElement {
+interface StepContentProps extends ControlSheetProps {
+  readonly step: ControlStep;
+  readonly pinState: Pin['state'];
+}
+
+function StepContent({ tag, flow, step, pinState }: StepContentProps): ReactElement {
   const conditions = useControlConditions(tag);
   const progress = useCommandProgress(step.name === 'tracking' ? step.commandId : null);
   const disabledReason = findDisabledReason(flow.action, conditions);
@@ -41,6 +47,7 @@ function StepContent({ tag, flow, step }: ControlSheetProps & { readonly step: C
           tag={tag}
           current={current}
           requested={step.requested}
+          pinState={pinState}
           notice={step.notice}
           disabledReason={disabledReason}
           onConfirmed={() => flow.sendCommand(step.requested, current)}
@@ -64,6 +71,8 @@ function StepContent({ tag, flow, step }: ControlSheetProps & { readonly step: C
 export function ControlSheet({ tag, flow }: ControlSheetProps): ReactElement {
   const path = [useSite().name, useSection(tag.sectionId)?.name, useDevice(tag.deviceId)?.name];
   const { step, action, close } = flow;
+  // Read while the sheet is closed, so that the pad is there as soon as it opens.
+  const pinState = usePin().state;
   return (
     <BottomSheet
       isOpen={step !== null}
@@ -72,7 +81,7 @@ export function ControlSheet({ tag, flow }: ControlSheetProps): ReactElement {
       onClose={close}
       footer={step?.name === 'tracking' && <RaisedButton label="Close" variant="secondary" onPress={close} />}
     >
-      {step && <StepContent tag={tag} flow={flow} step={step} />}
+      {step && <StepContent tag={tag} flow={flow} step={step} pinState={pinState} />}
     </BottomSheet>
   );
 }

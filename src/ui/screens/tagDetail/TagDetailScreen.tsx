@@ -6,6 +6,7 @@ import { listControlActions } from '../../../app/control/controlRules';
 import { useControlFlow } from '../../../app/control/useControlFlow';
 import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
 import type { Tag } from '../../../protocol/generated';
+import { TagTrend } from '../../charts/TagTrend';
 import { MessageView, PageFrame, showToast } from '../../components';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import { CommandSummary } from '../../control/CommandSummary';
@@ -69,6 +70,7 @@ function TagDetail({
           }
         />
       )}
+      <TagTrend tagId={tag.id} />
       <ThresholdSummary tag={tag} />
       <SourceRows tag={tag} />
       <ControlSheet tag={tag} flow={flow} />
