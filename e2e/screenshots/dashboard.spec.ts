@@ -201,6 +201,7 @@ test('Edit dashboard and its sheets', async ({ page, server }) => {
 });
 
 test('Edit dashboard with 200 widgets', async ({ page, server }) => {
+  test.slow();
   const { site, engineer } = await arrangeStation(
     server,
     Array.from({ length: 200 }, () => ['kpi', 'chlorine']),

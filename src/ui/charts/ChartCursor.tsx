@@ -5,10 +5,9 @@ import { formatDayAndMonth, formatTime } from '../../app/formatting';
 import { formatAggregateWithUnit } from '../../app/history/trendLabels';
 import { getMidpointMs, type TrendPoint } from '../../app/history/trendPoints';
 import type { Tag } from '../../protocol/generated';
-import { AppText } from '../components';
+import { AppText, useMeasuredWidth } from '../components';
 import { colors, metrics, spacing } from '../theme';
 import type { ChartContent, ChartLayout, ChartSeries } from './chartLayout';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 /** In a longer range, a time of day alone is ambiguous. */
 const MAX_UNDATED_RANGE_MS = 2 * 3_600_000;

@@ -6,10 +6,9 @@ import { useConnection, useTag } from '../../app';
 import { NO_DATA_TEXT } from '../../app/history/trendLabels';
 import { hasValues } from '../../app/history/trendPoints';
 import { useTrend, type LiveTrend } from '../../app/history/useTrend';
-import { AppText } from '../components';
+import { AppText, useMeasuredWidth } from '../components';
 import { colors } from '../theme';
 import { createSeriesPaths } from './chartPaths';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 const PLOT_HEIGHT = 44;
 const STROKE_WIDTH = 1.75;

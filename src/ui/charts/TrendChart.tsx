@@ -5,13 +5,12 @@ import Svg, { G, Path } from 'react-native-svg';
 import { useSite } from '../../app';
 import { NO_DATA_TEXT } from '../../app/history/trendLabels';
 import { findNearestIndex, getMidpointMs, hasValues } from '../../app/history/trendPoints';
-import { AppText } from '../components';
+import { AppText, useMeasuredWidth } from '../components';
 import { colors } from '../theme';
 import { LimitLines, TimeAxis, ValueGrid } from './ChartAxes';
 import { CursorLabel, CursorMarks, describeCursor } from './ChartCursor';
 import { createChartLayout, type ChartContent, type ChartLayout, type ChartSeries } from './chartLayout';
 import { createSeriesPaths } from './chartPaths';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 /** A screen reader crosses the chart in this many swipes. */
 const ACCESSIBLE_STEP_COUNT = 24;

@@ -32,6 +32,7 @@ export * from './layout/GroupHeading';
 export * from './layout/PageBody';
 export * from './layout/PageFrame';
 export * from './layout/PageHeader';
+export * from './layout/useMeasuredWidth';
 export * from './readings/QualityLine';
 export * from './readings/RangeBar';
 export * from './readings/rangeScale';

@@ -1,8 +1,9 @@
 import AwesomeButton from '@rcaferati/react-native-awesome-button';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, metrics, opacities, spacing, type TextVariant } from '../../theme';
+import { useMeasuredWidth } from '../layout/useMeasuredWidth';
 import { AppText } from './AppText';
 import { useIsDisabled } from './Fieldset';
 import { Icon, type IconComponent } from './Icon';
@@ -40,18 +41,13 @@ export function RaisedButton({
 }: RaisedButtonProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   // The library's `stretch` mode collapses to zero width in 3.2.0, so the width is measured and passed in.
-  const [width, setWidth] = useState<number | null>(null);
+  const { width, onLayout } = useMeasuredWidth();
   const isUnavailable = useIsDisabled(isDisabled) && !isBusy;
   const { face, edge } = VARIANT_COLORS[isUnavailable ? 'secondary' : variant];
   return (
-    <View
-      style={styles.container}
-      onLayout={({ nativeEvent }) => {
-        setWidth(nativeEvent.layout.width);
-      }}
-    >
+    <View style={styles.container} onLayout={onLayout}>
       <AwesomeButton
-        stretch={width === null}
+        stretch={width === 0}
         width={width}
         animateSize={false}
         height={metrics.touchTarget * Math.max(1, fontScale) + metrics.tileEdge}

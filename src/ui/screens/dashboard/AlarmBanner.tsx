@@ -33,14 +33,14 @@ export function AlarmBanner({ onPress }: { readonly onPress: () => void }): Reac
       />
     );
   }
+  // No-break spaces keep the phrase on one line of a narrow screen.
+  const acknowledgementText = `${formatInteger(counts.unacknowledged)}\u00a0to\u00a0acknowledge`;
   return (
     <Banner
       {...sharedProps}
       tone={severity ?? 'neutral'}
       title={severity ? formatCount(activeCount, 'active alarm') : 'No active alarms'}
-      message={
-        counts.unacknowledged > 0 ? `${formatInteger(counts.unacknowledged)} to acknowledge` : undefined
-      }
+      message={counts.unacknowledged > 0 ? acknowledgementText : undefined}
     />
   );
 }

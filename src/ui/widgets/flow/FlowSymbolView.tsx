@@ -27,8 +27,8 @@ const DIGIT_WIDTH = 0.62;
 const PIPE_CLEARANCE = 10;
 
 function getValueColor({ isCurrent, alarm }: TagDisplay): ColorName {
-  if (alarm) return severityColors[alarm.severity].text;
-  return isCurrent ? 'text' : 'label';
+  if (!isCurrent) return 'label';
+  return alarm ? severityColors[alarm.severity].text : 'text';
 }
 
 /** A long number shrinks to `width` and its unit wraps, so that no digit is lost. */

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -6,7 +6,7 @@ import { computeStageStates } from '../../../app/dashboard/flowState';
 import { findWorstReading, type TagDisplay } from '../../../app/dashboard/tagDisplay';
 import { useTagDisplays } from '../../../app/dashboard/useTagDisplays';
 import type { FlowStage } from '../../../protocol/generated';
-import { QualityLine, Tile } from '../../components';
+import { QualityLine, Tile, useMeasuredWidth } from '../../components';
 import { colors, spacing } from '../../theme';
 import type { WidgetProps } from '../widgetProps';
 import { WidgetTitle } from '../WidgetTitle';
@@ -58,8 +58,8 @@ function FlowPipes({ layout, stages, displaysByTagId }: FlowPipesProps): ReactEl
 
 export function FlowWidget({ widget, onOpenTag, contentStyle }: WidgetProps): ReactElement {
   const dimensions = useWindowDimensions();
-  const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
-  const width = measuredWidth ?? dimensions.width - ESTIMATED_HORIZONTAL_PADDING;
+  const { width: measuredWidth, onLayout } = useMeasuredWidth();
+  const width = measuredWidth || dimensions.width - ESTIMATED_HORIZONTAL_PADDING;
   const fontScale = Math.min(Math.max(1, dimensions.fontScale), MAX_FONT_SCALE);
   const stages = useMemo(() => widget.stages ?? [], [widget.stages]);
   const layout = useMemo(() => computeFlowLayout(stages, width, fontScale), [stages, width, fontScale]);
@@ -80,13 +80,7 @@ export function FlowWidget({ widget, onOpenTag, contentStyle }: WidgetProps): Re
           emptyText={isIncomplete ? 'Some readings missing' : undefined}
         />
       </WidgetTitle>
-      <View
-        style={styles.diagram}
-        onLayout={({ nativeEvent }) => {
-          // A hidden screen can measure 0.
-          if (nativeEvent.layout.width > 0) setMeasuredWidth(nativeEvent.layout.width);
-        }}
-      >
+      <View style={styles.diagram} onLayout={onLayout}>
         <FlowPipes layout={layout} stages={stages} displaysByTagId={displaysByTagId} />
         {layout.stages.map((stage, stageIndex) =>
           stages[stageIndex]?.symbols.map((symbol, laneIndex) => {

@@ -16,8 +16,8 @@ function getFraction({ tag, reading }: TagDisplay): number | null {
 }
 
 function getColor({ isCurrent, alarm }: TagDisplay, isOn: boolean): ColorName {
-  if (alarm) return severityColors[alarm.severity].text;
   if (!isCurrent) return 'outline';
+  if (alarm) return severityColors[alarm.severity].text;
   return isOn ? 'running' : 'label';
 }
 
