@@ -35,7 +35,7 @@ export class ModbusSimulator {
   isFrozen = false;
   /** Answers writes as accepted, and leaves the memory unchanged. */
   isIgnoringWrites = false;
-  /** Awaited before each response is sent, so that a test can hold one back. */
+  /** Awaited before each response is sent. */
   beforeResponse: ((request: ModbusRequest) => Promise<void> | void) | undefined;
   readonly server: FrameServer;
   private readonly units = new Map<number, ModbusUnit>();
@@ -61,6 +61,17 @@ export class ModbusSimulator {
 
   getUnit(unitId = 1): ModbusUnit {
     return getOrCreate(this.units, unitId, () => new ModbusUnit());
+  }
+
+  /** Resolves when a matching request has been executed, with the function that sends its response. */
+  holdNextResponse(isMatch: (request: ModbusRequest) => boolean = () => true): Promise<() => void> {
+    return new Promise((resolve) => {
+      this.beforeResponse = (request) => {
+        if (!isMatch(request)) return undefined;
+        this.beforeResponse = undefined;
+        return new Promise((sendResponse) => resolve(sendResponse));
+      };
+    });
   }
 
   private async answerFrame(frame: Buffer): Promise<Buffer | undefined> {

@@ -2,12 +2,11 @@ import { expect, it } from 'vitest';
 import type { DeviceSeed, TagSeed } from '../../../dev/insertPlant.js';
 import { byteOrderSchema, rawTypeSchema } from '../../../src/drivers/driverOptions.js';
 import { writeTag } from '../../support/deviceActions.js';
+import { SETPOINT, SWITCH } from '../../support/startDeviceWithTags.js';
 import { startModbusPlant } from '../../support/startModbusPlant.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
 
-const SETPOINT = { kind: 'setpoint', writable: true, minWrite: 0, maxWrite: 500 } as const;
-const SWITCH = { dataType: 'bool', kind: 'runCommand', writable: true } as const;
 const ONE_HOUR_MS = 3_600_000;
 
 async function startPlant(deviceSeed?: Partial<DeviceSeed>) {
@@ -15,16 +14,7 @@ async function startPlant(deviceSeed?: Partial<DeviceSeed>) {
   const plant = await startModbusPlant(server, deviceSeed);
   const addTag = (tag: Partial<TagSeed>) =>
     server.createTag(plant.device, { name: 'Extra', address: '40011', ...tag });
-
-  /** Resolves when the next request has arrived, with the function that lets the simulator answer it. */
-  const holdNextResponse = () =>
-    new Promise<() => void>((resolve) => {
-      plant.simulator.beforeResponse = () => {
-        plant.simulator.beforeResponse = undefined;
-        return new Promise<void>((releaseResponse) => resolve(releaseResponse));
-      };
-    });
-  return { server, addTag, holdNextResponse, ...plant };
+  return { server, addTag, ...plant };
 }
 
 it('writes and reads back every raw type in every byte order', async () => {
@@ -118,8 +108,8 @@ it('reads back without waiting for the next poll', async () => {
 });
 
 it('sends a write ahead of the polls that are waiting on the same connection', async () => {
-  const { server, section, simulator, setpointTag, holdNextResponse } = await startPlant();
-  const releaseResponse = await holdNextResponse();
+  const { server, section, simulator, setpointTag } = await startPlant();
+  const releaseResponse = await simulator.holdNextResponse();
   const inFlightIndex = simulator.requests.length - 1;
   const otherDevices = await Promise.all(
     [2, 3, 4].map((unitId) =>
@@ -142,8 +132,8 @@ it('sends a write ahead of the polls that are waiting on the same connection', a
 });
 
 it('does not send a write whose deadline passed while it waited for the connection', async () => {
-  const { server, simulator, setpointTag, holdNextResponse } = await startPlant();
-  const releaseResponse = await holdNextResponse();
+  const { server, simulator, setpointTag } = await startPlant();
+  const releaseResponse = await simulator.holdNextResponse();
 
   const outcome = writeTag(server, setpointTag, 40, 5000);
   server.clock.advanceTime(5001);
@@ -154,8 +144,8 @@ it('does not send a write whose deadline passed while it waited for the connecti
 });
 
 it('does not send a write that waited behind an unanswered poll', async () => {
-  const { server, simulator, setpointTag, holdNextResponse } = await startPlant();
-  await holdNextResponse();
+  const { server, simulator, setpointTag } = await startPlant();
+  await simulator.holdNextResponse();
 
   const outcome = await writeTag(server, setpointTag, 40);
 
@@ -164,10 +154,10 @@ it('does not send a write that waited behind an unanswered poll', async () => {
 });
 
 it('reports an unanswered write as unknown, reads it back, and does not repeat it', async () => {
-  const { server, simulator, setpointTag, holdNextResponse } = await startPlant({
+  const { server, simulator, setpointTag } = await startPlant({
     options: { pollIntervalMs: ONE_HOUR_MS },
   });
-  void holdNextResponse();
+  void simulator.holdNextResponse();
 
   const outcome = await writeTag(server, setpointTag, 40);
 

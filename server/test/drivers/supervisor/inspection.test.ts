@@ -1,0 +1,98 @@
+import { describe, expect, it } from 'vitest';
+import { DeviceError } from '../../../src/drivers/driver.js';
+import { createDriverTag } from '../../support/createDriverTag.js';
+import { createUnsavedDevice } from '../../support/deviceActions.js';
+import { startModbusPlant } from '../../support/startModbusPlant.js';
+import { startTestServer } from '../../support/startTestServer.js';
+
+async function startPlant() {
+  const server = await startTestServer();
+  const plant = await startModbusPlant(server);
+  const unsavedDevice = createUnsavedDevice({ address: plant.simulator.address });
+  return { ...plant, supervisor: server.services.supervisor, unsavedDevice };
+}
+
+describe('testConnection', () => {
+  it('shares the running connection to the same endpoint', async () => {
+    const { supervisor, simulator, unsavedDevice } = await startPlant();
+    const connectionCounts = new Set<number>();
+    simulator.beforeResponse = () => void connectionCounts.add(simulator.server.connectionCount);
+
+    const result = await supervisor.testConnection(unsavedDevice);
+
+    expect(result).toEqual({ isConnected: true });
+    expect([...connectionCounts]).toEqual([1]);
+  });
+
+  it('counts an exception as an answer', async () => {
+    const { supervisor, simulator, unsavedDevice } = await startPlant();
+    simulator.refusedFunctionCodes.add(3);
+
+    expect(await supervisor.testConnection(unsavedDevice)).toEqual({ isConnected: true });
+  });
+
+  it('says that nothing listens on the port', async () => {
+    const { supervisor, simulator, unsavedDevice } = await startPlant();
+    await simulator.stop();
+
+    const result = await supervisor.testConnection(unsavedDevice);
+
+    expect(result).toMatchObject({ isConnected: false, cause: expect.stringMatching(/refused|closed/) });
+  });
+
+  it('gives up on a unit that never answers', async () => {
+    const { supervisor, simulator, unsavedDevice } = await startPlant();
+    simulator.silentUnitIds.add(9);
+
+    const result = await supervisor.testConnection({ ...unsavedDevice, options: { unitId: 9 } });
+
+    expect(result).toMatchObject({ isConnected: false, cause: 'The device isn’t answering.' });
+  });
+});
+
+describe('inspectTag', () => {
+  it.each([
+    { address: 'holding:11', byteOrder: 'ABCD', rawWords: [0x42b5, 0x2d29], expected: 90.588 },
+    { address: 'holding:10', byteOrder: 'CDAB', rawWords: [0x849c, 0x42b5], expected: 90.759 },
+  ])(
+    'offers $expected at $address as $byteOrder, and does not choose it',
+    async ({ address, byteOrder, rawWords, expected }) => {
+      const { supervisor, simulator, unit, unsavedDevice } = await startPlant();
+      unit.setWords('holding:10', [0x849c, 0x42b5, 0x2d29]);
+      simulator.refusedAddresses.add('holding:13');
+
+      const testRead = await supervisor.inspectTag(unsavedDevice, createDriverTag({ address }));
+
+      expect(testRead).toMatchObject({ value: rawWords[0], rawWords });
+      expect(testRead.decodings).toContainEqual({
+        rawType: 'float32',
+        byteOrder,
+        value: expect.closeTo(expected, 3),
+      });
+    },
+  );
+
+  it('gives the cause when the device refuses the address', async () => {
+    const { supervisor, simulator, unsavedDevice } = await startPlant();
+    simulator.refusedAddresses.add('40100');
+
+    const testRead = await supervisor.inspectTag(unsavedDevice, createDriverTag({ address: '40100' }));
+
+    expect(testRead).toEqual({ value: null, cause: expect.stringContaining('exception 2') });
+  });
+});
+
+it('refuses to browse a device that cannot list its tags', async () => {
+  const { supervisor, unsavedDevice } = await startPlant();
+
+  await expect(supervisor.browseNodes(unsavedDevice)).rejects.toThrow(DeviceError);
+});
+
+it('resolves a host name to the address that will be connected to', async () => {
+  const { supervisor, simulator } = await startPlant();
+  const { port } = simulator.server;
+
+  const endpoint = await supervisor.resolveEndpoint(createUnsavedDevice({ address: `localhost:${port}` }));
+
+  expect(endpoint).toEqual({ address: '127.0.0.1', port });
+});
