@@ -2,7 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { DashboardScreen } from '../../../src/ui/screens/dashboard/DashboardScreen';
-import { buildAlarm, buildSite, buildTag, buildWidget, OPERATOR_PERMISSIONS } from '../../fakes/builders';
+import {
+  buildAlarm,
+  buildSection,
+  buildSite,
+  buildTag,
+  buildWidget,
+  OPERATOR_PERMISSIONS,
+} from '../../fakes/builders';
 import { FakeBackend } from '../../fakes/FakeBackend';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
@@ -61,8 +68,9 @@ test('a site without devices offers an engineer "Add a device"', async () => {
 
 test('a site without devices offers an operator no action', async () => {
   const sites = [buildSite({ permissions: OPERATOR_PERMISSIONS })];
+  const sections = [buildSection({ permissions: OPERATOR_PERMISSIONS })];
 
-  await renderApp({ backend: new FakeBackend({ sites, devices: [], tags: [] }), route });
+  await renderApp({ backend: new FakeBackend({ sites, sections, devices: [], tags: [] }), route });
 
   expect(screen.getByText('No devices yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add a device' })).toBeNull();

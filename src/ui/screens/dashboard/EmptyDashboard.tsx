@@ -1,15 +1,16 @@
-import Cpu from 'lucide-react-native/icons/cpu';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 
 import { useConnection, useServices, useSite, useSiteTree } from '../../../app';
 import { useDashboardBuild } from '../../../app/dashboard/widgetMutations';
 import { getErrorMessage } from '../../../protocol/apiErrors';
-import type { SiteTree } from '../../../protocol/generated';
+import type { Device } from '../../../protocol/generated';
 import { MessageView, showToast } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { useRootNavigation } from '../../navigation/routes';
+import { NoDevicesView } from '../plant/NoDevicesView';
 
 interface EmptyDashboardProps {
   readonly onOpenPlant: () => void;
@@ -20,56 +21,40 @@ export function EmptyDashboard({ onOpenPlant }: EmptyDashboardProps): ReactEleme
   const { siteCache } = useServices();
   const { tree, error } = useSiteTree();
   if (!tree) return <LoadingState error={error} onRetry={() => void siteCache.reload()} />;
-  return tree.tags.length === 0 ? (
-    <EmptyPlant tree={tree} onOpenPlant={onOpenPlant} />
-  ) : (
-    <NoWidgets onOpenPlant={onOpenPlant} />
-  );
+  if (tree.devices.length === 0) return <NoDevicesView sections={tree.sections} />;
+  if (tree.tags.length === 0) return <NoTags devices={tree.devices} onOpenPlant={onOpenPlant} />;
+  return <NoWidgets onOpenPlant={onOpenPlant} />;
 }
 
-function EmptyPlant({ tree, onOpenPlant }: EmptyDashboardProps & { readonly tree: SiteTree }): ReactElement {
-  const site = useSite();
+function NoTags({
+  devices,
+  onOpenPlant,
+}: EmptyDashboardProps & { readonly devices: readonly Device[] }): ReactElement {
+  const siteId = useSite().id;
   const { isOnline } = useConnection();
   const navigation = useRootNavigation();
-  const siteId = site.id;
-  const hasDevices = tree.devices.length > 0;
-  const title = hasDevices ? 'No tags yet' : 'No devices yet';
-  if (!site.anySectionPermissions.canConfigure) {
+  const [device, otherDevice] = devices.filter(({ permissions }) => permissions.canConfigure);
+  if (!device) {
     return (
       <MessageView
         kind="empty"
-        icon={Cpu}
-        title={title}
-        message="Values appear here once an engineer has set up this site."
+        icon={Tag}
+        title="No tags yet"
+        message="Values appear here once an engineer has added tags."
       />
     );
   }
-
-  const [section, otherSection] = tree.sections.filter(({ permissions }) => permissions.canConfigure);
-  const [device, otherDevice] = tree.devices.filter(({ permissions }) => permissions.canConfigure);
-  const openNextEditor = (): void => {
-    if (device && !otherDevice) navigation.navigate('TagEditor', { siteId, deviceId: device.id });
-    else if (hasDevices || otherSection) onOpenPlant();
-    else if (section) navigation.navigate('DeviceEditor', { siteId, sectionId: section.id });
-    else navigation.navigate('SectionEditor', { siteId });
+  const addTag = (): void => {
+    if (otherDevice) onOpenPlant();
+    else navigation.navigate('TagEditor', { siteId, deviceId: device.id });
   };
-  const deviceMessage = section
-    ? 'Connect a PLC, a broker or a gateway to see its values here.'
-    : 'Name a section, such as a hall or a line, then connect its first PLC, broker or gateway.';
   return (
     <MessageView
       kind="empty"
-      icon={Cpu}
-      title={title}
-      message={
-        hasDevices ? 'A tag is one value on a device, such as a pressure or a pump’s state.' : deviceMessage
-      }
-      action={{
-        label: hasDevices ? 'Add a tag' : 'Add a device',
-        icon: Plus,
-        isDisabled: !isOnline,
-        onPress: openNextEditor,
-      }}
+      icon={Tag}
+      title="No tags yet"
+      message="A tag is one value on a device, such as a pressure or a pump’s state."
+      action={{ label: 'Add a tag', icon: Plus, isDisabled: !isOnline, onPress: addTag }}
     />
   );
 }
