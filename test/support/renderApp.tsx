@@ -19,6 +19,8 @@ export interface RenderOptions {
   /** Pass the adapters of an earlier render to simulate a restart with the same storage. */
   readonly adapters?: FakeAdapters;
   readonly settings?: Partial<AppSettings>;
+  /** The phone's time at the start. The default is the real time. */
+  readonly nowMs?: number;
   /** Whether to store a session before the start. The default is true. */
   readonly isSignedIn?: boolean;
   /** The screen to start on, above the Site picker and, if it has a `siteId`, that site's tabs. */
@@ -50,7 +52,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 
 /** Starts the whole app against the fake servers, under jest's fake timers. */
 export async function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: options.nowMs });
   const app = await prepareApp(options);
   const { route } = options;
   if (route) {
@@ -71,7 +73,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
 
 /** Renders `element` without navigation, signed in and with the backend's first site open and live. */
 export async function renderInSite(element: ReactElement, options: RenderOptions = {}): Promise<RenderedApp> {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: options.nowMs });
   const app = await prepareApp(options);
   const { siteCache, siteSubscription, session } = app.services;
   render(

@@ -5,6 +5,7 @@ import {
   type AuditCategory,
   type AuditEntry,
   type ExportAuditEntriesData,
+  type ExportOrganizationAuditEntriesData,
 } from '../../protocol/generated';
 import { useServices } from '../useServices';
 
@@ -24,7 +25,7 @@ export const EMPTY_AUDIT_FILTER: AuditFilter = {
 
 const DAY_MS = 24 * 3_600_000;
 
-export function buildAuditQuery(
+function buildAuditQuery(
   { category, sectionId, user, dayCount }: AuditFilter,
   nowMs: number,
 ): NonNullable<ExportAuditEntriesData['query']> {
@@ -34,6 +35,17 @@ export function buildAuditQuery(
     userId: user?.id,
     from: dayCount === null ? undefined : new Date(nowMs - dayCount * DAY_MS).toISOString(),
   };
+}
+
+export function buildAuditExportRequest(
+  siteId: string | null,
+  filter: AuditFilter,
+  nowMs: number,
+): ExportAuditEntriesData | ExportOrganizationAuditEntriesData {
+  const query = buildAuditQuery(filter, nowMs);
+  return siteId === null
+    ? { url: '/audit-entries/export', query }
+    : { url: '/sites/{siteId}/audit-entries/export', path: { siteId }, query };
 }
 
 /** The loaded pages as one list, newest first. A null `siteId` selects the organisation's log. */

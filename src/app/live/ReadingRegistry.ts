@@ -73,6 +73,11 @@ export class ReadingRegistry {
     this.applyReadingsIfNewer(readings);
   }
 
+  removeReading(tagId: string): void {
+    this.readings.delete(tagId);
+    this.watchedTags.get(tagId)?.store.setState(undefined, true);
+  }
+
   clear(): void {
     this.readings.clear();
     this.streamedTagIds.clear();

@@ -71,7 +71,7 @@ export class SiteCache {
       'dashboard',
       (siteId) => getDashboard({ client: this.dependencies.apiClient, path: { siteId } }),
       (dashboard) => {
-        this.readings.applyReadingsIfNewer(listLatestReadings(dashboard.tags));
+        this.applyFetchedReadings(dashboard.tags);
         this.store.setState((state) => applyDashboard(state, dashboard));
         this.persist();
       },
@@ -112,11 +112,21 @@ export class SiteCache {
       'tree',
       (siteId) => getSiteTree({ client: apiClient, path: { siteId }, timeout: SITE_TREE_TIMEOUT_MS }),
       (tree, siteId) => {
-        this.readings.applyReadingsIfNewer(listLatestReadings(tree.tags));
+        this.applyFetchedReadings(tree.tags);
         this.store.setState((state) => applyTree(state, tree));
         void offlineCache.getTreeRecord(siteId).write(tree);
       },
     );
+  }
+
+  /** The server discards a tag's reading when an edit changes its source, and so must the cache. */
+  private applyFetchedReadings(tags: readonly Tag[]): void {
+    const { tagsById } = this.store.getState();
+    for (const { id, version, latestReading } of tags) {
+      const isEdited = version > (tagsById.get(id)?.version ?? version);
+      if (isEdited && !latestReading) this.readings.removeReading(id);
+    }
+    this.readings.applyReadingsIfNewer(listLatestReadings(tags));
   }
 
   private async load<Data>(

@@ -1,14 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { useServerTime } from '../../../app';
-import { EMPTY_AUDIT_FILTER, useAuditEntries } from '../../../app/audit/useAuditEntries';
+import { useConnection, useServerTime, useServices } from '../../../app';
+import {
+  buildAuditExportRequest,
+  EMPTY_AUDIT_FILTER,
+  useAuditEntries,
+} from '../../../app/audit/useAuditEntries';
+import { useCsvExport } from '../../../app/exports/useCsvExport';
 import { getTimeZoneNote } from '../../../app/formatting';
 import { isRefusalWithStatus } from '../../../protocol/apiErrors';
 import type { AuditEntry, Section } from '../../../protocol/generated';
-import { MessageView, PageFrame, useListPadding } from '../../components';
+import { IconButton, MessageView, PageFrame, useListPadding } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { OfflineBanner } from '../../connection/OfflineBanner';
+import { ExportSheet } from '../../exports/ExportSheet';
 import { useRootNavigation } from '../../navigation/routes';
 import { AuditEntryRow } from './AuditEntryRow';
 import { AuditEntrySheet } from './AuditEntrySheet';
@@ -24,6 +31,9 @@ interface AuditLogViewProps {
 
 export function AuditLogView({ siteId, name, timeZone, sections }: AuditLogViewProps): ReactElement {
   const navigation = useRootNavigation();
+  const { serverClock } = useServices();
+  const { isOnline } = useConnection();
+  const csvExport = useCsvExport();
   const listPadding = useListPadding();
   const nowMs = useServerTime(3_600_000);
   const [filter, setFilter] = useState(EMPTY_AUDIT_FILTER);
@@ -56,6 +66,16 @@ export function AuditLogView({ siteId, name, timeZone, sections }: AuditLogViewP
       subtitle={[name, getTimeZoneNote(nowMs, timeZone)].filter(Boolean).join(' · ')}
       onBack={() => navigation.goBack()}
       banner={<OfflineBanner updatedAtMs={siteId === null ? null : undefined} />}
+      actions={
+        <IconButton
+          icon={Share}
+          label="Export CSV"
+          isDisabled={!isOnline || !entries?.length}
+          onPress={() =>
+            csvExport.startExport(buildAuditExportRequest(siteId, filter, serverClock.getNowMs()))
+          }
+        />
+      }
       isScrollable={false}
     >
       {!isForbidden && <AuditFilterBar filter={filter} sections={sections} onChange={setFilter} />}
@@ -87,6 +107,7 @@ export function AuditLogView({ siteId, name, timeZone, sections }: AuditLogViewP
           }}
         />
       )}
+      <ExportSheet csvExport={csvExport} />
     </PageFrame>
   );
 }
