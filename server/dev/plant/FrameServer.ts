@@ -13,6 +13,8 @@ export interface FrameProtocol {
 
 /** A loopback TCP server for a request-response protocol, which can restart on the same port. */
 export class FrameServer {
+  /** Connections accepted so far, open or not. */
+  acceptedCount = 0;
   private readonly sockets = new Set<net.Socket>();
   private readonly server = net.createServer({ noDelay: true }, (socket) => this.acceptConnection(socket));
 
@@ -32,15 +34,12 @@ export class FrameServer {
   }
 
   async stop(): Promise<void> {
-    this.closeConnections();
+    for (const socket of this.sockets) socket.destroy();
     await new Promise((resolve) => this.server.close(resolve));
   }
 
-  closeConnections(): void {
-    for (const socket of this.sockets) socket.destroy();
-  }
-
   private acceptConnection(socket: net.Socket): void {
+    this.acceptedCount += 1;
     this.sockets.add(socket);
     socket.on('close', () => this.sockets.delete(socket));
     socket.on('error', () => socket.destroy());

@@ -2,12 +2,19 @@ import { lookup } from 'node:dns/promises';
 import ipaddr from 'ipaddr.js';
 import { DeviceError } from '../driver.js';
 import { isAddressAllowed } from './allowlist.js';
+import { withTimeout } from './withTimeout.js';
+
+const LOOKUP_TIMEOUT_MS = 5000;
 
 /** The first allowed IP address of `host`, in canonical form so that two spellings compare equal. */
 export async function resolveHost(host: string, allowlist: readonly string[] | undefined): Promise<string> {
-  const results = await lookup(host, { all: true }).catch(() => {
-    throw new DeviceError(`The server can’t find the host “${host}”. Check its spelling.`);
-  });
+  const createLookupError = (): DeviceError =>
+    new DeviceError(`The server can’t find the host “${host}”. Check its spelling.`);
+  const results = await withTimeout(lookup(host, { all: true }), LOOKUP_TIMEOUT_MS, createLookupError).catch(
+    () => {
+      throw createLookupError();
+    },
+  );
   // Few PLCs listen on IPv6, so IPv4 comes first.
   const allowedResult = results
     .sort((first, second) => first.family - second.family)

@@ -1,10 +1,11 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import type { DeviceSeed, TagSeed } from '../../../dev/insertPlant.js';
 import { byteOrderSchema, rawTypeSchema } from '../../../src/drivers/driverOptions.js';
-import { writeTag } from '../../support/deviceActions.js';
+import { editDevice, writeTag } from '../../support/deviceActions.js';
 import { SETPOINT, SWITCH } from '../../support/startDeviceWithTags.js';
 import { startModbusPlant } from '../../support/startModbusPlant.js';
 import { startTestServer } from '../../support/startTestServer.js';
+import { TcpProxy } from '../../support/TcpProxy.js';
 import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
 
 const ONE_HOUR_MS = 3_600_000;
@@ -164,4 +165,25 @@ it('reports an unanswered write as unknown, reads it back, and does not repeat i
   await waitForValue(server, setpointTag, 40);
   expect(outcome.status).toBe('unknown');
   expect(simulator.writes).toHaveLength(1);
+});
+
+it('resets the connection, so that a write stuck in the network is not delivered when it recovers', async () => {
+  const { server, device, simulator, setpointTag, pumpTag } = await startPlant();
+  const proxy = await new TcpProxy({ host: '127.0.0.1', port: simulator.server.port }).start();
+  onTestFinished(() => proxy.stop());
+  await editDevice(server, device, {
+    address: `127.0.0.1:${proxy.port}`,
+    options: { pollIntervalMs: ONE_HOUR_MS },
+  });
+  await waitForValue(server, pumpTag, false);
+  const { acceptedCount } = simulator.server;
+
+  proxy.stallLink();
+  const outcome = await writeTag(server, setpointTag, 55);
+  await expect.poll(() => simulator.server.acceptedCount).toBeGreaterThan(acceptedCount);
+  proxy.restoreLink();
+  await writeTag(server, pumpTag, true);
+
+  expect(outcome.status).toBe('unknown');
+  expect(simulator.writes.filter(({ area }) => area === 'holding')).toEqual([]);
 });

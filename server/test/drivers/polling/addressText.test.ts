@@ -40,7 +40,7 @@ it.each(PROTOCOLS)('$driver either refuses a tag or can plan its read', ({ drive
     fc.property(tagFields, (fields) => {
       const tag = createDriverTag(fields);
       const isRefused = Object.keys(driverRegistry[driver].validateTag(tag, device)).length > 0;
-      return isRefused || protocol.planReads(device, [tag]).length === 1;
+      if (!isRefused) expect(protocol.planReads(device, [tag])).toHaveLength(1);
     }),
     { numRuns: 2000 },
   );
