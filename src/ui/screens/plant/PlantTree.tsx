@@ -42,13 +42,24 @@ function TreeActions({ onReorder }: { readonly onReorder: () => void }): ReactEl
   );
 }
 
-export function PlantTree({ tree }: { readonly tree: SiteTree }): ReactElement {
+interface PlantTreeProps {
+  readonly tree: SiteTree;
+  /** Each new object expands that device and collapses the others. */
+  readonly reveal: { readonly deviceId: string } | undefined;
+}
+
+export function PlantTree({ tree, reveal }: PlantTreeProps): ReactElement {
   const { isOnline } = useConnection();
   const refreshControl = useSiteRefreshControl();
   const listPadding = useListPadding();
   const reorderMode = useDisclosure();
   const move = useMoveItem();
   const [view, setView] = useState<TreeView>({ query: '', expansion: new Map() });
+  const [appliedReveal, setAppliedReveal] = useState<PlantTreeProps['reveal']>();
+  if (reveal && reveal !== appliedReveal) {
+    setAppliedReveal(reveal);
+    setView({ query: '', expansion: new Map(tree.devices.map(({ id }) => [id, id === reveal.deviceId])) });
+  }
   // Typing stays responsive while 10,000 tags are filtered.
   const deferredView = useDeferredValue(view);
   const rows = useMemo(() => buildTreeRows(tree, deferredView), [tree, deferredView]);

@@ -53,9 +53,9 @@ export function IndentedRow({
 }): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText color={isMuted ? 'secondary' : 'text'} numberOfLines={2} style={styles.labels}>
+      <View style={styles.labels}><AppText color={isMuted ? 'secondary' : 'text'} numberOfLines={2}>
         {label}
-      </AppText>
+      </AppText></View>
       {children}
     </View>
   );

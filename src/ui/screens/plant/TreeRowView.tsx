@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useConnection, useSite } from '../../../app';
 import type { SiblingPosition, TreeRow } from '../../../app/plant/treeRows';
 import type { ItemMove } from '../../../app/plant/useMoveItem';
 import type { Device } from '../../../protocol/generated';
 import { RowContent, TextLink } from '../../components';
 import { useRootNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { CardSegment } from './CardSegment';
 import { DeviceRow } from './DeviceRow';
 import { MoveButtons } from './MoveButtons';
@@ -29,12 +31,12 @@ function NoTagsRow({ device }: { readonly device: Device }): ReactElement {
   return (
     <IndentedRow isMuted label="No tags yet">
       {device.permissions.canConfigure && (
-        <TextLink
+        <View style={styles.link}><TextLink
           label="Add tag"
           accessibilityLabel={`Add tag to ${device.name}`}
           isDisabled={!isOnline}
           onPress={() => navigation.navigate('TagEditor', { siteId: device.siteId, deviceId: device.id })}
-        />
+        /></View>
       )}
     </IndentedRow>
   );
@@ -100,3 +102,7 @@ export function TreeRowView({ row, onSetExpanded, reordering }: TreeRowViewProps
       return renderInCard(<RowContent label="No devices yet" labelColor="secondary" />);
   }
 }
+
+const styles = StyleSheet.create({
+  link: { paddingRight: spacing.sm },
+});
