@@ -9,7 +9,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 export type SiteTabParamList = {
   Dashboard: undefined;
   Alarms: undefined;
-  Plant: undefined;
+  Plant: { deviceId: string } | undefined;
   Watchlist: undefined;
   Reports: undefined;
 };

@@ -31,7 +31,12 @@ export function DeviceTagActions({ device }: { readonly device: Device }): React
         onPress={
           device.tagCount === 0
             ? undefined
-            : () => navigation.popTo('Site', { siteId: device.siteId, screen: 'Plant', params: { deviceId: device.id } })
+            : () =>
+                navigation.popTo('Site', {
+                  siteId: device.siteId,
+                  screen: 'Plant',
+                  params: { deviceId: device.id },
+                })
         }
       />
       {canConfigure && (

@@ -53,9 +53,11 @@ export function IndentedRow({
 }): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={styles.labels}><AppText color={isMuted ? 'secondary' : 'text'} numberOfLines={2}>
-        {label}
-      </AppText></View>
+      <View style={styles.labels}>
+        <AppText color={isMuted ? 'secondary' : 'text'} numberOfLines={2}>
+          {label}
+        </AppText>
+      </View>
       {children}
     </View>
   );

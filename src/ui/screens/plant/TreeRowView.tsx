@@ -31,12 +31,14 @@ function NoTagsRow({ device }: { readonly device: Device }): ReactElement {
   return (
     <IndentedRow isMuted label="No tags yet">
       {device.permissions.canConfigure && (
-        <View style={styles.link}><TextLink
-          label="Add tag"
-          accessibilityLabel={`Add tag to ${device.name}`}
-          isDisabled={!isOnline}
-          onPress={() => navigation.navigate('TagEditor', { siteId: device.siteId, deviceId: device.id })}
-        /></View>
+        <View style={styles.link}>
+          <TextLink
+            label="Add tag"
+            accessibilityLabel={`Add tag to ${device.name}`}
+            isDisabled={!isOnline}
+            onPress={() => navigation.navigate('TagEditor', { siteId: device.siteId, deviceId: device.id })}
+          />
+        </View>
       )}
     </IndentedRow>
   );
