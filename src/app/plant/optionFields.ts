@@ -15,7 +15,7 @@ export interface OptionField<Name extends string = string> {
   readonly input: 'number' | 'integer' | 'numberList' | 'text' | 'code' | 'multiline' | 'choice';
   /** For a choice. An empty value stands for leaving the option unset. */
   readonly choices?: readonly OptionChoice[];
-  /** What the server assumes while the option is unset, or else an example. */
+  /** What the server assumes while the option is unset, or else an example that starts with “e.g.”. */
   readonly placeholder?: string;
   readonly unit?: string;
   readonly hint?: string;

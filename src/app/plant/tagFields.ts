@@ -1,5 +1,6 @@
 import type { DataType } from '../../protocol/generated';
 import type { TagOptionField, TagProfile } from './driverProfiles';
+import type { OptionTexts } from './optionFields';
 
 const SCALING_FIELDS: readonly TagOptionField[] = [
   { name: 'scale', label: 'Multiply by', input: 'number', placeholder: '1', dataType: 'number' },
@@ -15,7 +16,7 @@ const SCALING_FIELDS: readonly TagOptionField[] = [
     name: 'invalidRawValues',
     label: 'Invalid values',
     input: 'numberList',
-    placeholder: '-9999 0x8000',
+    placeholder: 'e.g. -9999 0x8000',
     hint: 'Raw values that mean a sensor fault. They show as bad quality.',
     isAdvanced: true,
   },
@@ -29,7 +30,7 @@ const DISPLAY_FIELDS: readonly TagOptionField[] = [
     name: 'trueLabel',
     label: 'Show on as',
     input: 'text',
-    placeholder: 'Open',
+    placeholder: 'e.g. Open',
     dataType: 'bool',
     isAdvanced: true,
   },
@@ -37,7 +38,7 @@ const DISPLAY_FIELDS: readonly TagOptionField[] = [
     name: 'falseLabel',
     label: 'Show off as',
     input: 'text',
-    placeholder: 'Closed',
+    placeholder: 'e.g. Closed',
     dataType: 'bool',
     isAdvanced: true,
   },
@@ -75,7 +76,7 @@ const PULSE_ACTION_FIELD: TagOptionField = {
 export interface TagFieldSelection {
   readonly dataType: DataType;
   readonly isControl: boolean;
-  readonly hasPulse: boolean;
+  readonly options: OptionTexts;
 }
 
 export interface TagFields {
@@ -99,10 +100,13 @@ export function listAllTagFields({ readFields, writeFields = [] }: TagProfile): 
 /** The options that apply to a tag of this driver, type and use. */
 export function selectTagFields(
   { readFields, writeFields = [] }: TagProfile,
-  { dataType, isControl, hasPulse }: TagFieldSelection,
+  { dataType, isControl, options }: TagFieldSelection,
 ): TagFields {
-  const filterByType = (fields: readonly TagOptionField[]): TagOptionField[] =>
-    fields.filter((field) => field.dataType === undefined || field.dataType === dataType);
+  const selectApplicable = (fields: readonly TagOptionField[]): TagOptionField[] =>
+    fields
+      .filter((field) => field.dataType === undefined || field.dataType === dataType)
+      .map((field) => (field.isEssential?.(options) ? { ...field, isAdvanced: false } : field));
+  const hasPulse = Boolean(options.pulseDurationMs?.trim());
   const controlFields = [
     ...writeFields,
     FEEDBACK_FIELD,
@@ -110,8 +114,8 @@ export function selectTagFields(
     ...(hasPulse ? [PULSE_ACTION_FIELD] : []),
   ];
   return {
-    read: filterByType([...readFields, ...SCALING_FIELDS]),
-    display: filterByType(DISPLAY_FIELDS),
-    control: isControl ? filterByType(controlFields) : [],
+    read: selectApplicable([...readFields, ...SCALING_FIELDS]),
+    display: selectApplicable(DISPLAY_FIELDS),
+    control: isControl ? selectApplicable(controlFields) : [],
   };
 }

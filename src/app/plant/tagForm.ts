@@ -4,7 +4,7 @@ import { formatExactNumber, parseNumber } from '../formatting';
 import type { TagProfile } from './driverProfiles';
 import { nameSchema, optionTextsSchema, reportOptionErrors } from './formSchemas';
 import { formatOptions, type ParsedOptions, parseOptions } from './optionFields';
-import { listAllTagFields, selectTagFields, type TagFields } from './tagFields';
+import { listAllTagFields, selectTagFields } from './tagFields';
 
 const CONTROL_KINDS: Readonly<Record<DataType, TagKind>> = { number: 'setpoint', bool: 'runCommand' };
 
@@ -22,13 +22,6 @@ const tagValuesSchema = z.object({
 });
 export type TagFormValues = z.infer<typeof tagValuesSchema>;
 
-export function getTagFields(
-  profile: TagProfile,
-  values: Pick<TagFormValues, 'dataType' | 'isControl' | 'options'>,
-): TagFields {
-  return selectTagFields(profile, { ...values, hasPulse: Boolean(values.options.pulseDurationMs?.trim()) });
-}
-
 export function hasWriteLimits({
   dataType,
   isControl,
@@ -37,7 +30,7 @@ export function hasWriteLimits({
 }
 
 function parseTagOptions(profile: TagProfile, values: TagFormValues): ParsedOptions {
-  const { read, display, control } = getTagFields(profile, values);
+  const { read, display, control } = selectTagFields(profile, values);
   return parseOptions([...read, ...display, ...control], values.options);
 }
 
@@ -84,6 +77,6 @@ export function createTagInput(profile: TagProfile, values: TagFormValues): TagI
 }
 
 export function createTestReadBody(profile: TagProfile, values: TagFormValues): TestReadData['body'] {
-  const { options } = parseOptions(getTagFields(profile, values).read, values.options);
+  const { options } = parseOptions(selectTagFields(profile, values).read, values.options);
   return { address: values.address.trim(), dataType: values.dataType, options };
 }

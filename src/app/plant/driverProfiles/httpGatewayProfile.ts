@@ -4,7 +4,7 @@ import { STALE_TIMEOUT_FIELD } from './sharedFields';
 const TAG_PROFILE: TagProfile = {
   address: {
     label: 'Address',
-    placeholder: 'pump1.pressure',
+    placeholder: 'e.g. pump1.pressure',
     hint: 'The name under which the gateway sends this value.',
   },
   readFields: [],
@@ -17,7 +17,7 @@ export const httpGatewayProfile: DriverProfile = {
   identity: { protocol: 'proprietary', driver: 'httpGateway' },
   address: {
     label: 'Location',
-    placeholder: 'Control room PC',
+    placeholder: 'e.g. Control room PC',
     hint: 'Any text. The gateway connects to the server, with a key that you create after saving.',
   },
   deviceFields: [STALE_TIMEOUT_FIELD],

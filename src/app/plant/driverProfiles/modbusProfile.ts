@@ -17,7 +17,7 @@ const RAW_TYPE_FIELD: TagOptionField = {
 const TAG_PROFILE: TagProfile = {
   address: {
     label: 'Address',
-    placeholder: '40001',
+    placeholder: 'e.g. 40001',
     hint: 'Holding 40001, input 30001, coil 00001, discrete 10001. Or from zero: holding:0.',
   },
   readFields: [
@@ -30,6 +30,8 @@ const TAG_PROFILE: TagProfile = {
       choices: BYTE_ORDER_CHOICES,
       placeholder: 'ABCD',
       isAdvanced: true,
+      // Devices disagree on the order of a value's registers.
+      isEssential: ({ rawType = '' }) => /32|64/.test(rawType),
     },
     {
       name: 'bitIndex',
@@ -48,7 +50,7 @@ export const modbusProfile: DriverProfile = {
   identity: { protocol: 'modbus' },
   address: {
     label: 'Address',
-    placeholder: '192.168.1.20',
+    placeholder: 'e.g. 192.168.1.20',
     hint: 'Host name or IP address. Add :port unless it is 502.',
   },
   deviceFields: [

@@ -4,7 +4,7 @@ import { STALE_TIMEOUT_FIELD } from './sharedFields';
 const TOPIC_PROFILE: TagProfile = {
   address: {
     label: 'Topic',
-    placeholder: 'plant/pump1/pressure',
+    placeholder: 'e.g. plant/pump1',
     hint: 'Test read shows the topic’s last message.',
   },
   readFields: [
@@ -12,11 +12,11 @@ const TOPIC_PROFILE: TagProfile = {
       name: 'valuePath',
       label: 'Value path',
       input: 'code',
-      placeholder: '$.pressure',
+      placeholder: 'e.g. $.pressure',
       hint: 'For JSON messages. Empty if the message is just the value.',
     },
-    { name: 'qualityPath', label: 'Quality path', input: 'code', placeholder: '$.q', isAdvanced: true },
-    { name: 'timestampPath', label: 'Time path', input: 'code', placeholder: '$.t', isAdvanced: true },
+    { name: 'qualityPath', label: 'Quality path', input: 'code', placeholder: 'e.g. $.q', isAdvanced: true },
+    { name: 'timestampPath', label: 'Time path', input: 'code', placeholder: 'e.g. $.t', isAdvanced: true },
     {
       name: 'trueValue',
       label: 'Message for on',
@@ -39,14 +39,14 @@ const TOPIC_PROFILE: TagProfile = {
       name: 'commandTopic',
       label: 'Command topic',
       input: 'code',
-      placeholder: 'plant/pump1/set',
+      placeholder: 'e.g. pump1/set',
       hint: 'Must differ from the topic that is read.',
     },
     {
       name: 'commandTemplate',
       label: 'Command message',
       input: 'code',
-      placeholder: '{"set": {{value}}}',
+      placeholder: 'e.g. {"set": {{value}}}',
       hint: 'Empty sends just the value.',
     },
   ],
@@ -57,7 +57,7 @@ const TOPIC_PROFILE: TagProfile = {
 const SPARKPLUG_PROFILE: TagProfile = {
   address: {
     label: 'Metric',
-    placeholder: 'Pump1/Pressure',
+    placeholder: 'e.g. Pump1/Pressure',
     hint: 'Test read lists the metrics that the node announces.',
   },
   readFields: [],
@@ -71,7 +71,7 @@ export const mqttProfile: DriverProfile = {
   identity: { protocol: 'mqtt' },
   address: {
     label: 'Broker',
-    placeholder: 'mqtts://broker.local',
+    placeholder: 'e.g. mqtts://broker',
     hint: 'mqtts:// is encrypted and mqtt:// is not. Add :port if it isn’t the usual one.',
   },
   deviceFields: [
@@ -79,7 +79,7 @@ export const mqttProfile: DriverProfile = {
       name: 'availabilityTopic',
       label: 'Availability topic',
       input: 'code',
-      placeholder: 'plant/pump1/status',
+      placeholder: 'e.g. pump1/status',
       hint: 'Where the device says that it is online or offline.',
       isAdvanced: true,
     },

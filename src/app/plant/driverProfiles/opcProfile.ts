@@ -4,7 +4,7 @@ import { POLL_INTERVAL_FIELD, STALE_TIMEOUT_FIELD } from './sharedFields';
 const TAG_PROFILE: TagProfile = {
   address: {
     label: 'Node ID',
-    placeholder: 'ns=2;s=Pump1.Pressure',
+    placeholder: 'e.g. ns=2;s=Level',
     hint: 'You can also browse the server from the device’s screen.',
   },
   readFields: [],
@@ -17,7 +17,7 @@ export const opcProfile: DriverProfile = {
   identity: { protocol: 'opc' },
   address: {
     label: 'Endpoint',
-    placeholder: 'opc.tcp://scada:4840',
+    placeholder: 'e.g. opc.tcp://plc:4840',
     hint: 'Include the path if the server has one.',
   },
   deviceFields: [

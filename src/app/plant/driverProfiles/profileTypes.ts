@@ -1,11 +1,13 @@
 import type { DataType, DeviceInput, DeviceOptions, TagOptions } from '../../../protocol/generated';
-import type { OptionField } from '../optionFields';
+import type { OptionField, OptionTexts } from '../optionFields';
 
 export type DeviceOptionField = OptionField<keyof DeviceOptions>;
 
 export interface TagOptionField extends OptionField<keyof TagOptions> {
   /** Shown for tags of this type only. */
   readonly dataType?: DataType;
+  /** Moves the field out of Advanced while the other options make it essential. */
+  readonly isEssential?: (options: OptionTexts) => boolean;
 }
 
 export interface AddressField {

@@ -7,7 +7,11 @@ import {
 } from './sharedFields';
 
 const TAG_PROFILE: TagProfile = {
-  address: { label: 'Address', placeholder: 'DB1.DBD4', hint: 'As in TIA Portal: DB1.DBD4, %MW10 or %I0.0.' },
+  address: {
+    label: 'Address',
+    placeholder: 'e.g. DB1.DBD4',
+    hint: 'As in TIA Portal: DB1.DBD4, %MW10 or %I0.0.',
+  },
   readFields: [
     {
       name: 'rawType',
@@ -42,7 +46,7 @@ export const s7Profile: DriverProfile = {
   identity: { protocol: 'proprietary', driver: 's7' },
   address: {
     label: 'Address',
-    placeholder: '192.168.0.1',
+    placeholder: 'e.g. 192.168.0.1',
     hint: 'Host name or IP address. The PLC must allow PUT/GET access.',
   },
   deviceFields: [

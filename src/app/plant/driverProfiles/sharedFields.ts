@@ -5,9 +5,9 @@ import type { DeviceOptionField } from './profileTypes';
 export const RAW_TYPE_LABELS: Readonly<Record<RawType, string>> = {
   uint16: '16-bit unsigned',
   int16: '16-bit signed',
+  float32: '32-bit float',
   uint32: '32-bit unsigned',
   int32: '32-bit signed',
-  float32: '32-bit float',
   float64: '64-bit float',
 };
 

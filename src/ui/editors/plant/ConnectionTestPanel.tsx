@@ -38,13 +38,6 @@ export function ConnectionTestPanel({ form, sectionId, device }: ConnectionTestP
 
   return (
     <>
-      <RaisedButton
-        label="Test connection"
-        variant="secondary"
-        icon={PlugZap}
-        isBusy={test.isPending}
-        onPress={() => void runTest()}
-      />
       {result?.isConnected && (
         <Banner tone="neutral" icon={CircleCheck} title="Connected" message="The device answered." />
       )}
@@ -65,6 +58,13 @@ export function ConnectionTestPanel({ form, sectionId, device }: ConnectionTestP
           />
         </>
       )}
+      <RaisedButton
+        label="Test connection"
+        variant="secondary"
+        icon={PlugZap}
+        isBusy={test.isPending}
+        onPress={() => void runTest()}
+      />
     </>
   );
 }

@@ -113,6 +113,9 @@ function DeviceForm({ section, device, onLoadLatest }: DeviceFormProps): ReactEl
       }}
       onSaved={device ? undefined : ({ id }) => navigation.replace('DeviceDetail', { siteId, deviceId: id })}
       onLoadLatest={onLoadLatest}
+      footer={
+        !profile.hasGatewayKey && <ConnectionTestPanel form={form} sectionId={sectionId} device={device} />
+      }
       deletion={
         device && {
           name: device.name,
@@ -123,7 +126,7 @@ function DeviceForm({ section, device, onLoadLatest }: DeviceFormProps): ReactEl
       }
     >
       <RowGroup>
-        <FormInputRow control={control} name="name" label="Name" placeholder="Pump PLC" />
+        <FormInputRow control={control} name="name" label="Name" placeholder="e.g. Pump PLC" />
         <FormChoiceRow control={control} name="driver" label="Protocol" options={DRIVER_CHOICES} />
         <FormInputRow
           control={control}
@@ -137,7 +140,6 @@ function DeviceForm({ section, device, onLoadLatest }: DeviceFormProps): ReactEl
       <AdvancedGroup hasError={hasOptionError(form.formState.errors, advancedFields)}>
         <OptionRows control={control} fields={advancedFields} />
       </AdvancedGroup>
-      {!profile.hasGatewayKey && <ConnectionTestPanel form={form} sectionId={sectionId} device={device} />}
     </PlantEditorFrame>
   );
 }

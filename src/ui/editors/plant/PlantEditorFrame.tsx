@@ -40,6 +40,8 @@ interface PlantEditorFrameProps<Values extends FieldValues, Result> {
   /** Offered after someone else's edit. */
   readonly onLoadLatest?: () => void;
   readonly deletion?: Deletion;
+  /** Stays visible below the form. */
+  readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
 
@@ -109,6 +111,7 @@ export function PlantEditorFrame<Values extends FieldValues, Result>(
       subtitle={props.subtitle}
       onBack={() => navigation.goBack()}
       banner={banner}
+      footer={props.footer && <Fieldset isDisabled={!isOnline || saving.isPending}>{props.footer}</Fieldset>}
       actions={
         <TextLink label="Save" isBusy={saving.isPending} isDisabled={!isOnline} onPress={submitForm} />
       }

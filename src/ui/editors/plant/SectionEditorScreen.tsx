@@ -35,7 +35,7 @@ function SectionForm({ section, isDeviceNext, onLoadLatest }: SectionFormProps):
     resolver: zodResolver(sectionFormSchema),
     defaultValues: { name: section?.name ?? '' },
   });
-  const purpose = 'A section is an area of the site. People can be given a role in one section only.';
+  const purpose = 'A section is an area of the site. A person’s role can be limited to it.';
 
   return (
     <PlantEditorFrame
@@ -66,7 +66,7 @@ function SectionForm({ section, isDeviceNext, onLoadLatest }: SectionFormProps):
       }
     >
       <RowGroup note={isDeviceNext ? `First name the section that the device is in. ${purpose}` : purpose}>
-        <FormInputRow control={form.control} name="name" label="Name" placeholder="Pump hall" />
+        <FormInputRow control={form.control} name="name" label="Name" placeholder="e.g. Pump hall" />
       </RowGroup>
     </PlantEditorFrame>
   );

@@ -50,7 +50,7 @@ function SiteForm({ site, onLoadLatest }: SiteFormProps): ReactElement {
       }
     >
       <RowGroup note="Alarms, trends and reports show this time zone’s clock, wherever you are.">
-        <FormInputRow control={form.control} name="name" label="Name" placeholder="Riverside Works" />
+        <FormInputRow control={form.control} name="name" label="Name" placeholder="e.g. Riverside Works" />
         <FormChoiceRow
           control={form.control}
           name="timezone"

@@ -3,12 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDevice, useTag } from '../../../app';
 import { getTagProfile } from '../../../app/plant/driverProfiles';
-import {
-  createTagFormSchema,
-  createTagFormValues,
-  createTagInput,
-  getTagFields,
-} from '../../../app/plant/tagForm';
+import { createTagFormSchema, createTagFormValues, createTagInput } from '../../../app/plant/tagForm';
+import { selectTagFields } from '../../../app/plant/tagFields';
 import { useEditedObject } from '../../../app/plant/useEditedObject';
 import { createTag, deleteTag, updateTag, type Device, type Tag } from '../../../protocol/generated';
 import { AdvancedGroup, FormChoiceRow, FormInputRow, RowGroup } from '../../components';
@@ -39,7 +35,7 @@ function TagForm({ device, tag, onLoadLatest }: TagFormProps): ReactElement {
   });
   const { control } = form;
   const [dataType, isControl, options] = useWatch({ control, name: ['dataType', 'isControl', 'options'] });
-  const fields = getTagFields(profile, { dataType, isControl, options });
+  const fields = selectTagFields(profile, { dataType, isControl, options });
   const advancedFields = [...fields.read, ...fields.display].filter((field) => field.isAdvanced);
 
   return (
@@ -66,10 +62,10 @@ function TagForm({ device, tag, onLoadLatest }: TagFormProps): ReactElement {
       }
     >
       <RowGroup>
-        <FormInputRow control={control} name="name" label="Name" placeholder="Outlet pressure" />
+        <FormInputRow control={control} name="name" label="Name" placeholder="e.g. Outlet pressure" />
         <FormChoiceRow control={control} name="dataType" label="Type" options={DATA_TYPE_CHOICES} />
         {dataType === 'number' && (
-          <FormInputRow control={control} name="unit" label="Unit" kind="code" placeholder="bar" />
+          <FormInputRow control={control} name="unit" label="Unit" kind="code" placeholder="e.g. bar" />
         )}
       </RowGroup>
       <RowGroup title="Reading">

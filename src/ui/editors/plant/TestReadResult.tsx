@@ -22,6 +22,11 @@ function formatWord(word: number): string {
   return `0x${word.toString(16).toUpperCase().padStart(4, '0')}`;
 }
 
+/** A fixed order, the same as in the editor. It never depends on the values. */
+function sortByRawType(decodings: readonly Decoding[]): Decoding[] {
+  return Object.keys(RAW_TYPE_LABELS).flatMap((type) => decodings.filter(({ rawType }) => rawType === type));
+}
+
 /** A wrong decoding is often tiny or huge, and would fill the row with digits. */
 function formatDecodedValue(value: number | null): string {
   if (value === null) return 'Not a number';
@@ -49,7 +54,12 @@ export function TestReadResult({
               valueColor="text"
             />
           )}
-          {rawWords && <ValueRow label="Raw words" value={rawWords.map(formatWord).join(' ')} />}
+          {rawWords && (
+            <Row>
+              <AppText variant="label">Raw words</AppText>
+              <AppText selectable>{rawWords.map(formatWord).join('  ')}</AppText>
+            </Row>
+          )}
         </RowGroup>
       )}
       {tag.dataType === 'number' && decodings.length > 0 && (
@@ -57,7 +67,7 @@ export function TestReadResult({
           title="Tap the value that the device shows"
           note="Several can look plausible, so compare with the device’s display or manual."
         >
-          {decodings.map((decoding) => {
+          {sortByRawType(decodings).map((decoding) => {
             const { rawType, byteOrder } = decoding;
             const isChosen =
               rawType === tag.options.rawType && byteOrder === (tag.options.byteOrder ?? 'ABCD');
