@@ -1,0 +1,130 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { ThresholdFormValues } from '../../../app/alarms/thresholdForm';
+import { appendUnit, LEVEL_LABELS, parseNumber, SEVERITY_LABELS } from '../../../app/formatting';
+import type { Level } from '../../../protocol/generated';
+import {
+  AppText,
+  ErrorText,
+  FormInputRow,
+  Icon,
+  InputBox,
+  Row,
+  SeverityIcon,
+  Toggle,
+  Touchable,
+  useTextBinding,
+} from '../../components';
+import { metrics, spacing } from '../../theme';
+import { SeverityAndDelayRows } from './SeverityAndDelayRows';
+
+interface LevelRowProps {
+  readonly control: Control<ThresholdFormValues>;
+  readonly level: Level;
+  readonly unit: string;
+}
+
+function describeSettings(
+  { severity, deadband, delaySeconds }: ThresholdFormValues['levels'][Level],
+  unit: string,
+): string {
+  const settings = [SEVERITY_LABELS[severity], `deadband ${appendUnit(deadband, unit)}`];
+  if (parseNumber(delaySeconds)) settings.push(`after ${delaySeconds} s`);
+  return settings.join(' · ');
+}
+
+/** One of LL, L, H and HH: its switch and limit, with its other settings collapsed below. */
+export function LevelRow({ control, level, unit }: LevelRowProps): ReactElement {
+  const path = `levels.${level}` as const;
+  const label = LEVEL_LABELS[level];
+  const values = useWatch({ control, name: path });
+  const { field: switchField } = useController({ control, name: `${path}.isEnabled` });
+  const limitBinding = useTextBinding({ control, name: `${path}.limit` });
+  const errors = useFormState({ control }).errors.levels?.[level];
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { isEnabled } = values;
+  const collapsedError = isExpanded ? undefined : (errors?.deadband ?? errors?.delaySeconds)?.message;
+  const error = limitBinding.error ?? collapsedError;
+
+  return (
+    <View role="group" aria-label={label}>
+      <Row isPadded={false}>
+        <View style={[styles.mainLine, isEnabled && styles.enabledLine]}>
+          <SeverityIcon severity={values.severity} color={isEnabled ? undefined : 'secondary'} />
+          <AppText
+            variant={isEnabled ? 'bodyStrong' : 'body'}
+            color={isEnabled ? 'text' : 'secondary'}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+          {isEnabled && (
+            <InputBox
+              isInset
+              {...limitBinding}
+              label={`${label} limit`}
+              kind="number"
+              unit={unit}
+              style={styles.input}
+            />
+          )}
+          <Toggle label={`${label} alarm`} value={isEnabled} onChange={switchField.onChange} />
+        </View>
+        {error !== undefined && (
+          <View style={styles.error}>
+            <ErrorText message={error} />
+          </View>
+        )}
+        {isEnabled && (
+          <Touchable
+            aria-label={`${label} settings: ${describeSettings(values, unit)}`}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.settingsLine}
+          >
+            <AppText variant="caption" style={styles.label}>
+              {describeSettings(values, unit)}
+            </AppText>
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
+          </Touchable>
+        )}
+      </Row>
+      {isEnabled && isExpanded && (
+        <View style={styles.settings}>
+          <FormInputRow
+            control={control}
+            name={`${path}.deadband`}
+            label="Deadband"
+            kind="number"
+            unit={unit}
+            hint="Clears only once the value is this far back inside the limit."
+          />
+          <SeverityAndDelayRows
+            control={control}
+            severityName={`${path}.severity`}
+            delayName={`${path}.delaySeconds`}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mainLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
+  enabledLine: { paddingTop: spacing.sm },
+  label: { flex: 1 },
+  input: { width: '38%' },
+  error: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  settingsLine: {
+    minHeight: metrics.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  settings: { marginLeft: spacing.lg },
+});
