@@ -18,7 +18,7 @@ export interface TagDisplay {
   readonly alarm: Alarm | undefined;
 }
 
-const SEVERITY_RANKS = { info: 0, warning: 1, critical: 2 } as const;
+export const SEVERITY_RANKS = { info: 0, warning: 1, critical: 2 } as const;
 const QUALITY_RANKS = { good: 0, stale: 1, bad: 2 } as const;
 
 function getAlarmRank({ severity, level }: Alarm): number {

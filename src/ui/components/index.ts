@@ -21,6 +21,7 @@ export * from './feedback/useAnnouncement';
 export * from './forms/FormFields';
 export * from './forms/setFieldErrors';
 export * from './forms/useDiscardGuard';
+export * from './inputs/ChoiceChip';
 export * from './inputs/choiceOption';
 export * from './inputs/FilterChip';
 export * from './inputs/InputBox';

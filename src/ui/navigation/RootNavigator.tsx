@@ -7,6 +7,9 @@ import { DeviceEditorScreen } from '../editors/plant/DeviceEditorScreen';
 import { SectionEditorScreen } from '../editors/plant/SectionEditorScreen';
 import { SiteEditorScreen } from '../editors/plant/SiteEditorScreen';
 import { TagEditorScreen } from '../editors/plant/TagEditorScreen';
+import { AlarmSettingsScreen } from '../editors/thresholds/AlarmSettingsScreen';
+import { CommunicationRuleScreen } from '../editors/thresholds/CommunicationRuleScreen';
+import { ThresholdEditorScreen } from '../editors/thresholds/ThresholdEditorScreen';
 import { WidgetEditorScreen } from '../editors/widget/WidgetEditorScreen';
 import { NotificationHost } from '../notifications/NotificationHost';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -58,6 +61,9 @@ function SignedInStack(): ReactElement {
         <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
         <Stack.Screen name="NodeBrowser" component={NodeBrowserScreen} />
         <Stack.Screen name="TagImport" component={TagImportScreen} />
+        <Stack.Screen name="ThresholdEditor" component={ThresholdEditorScreen} />
+        <Stack.Screen name="CommunicationRule" component={CommunicationRuleScreen} />
+        <Stack.Screen name="AlarmSettings" component={AlarmSettingsScreen} />
         <Stack.Screen name="DashboardEditor" component={DashboardEditorScreen} />
         <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
         <Stack.Screen name="TagDetail" component={TagDetailScreen} />

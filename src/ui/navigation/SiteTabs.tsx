@@ -1,6 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
 import { useSite } from '../../app';
+import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { PlantScreen } from '../screens/plant/PlantScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
@@ -13,10 +14,6 @@ const Tabs = createMaterialTopTabNavigator<SiteTabParamList>();
 /** For tabs whose rows or charts need the horizontal gesture. */
 const SWIPE_DISABLED = { swipeEnabled: false };
 
-function UnregisteredTab(): null {
-  return null;
-}
-
 export function SiteTabs(): ReactElement {
   const site = useSite();
   return (
@@ -26,7 +23,7 @@ export function SiteTabs(): ReactElement {
       tabBar={(props) => <SiteTabBar {...props} />}
     >
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />
-      <Tabs.Screen name="Alarms" component={UnregisteredTab} options={SWIPE_DISABLED} />
+      <Tabs.Screen name="Alarms" component={AlarmsScreen} options={SWIPE_DISABLED} />
       <Tabs.Screen name="Plant" component={PlantScreen} />
       <Tabs.Screen name="Watchlist" component={WatchlistScreen} />
       {site.anySectionPermissions.canReport && (

@@ -30,6 +30,8 @@ export type RootStackParamList = {
   NodeBrowser: { siteId: string; deviceId: string };
   TagDetail: { siteId: string; tagId: string };
   ThresholdEditor: { siteId: string; tagId: string };
+  CommunicationRule: { siteId: string; deviceId: string };
+  AlarmSettings: { siteId: string };
   DashboardEditor: { siteId: string };
   WidgetEditor: { siteId: string; type: 'kpi' | 'lamp' | 'sparkline' | 'flow'; widgetId?: string };
   Users: { siteId: string };

@@ -30,7 +30,8 @@ interface Deletion {
 }
 
 interface PlantEditorFrameProps<Values extends FieldValues, Result> {
-  readonly objectName: 'Site' | 'Section' | 'Device' | 'Tag';
+  /** Capitalised, such as `Device`. */
+  readonly objectName: string;
   readonly title: string;
   readonly subtitle?: string;
   readonly form: UseFormReturn<Values>;
@@ -39,6 +40,7 @@ interface PlantEditorFrameProps<Values extends FieldValues, Result> {
   readonly onSaved?: (result: Result) => void;
   /** Offered after someone else's edit. */
   readonly onLoadLatest?: () => void;
+  readonly isSaveDisabled?: boolean;
   readonly deletion?: Deletion;
   /** Stays visible below the form. */
   readonly footer?: ReactNode;
@@ -50,7 +52,7 @@ function describeSaveError(error: Error): string {
   return `Not saved. ${getErrorMessage(error)}`;
 }
 
-/** What the site, section, device and tag editors share: Save, errors, Delete, offline and the discard question. */
+/** What the plant’s editors share: Save, errors, Delete, offline and the discard question. */
 export function PlantEditorFrame<Values extends FieldValues, Result>(
   props: PlantEditorFrameProps<Values, Result>,
 ): ReactElement {
@@ -113,7 +115,12 @@ export function PlantEditorFrame<Values extends FieldValues, Result>(
       banner={banner}
       footer={props.footer && <Fieldset isDisabled={!isOnline || saving.isPending}>{props.footer}</Fieldset>}
       actions={
-        <TextLink label="Save" isBusy={saving.isPending} isDisabled={!isOnline} onPress={submitForm} />
+        <TextLink
+          label="Save"
+          isBusy={saving.isPending}
+          isDisabled={!isOnline || props.isSaveDisabled}
+          onPress={submitForm}
+        />
       }
     >
       <Fieldset isDisabled={!isOnline || saving.isPending}>

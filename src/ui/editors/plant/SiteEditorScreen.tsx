@@ -68,6 +68,15 @@ function SiteForm({ site, onLoadLatest }: SiteFormProps): ReactElement {
           />
         )}
       </RowGroup>
+      {site && (
+        <RowGroup>
+          <ValueRow
+            label="Alarm reminders"
+            description="When an unacknowledged alarm is repeated and escalated"
+            onPress={() => navigation.navigate('AlarmSettings', { siteId: site.id })}
+          />
+        </RowGroup>
+      )}
     </PlantEditorFrame>
   );
 }

@@ -2,13 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSiteTree } from '../../../app';
 import { SEVERITY_LABELS } from '../../../app/formatting';
-import {
-  ChoiceSheet,
-  FilterChip,
-  useDisclosure,
-  type ChoiceOption,
-  type ChoiceValue,
-} from '../../components';
+import { ChoiceChip } from '../../components';
 import { metrics, spacing } from '../../theme';
 import type { AlarmListProps } from './alarmListProps';
 
@@ -16,25 +10,6 @@ const SEVERITY_OPTIONS = [
   { value: null, label: 'All severities' },
   ...(['critical', 'warning', 'info'] as const).map((value) => ({ value, label: SEVERITY_LABELS[value] })),
 ];
-
-interface FilterChoiceProps<Value extends ChoiceValue> {
-  readonly title: string;
-  /** The option whose value is null excludes nothing. */
-  readonly options: readonly ChoiceOption<Value>[];
-  readonly value: Value;
-  readonly onChange: (value: Value) => void;
-}
-
-export function FilterChoice<Value extends ChoiceValue>(props: FilterChoiceProps<Value>): ReactElement {
-  const sheet = useDisclosure();
-  const label = props.options.find((option) => option.value === props.value)?.label ?? props.title;
-  return (
-    <>
-      <FilterChip label={label} isActive={props.value !== null} onPress={sheet.open} />
-      <ChoiceSheet {...props} isOpen={sheet.isOpen} onClose={sheet.close} />
-    </>
-  );
-}
 
 interface AlarmFilterBarProps extends Pick<AlarmListProps, 'filter' | 'onFilterChange'> {
   readonly children?: ReactNode;
@@ -48,13 +23,13 @@ export function AlarmFilterBar({ filter, onFilterChange, children }: AlarmFilter
   ];
   return (
     <View style={styles.bar}>
-      <FilterChoice
+      <ChoiceChip
         title="Severity"
         options={SEVERITY_OPTIONS}
         value={filter.severity}
         onChange={(severity) => onFilterChange({ ...filter, severity })}
       />
-      <FilterChoice
+      <ChoiceChip
         title="Section"
         options={sectionOptions}
         value={filter.sectionId}

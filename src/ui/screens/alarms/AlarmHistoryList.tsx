@@ -9,12 +9,12 @@ import { describeHistoryStatus } from '../../../app/alarms/alarmLabels';
 import { useCsvExport } from '../../../app/exports/useCsvExport';
 import { formatDateTime, getTimeZoneNote } from '../../../app/formatting';
 import type { ExportAlarmsData } from '../../../protocol/generated';
-import { GroupHeading, MessageView, useListPadding } from '../../components';
+import { ChoiceChip, GroupHeading, MessageView, useListPadding } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { ExportSheet } from '../../exports/ExportSheet';
 import { spacing } from '../../theme';
 import { AlarmCard } from './AlarmCard';
-import { AlarmFilterBar, FilterChoice } from './AlarmFilterBar';
+import { AlarmFilterBar } from './AlarmFilterBar';
 import type { AlarmListProps } from './alarmListProps';
 
 const DAY_MS = 24 * 3_600_000;
@@ -96,7 +96,7 @@ export function AlarmHistoryList({
   return (
     <>
       <AlarmFilterBar filter={filter} onFilterChange={onFilterChange}>
-        <FilterChoice
+        <ChoiceChip
           title="Period"
           options={PERIOD_OPTIONS}
           value={period?.dayCount ?? null}

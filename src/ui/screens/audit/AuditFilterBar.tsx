@@ -3,13 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useConnection } from '../../../app';
 import type { AuditFilter } from '../../../app/audit/useAuditEntries';
 import type { AuditCategory, Section } from '../../../protocol/generated';
-import {
-  ChoiceSheet,
-  FilterChip,
-  useDisclosure,
-  type ChoiceOption,
-  type ChoiceValue,
-} from '../../components';
+import { ChoiceChip, type ChoiceOption } from '../../components';
 import { metrics, spacing } from '../../theme';
 
 const CATEGORY_OPTIONS: readonly ChoiceOption<AuditCategory | null>[] = [
@@ -28,25 +22,6 @@ const PERIOD_OPTIONS: readonly ChoiceOption<number | null>[] = [
   { value: 365, label: 'Last year' },
 ];
 
-interface ChoiceChipProps<Value extends ChoiceValue> {
-  readonly title: string;
-  readonly options: readonly ChoiceOption<Value>[];
-  readonly value: Value;
-  readonly onChange: (value: Value) => void;
-}
-
-function ChoiceChip<Value extends ChoiceValue>(props: ChoiceChipProps<Value>): ReactElement {
-  const sheet = useDisclosure();
-  const { isOffline } = useConnection();
-  const label = props.options.find(({ value }) => value === props.value)?.label ?? props.title;
-  return (
-    <>
-      <FilterChip label={label} isActive={props.value !== null} isDisabled={isOffline} onPress={sheet.open} />
-      <ChoiceSheet {...props} isOpen={sheet.isOpen} onClose={sheet.close} />
-    </>
-  );
-}
-
 interface AuditFilterBarProps {
   readonly filter: AuditFilter;
   /** Null for the organisation's log, which has neither sections nor categories. */
@@ -55,6 +30,7 @@ interface AuditFilterBarProps {
 }
 
 export function AuditFilterBar({ filter, sections, onChange }: AuditFilterBarProps): ReactElement {
+  const { isOffline } = useConnection();
   return (
     <ScrollView
       horizontal
@@ -64,6 +40,7 @@ export function AuditFilterBar({ filter, sections, onChange }: AuditFilterBarPro
     >
       {filter.user && (
         <ChoiceChip
+          isDisabled={isOffline}
           title="Person"
           options={[
             { value: null, label: 'Everyone' },
@@ -75,6 +52,7 @@ export function AuditFilterBar({ filter, sections, onChange }: AuditFilterBarPro
       )}
       {sections && (
         <ChoiceChip
+          isDisabled={isOffline}
           title="Activity"
           options={CATEGORY_OPTIONS}
           value={filter.category}
@@ -83,6 +61,7 @@ export function AuditFilterBar({ filter, sections, onChange }: AuditFilterBarPro
       )}
       {sections && sections.length > 1 && (
         <ChoiceChip
+          isDisabled={isOffline}
           title="Section"
           options={[
             { value: null, label: 'All sections' },
@@ -93,6 +72,7 @@ export function AuditFilterBar({ filter, sections, onChange }: AuditFilterBarPro
         />
       )}
       <ChoiceChip
+        isDisabled={isOffline}
         title="Period"
         options={PERIOD_OPTIONS}
         value={filter.dayCount}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useConnection, useDevice, useSection } from '../../../app';
 import { DRIVER_PROFILES } from '../../../app/plant/driverProfiles';
-import { PageFrame, TextLink } from '../../components';
+import { RecentAlarms } from '../../alarms/RecentAlarms';
+import { PageFrame, RowGroup, TextLink, ValueRow } from '../../components';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import { UnavailablePage } from '../../editors/plant/UnavailablePage';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -43,6 +44,13 @@ export function DeviceDetailScreen({ navigation, route }: RootScreenProps<'Devic
       <DeviceStatusRows device={device} />
       {canConfigure && DRIVER_PROFILES[device.driver].hasGatewayKey && <GatewayKeyRows deviceId={deviceId} />}
       <DeviceTagActions device={device} />
+      <RecentAlarms deviceId={deviceId} />
+      <RowGroup>
+        <ValueRow
+          label="Offline alarm"
+          onPress={() => navigation.navigate('CommunicationRule', { siteId, deviceId })}
+        />
+      </RowGroup>
     </PageFrame>
   );
 }

@@ -7,6 +7,7 @@ import { useControlFlow } from '../../../app/control/useControlFlow';
 import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
 import type { Tag } from '../../../protocol/generated';
 import { TagTrend } from '../../charts/TagTrend';
+import { RecentAlarms } from '../../alarms/RecentAlarms';
 import { MessageView, PageFrame, showToast } from '../../components';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import { CommandSummary } from '../../control/CommandSummary';
@@ -72,6 +73,7 @@ function TagDetail({
       )}
       <TagTrend tagId={tag.id} />
       <ThresholdSummary tag={tag} />
+      <RecentAlarms tagId={tag.id} />
       <SourceRows tag={tag} />
       <ControlSheet tag={tag} flow={flow} />
     </PageFrame>
