@@ -5,12 +5,16 @@ interface Account {
   password: string;
 }
 
-/** Opens the app and signs in, which leads to the Site picker. */
-export async function signIn(page: Page, account: Account) {
-  await page.goto('/');
+export async function submitCredentials(page: Page, account: Account) {
   await page.getByRole('textbox', { name: 'Work email' }).fill(account.email);
   await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+/** Opens the app and signs in, which leads to the Site picker. */
+export async function signIn(page: Page, account: Account) {
+  await page.goto('/');
+  await submitCredentials(page, account);
 }
 
 /** Signs in and opens the site's Dashboard. */
