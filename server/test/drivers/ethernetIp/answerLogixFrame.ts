@@ -14,7 +14,8 @@ export function getEmbeddedRequest(frame: Buffer) {
 }
 
 function answerRequest(request: Buffer, value: number): Buffer {
-  const [service, pathWordCount] = request;
+  const service = request.readUInt8(0);
+  const pathWordCount = request.readUInt8(1);
   const header = Buffer.of(service | 0x80, 0, 0, 0);
   if (service === READ_TAG) return Buffer.concat([header, Buffer.of(DINT, 0, value, 0, 0, 0)]);
   if (service !== MULTIPLE_SERVICE_PACKET) return header;

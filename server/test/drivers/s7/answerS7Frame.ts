@@ -24,7 +24,7 @@ function createResponse(request: Buffer, body: { parameters: Buffer; data?: Buff
  */
 export function answerS7Frame(request: Buffer, { byteValue = 0, errorCode = 0 }) {
   if (request[5] === CONNECTION_REQUEST) return Buffer.from(request).fill(0xd0, 5, 6);
-  const functionCode = request[17];
+  const functionCode = request.readUInt8(17);
   if (functionCode === SETUP_FUNCTION)
     return createResponse(request, { parameters: Buffer.from('f0000001000100f0', 'hex') });
   if (errorCode) return createResponse(request, { parameters: Buffer.alloc(0), errorCode });
