@@ -1,5 +1,9 @@
 import { X509Certificate } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import {
+  crypto_utils as opcCrypto,
   DataType,
   InMemoryCertificateKeyPairProvider,
   InMemoryCertificateStore,
@@ -37,7 +41,7 @@ export interface OpcWrite {
   readonly value: unknown;
 }
 
-/** A loopback OPC UA server with discovery off. It keeps its certificate in memory, and across restarts. */
+/** A loopback OPC UA server with discovery off. It keeps its certificate across restarts. */
 export class OpcSimulator {
   readonly writes: OpcWrite[] = [];
   /** The certificate of each session so far, as a fingerprint. */
@@ -49,8 +53,11 @@ export class OpcSimulator {
     isApplied: true,
     status: StatusCodes.Good,
   });
+  /** Called with each request's type, such as `WriteRequest`, before the server handles it. */
+  beforeRequest: (requestType: string) => void = () => undefined;
   private identity = new InMemoryCertificateKeyPairProvider();
   private readonly sessions = new Set<ServerSession>();
+  private identityDirectory: string | undefined;
   private server: OPCUAServer | undefined;
   private readonly nodesByVariable = new Map<SimulatedVariable, UAVariable>();
 
@@ -71,23 +78,19 @@ export class OpcSimulator {
 
   async start(): Promise<void> {
     setLogLevel(LogLevel.Error);
-    await this.identity.ensureCertificateExists({
-      applicationUri: APPLICATION_URI,
-      subject: '/CN=Simulated PLC',
-      dns: ['localhost'],
-    });
     const server = new OPCUAServer({
       host: '127.0.0.1',
       hostname: '127.0.0.1',
       port: this.port,
       registerServerMethod: RegisterServerMethod.HIDDEN,
       serverInfo: { applicationUri: APPLICATION_URI },
-      certificateKeyPairProvider: this.identity,
+      ...(await this.writeIdentityFiles()),
       // The options are declared as the disk-based manager, and use only the interface that both share.
       serverCertificateManager: new InMemoryCertificateStore() as unknown as OPCUACertificateManager,
       userCertificateManager: new InMemoryCertificateStore() as unknown as OPCUACertificateManager,
       ...this.serverOptions,
     });
+    server.on('request', (request) => this.beforeRequest(request.schema.name));
     server.on('session_closed', (session) => this.sessions.delete(session));
     server.on('session_activated', (session) => {
       this.sessions.add(session);
@@ -106,6 +109,7 @@ export class OpcSimulator {
     this.server = undefined;
     this.nodesByVariable.clear();
     await server?.shutdown(0);
+    if (this.identityDirectory) await rm(this.identityDirectory, { recursive: true, force: true });
   }
 
   setValue(name: string, value: unknown, status: StatusCode = StatusCodes.Good): void {
@@ -124,6 +128,22 @@ export class OpcSimulator {
   closeSessions(): void {
     for (const session of this.sessions)
       this.server?.engine.closeSession(session.authenticationToken, true, 'Forcing');
+  }
+
+  /** The library's server reads its certificate and key only from files. */
+  private async writeIdentityFiles(): Promise<{ certificateFile: string; privateKeyFile: string }> {
+    const { identity } = this;
+    await identity.ensureCertificateExists({
+      applicationUri: APPLICATION_URI,
+      subject: '/CN=Simulated PLC',
+      dns: ['localhost'],
+    });
+    this.identityDirectory = await mkdtemp(join(tmpdir(), 'gaugehouse-opc-'));
+    const certificateFile = join(this.identityDirectory, 'certificate.pem');
+    const privateKeyFile = join(this.identityDirectory, 'key.pem');
+    await writeFile(certificateFile, opcCrypto.toPem(identity.getCertificate(), 'CERTIFICATE'));
+    await writeFile(privateKeyFile, opcCrypto.coercePrivateKeyPem(identity.getPrivateKey()));
+    return { certificateFile, privateKeyFile };
   }
 
   private addNamespace(server: OPCUAServer, namespaceUri: string): void {
