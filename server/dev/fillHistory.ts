@@ -20,6 +20,13 @@ import { groupBy } from '../src/runtime/collections.js';
 import type { TagValue } from '../src/telemetry/readingSchemas.js';
 
 const ROWS_PER_WRITE = 5000;
+const DAILY_CYCLE_SHARE = 0.5;
+const NOISE_COMPONENTS = [
+  { periodMinutes: 170, share: 0.27 },
+  { periodMinutes: 19, share: 0.14 },
+  { periodMinutes: 3.1, share: 0.04 },
+  { periodMinutes: 0.2, share: 0.05 },
+];
 
 export interface HistorySeries {
   tag: Pick<CatalogTag, 'key' | 'staleTimeoutMs'>;
@@ -36,20 +43,21 @@ export interface HistoryFill {
   rawDayCount?: number;
 }
 
-/** A daily cycle with faster ripples, between about `center - amplitude` and `center + amplitude`. */
+/** A repeatable value from -1 to 1, which moves smoothly between random values at whole positions. */
+function getNoise(position: number): number {
+  const getRandomValue = (index: number): number => (Math.sin(index * 12.9898) * 43_758.5453) % 1;
+  const index = Math.floor(position);
+  const weight = (1 - Math.cos((position - index) * Math.PI)) / 2;
+  return getRandomValue(index) * (1 - weight) + getRandomValue(index + 1) * weight;
+}
+
+/** A daily cycle with noise, between `center - amplitude` and `center + amplitude`. */
 export function createDailyWave(center: number, amplitude: number, decimals = 2): (timeMs: number) => number {
-  const ripples = [
-    { periodMinutes: DAY_MINUTES, share: 0.6 },
-    { periodMinutes: 317, share: 0.2 },
-    { periodMinutes: 47, share: 0.12 },
-    { periodMinutes: 7.3, share: 0.04 },
-    { periodMinutes: 0.9, share: 0.04 },
-  ];
   return (timeMs) => {
-    const deviation = ripples.reduce(
-      (sum, { periodMinutes, share }) =>
-        sum + share * Math.sin((2 * Math.PI * timeMs) / (periodMinutes * MINUTE_MS) + center),
-      0,
+    const minutes = timeMs / MINUTE_MS;
+    const deviation = NOISE_COMPONENTS.reduce(
+      (sum, { periodMinutes, share }) => sum + share * getNoise(minutes / periodMinutes + center),
+      DAILY_CYCLE_SHARE * Math.sin((2 * Math.PI * minutes) / DAY_MINUTES + center),
     );
     return Math.round((center + amplitude * deviation) * 10 ** decimals) / 10 ** decimals;
   };

@@ -20,9 +20,8 @@ export class AlarmCounter {
   addReading(reading: StoredReading): void {
     this.advanceTime(reading.timeMs);
     this.previousReading = reading;
-    if (!reading.isGood) {
-      this.violationStartMs = undefined;
-    } else if (!isLimitViolated(this.limit, reading.value, this.isRaised)) {
+    if (!reading.isGood) return;
+    if (!isLimitViolated(this.limit, reading.value, this.isRaised)) {
       this.isRaised = false;
       this.violationStartMs = undefined;
     } else if (!this.isRaised) {
@@ -35,14 +34,13 @@ export class AlarmCounter {
     return this.alarmCount;
   }
 
-  /** Raises the pending alarm if its delay ends before `timeMs` and before the value turns stale. */
+  /** As in the alarm monitor, a bad or stale value raises nothing, and does not restart the delay. */
   private advanceTime(timeMs: number): void {
-    if (this.violationStartMs === undefined || !this.previousReading) return;
+    if (this.violationStartMs === undefined || !this.previousReading?.isGood) return;
     const staleTimeMs = this.previousReading.timeMs + this.previousReading.staleTimeoutMs;
-    if (this.violationStartMs + this.delayMs <= Math.min(timeMs, staleTimeMs)) {
-      this.alarmCount++;
-      this.isRaised = true;
-    }
-    if (this.isRaised || timeMs > staleTimeMs) this.violationStartMs = undefined;
+    if (this.violationStartMs + this.delayMs > Math.min(timeMs, staleTimeMs)) return;
+    this.alarmCount++;
+    this.isRaised = true;
+    this.violationStartMs = undefined;
   }
 }

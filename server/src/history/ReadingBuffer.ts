@@ -3,7 +3,7 @@ import type { Database } from '../database/database.js';
 import type { CancelTimer, Clock } from '../runtime/clock.js';
 import type { Logger } from '../runtime/logger.js';
 import type { Reading } from '../telemetry/reading.js';
-import { claimFlush, createBatches, insertBatches, type ReadingBatch } from './batchQueries.js';
+import { createBatches, type Flush, insertFlush, type ReadingBatch } from './batchQueries.js';
 
 const FLUSH_INTERVAL_MS = 100;
 /** 100 s at 10,000 readings a second, in about 50 MB. */
@@ -13,12 +13,6 @@ const MAX_BATCHES_PER_FLUSH = 500;
 export interface BufferStatus {
   bufferedReadingCount: number;
   droppedReadingCount: number;
-}
-
-/** Its content is fixed at the first attempt, because a failed attempt may have committed. */
-interface Flush {
-  readonly number: number;
-  readonly batches: readonly ReadingBatch[];
 }
 
 /** Holds readings until PostgreSQL has them, and stores each exactly once. */
@@ -89,10 +83,7 @@ export class ReadingBuffer {
       number: ++this.flushCount,
       batches: this.queuedBatches.splice(0, MAX_BATCHES_PER_FLUSH),
     });
-    await this.dependencies.database.transaction().execute(async (transaction) => {
-      const isNew = await claimFlush(transaction, this.writerId, flush.number);
-      if (isNew) await insertBatches(transaction, flush.batches);
-    });
+    await insertFlush(this.dependencies.database, this.writerId, flush);
     this.unconfirmedFlush = undefined;
     for (const { readingCount } of flush.batches) {
       this.bufferedReadingCount -= readingCount;

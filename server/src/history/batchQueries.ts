@@ -1,23 +1,34 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/database.js';
-import { getOrCreate, groupBy, splitIntoChunks } from '../runtime/collections.js';
+import { getOrCreate, groupBy } from '../runtime/collections.js';
 import { yieldToEventLoop } from '../runtime/yieldToEventLoop.js';
 import type { Reading } from '../telemetry/reading.js';
 import { getEpochMinute } from './epochMinutes.js';
 import { decodeBatchReadings, encodeBatchReadings, type StoredReading } from './readingRecords.js';
+import { createByteaArray, createIntegerArray } from './sqlArrays.js';
 
 const TAGS_PER_GROUP = 100;
 /** Bounds the memory and the duration of one transaction of the minute job. */
 const MAX_READINGS_PER_MOVE = 200_000;
 const MAX_BATCHES_PER_MOVE = 2000;
-const BATCHES_PER_YIELD = 100;
-const ROWS_PER_INSERT = 1000;
+const READINGS_PER_CHUNK = 5000;
 
 export interface ReadingBatch {
   readonly tagGroup: number;
   readonly firstEpochMinute: number;
   readonly readingCount: number;
   readonly readings: Buffer;
+}
+
+/** Its content is fixed at the first attempt, because a failed attempt may have committed. */
+export interface Flush {
+  readonly number: number;
+  readonly batches: readonly ReadingBatch[];
+}
+
+interface Chunk {
+  readonly readings: Buffer;
+  readonly lastBatchId: string;
 }
 
 /** Each tag's readings, in order of arrival. */
@@ -38,43 +49,52 @@ export function createBatches(readings: readonly Reading[]): ReadingBatch[] {
   }));
 }
 
-export async function insertBatches(database: Database, batches: readonly ReadingBatch[]): Promise<void> {
-  for (const rows of splitIntoChunks(batches, ROWS_PER_INSERT)) {
-    await database.insertInto('readingBatches').values(rows).execute();
-  }
+function createInsert(batches: readonly ReadingBatch[]): RawBuilder<unknown> {
+  return sql`
+    insert into reading_batches (tag_group, first_epoch_minute, reading_count, readings)
+    select * from unnest(
+      ${createIntegerArray(batches.map((batch) => batch.tagGroup))},
+      ${createIntegerArray(batches.map((batch) => batch.firstEpochMinute))},
+      ${createIntegerArray(batches.map((batch) => batch.readingCount))},
+      ${createByteaArray(batches.map((batch) => batch.readings))})`;
 }
 
 /** Stores readings without buffering, for a caller that must know that they are committed. */
-export function insertReadingBatches(database: Database, readings: readonly Reading[]): Promise<void> {
-  return insertBatches(database, createBatches(readings));
+export async function insertReadingBatches(database: Database, readings: readonly Reading[]): Promise<void> {
+  await createInsert(createBatches(readings)).execute(database);
 }
 
-/** False if this writer has already committed the flush. Holds the writer's row until the transaction ends. */
-export async function claimFlush(
-  transaction: Database,
-  writerId: string,
-  flushNumber: number,
-): Promise<boolean> {
-  const claim = await transaction
-    .insertInto('readingWriters')
-    .values({ id: writerId, flushNumber })
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet({ flushNumber })
-        .whereRef('readingWriters.flushNumber', '<', 'excluded.flushNumber'),
+/** Stores the batches, unless this writer has already committed this flush. One statement, so it is atomic. */
+export async function insertFlush(database: Database, writerId: string, flush: Flush): Promise<void> {
+  await sql`
+    with claim as (
+      insert into reading_writers (id, flush_number) values (${writerId}, ${flush.number})
+      on conflict (id) do update set flush_number = excluded.flush_number
+      where reading_writers.flush_number < excluded.flush_number
+      returning id
     )
-    .returning('id')
-    .executeTakeFirst();
-  return claim !== undefined;
+    ${createInsert(flush.batches)}
+    where exists (select from claim)`.execute(database);
 }
 
-async function decodeBatches(
-  batches: readonly { readings: Buffer }[],
+/** Joins the readings of consecutive `batches` into chunks, which are cheaper to transfer and to decode. */
+function selectChunks(batches: RawBuilder<unknown>): RawBuilder<Chunk> {
+  return sql`
+    select string_agg(readings, '' order by tag_group, id) as readings, max(id) as last_batch_id
+    from (
+      select *, sum(reading_count) over (order by tag_group, id rows unbounded preceding) as running_count
+      from ${batches}
+    ) as counted
+    group by running_count / ${sql.lit(READINGS_PER_CHUNK)}
+    order by running_count / ${sql.lit(READINGS_PER_CHUNK)}`;
+}
+
+async function decodeChunks(
+  chunks: readonly Chunk[],
   getTagReadings: (tagKey: number) => StoredReading[] | undefined,
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(batches, BATCHES_PER_YIELD)) {
-    for (const batch of chunk) decodeBatchReadings(batch.readings, getTagReadings);
+  for (const chunk of chunks) {
+    decodeBatchReadings(chunk.readings, getTagReadings);
     await yieldToEventLoop();
   }
 }
@@ -83,15 +103,12 @@ export async function selectUnmovedReadings(
   database: Database,
   tagKeys: readonly number[],
 ): Promise<ReadingsByTagKey> {
-  const batches = await database
-    .selectFrom('readingBatches')
-    .select('readings')
-    .where('tagGroup', 'in', [...new Set(tagKeys.map(getTagGroup))])
-    .orderBy('tagGroup')
-    .orderBy('id')
-    .execute();
+  const tagGroups = createIntegerArray([...new Set(tagKeys.map(getTagGroup))]);
+  const { rows } = await selectChunks(sql`reading_batches where tag_group = any(${tagGroups})`).execute(
+    database,
+  );
   const readingsByTagKey = new Map(tagKeys.map((tagKey): [number, StoredReading[]] => [tagKey, []]));
-  await decodeBatches(batches, (tagKey) => readingsByTagKey.get(tagKey));
+  await decodeChunks(rows, (tagKey) => readingsByTagKey.get(tagKey));
   return readingsByTagKey;
 }
 
@@ -117,7 +134,7 @@ export async function deleteOldestBatches(
   transaction: Database,
   { tagGroup, lastBatchId }: MovableGroup,
 ): Promise<{ readingsByTagKey: ReadingsByTagKey; isGroupComplete: boolean }> {
-  const { rows } = await sql<{ id: string; readings: Buffer }>`
+  const { rows } = await sql<Chunk>`
     with oldest as (
       select id, sum(reading_count) over (order by id rows unbounded preceding) - reading_count as preceding_count
       from reading_batches
@@ -128,11 +145,11 @@ export async function deleteOldestBatches(
       delete from reading_batches
       where tag_group = ${tagGroup}
         and id = any(array(select id from oldest where preceding_count < ${MAX_READINGS_PER_MOVE}))
-      returning id, readings
+      returning *
     )
-    select id, readings from deleted order by id`.execute(transaction);
+    ${selectChunks(sql`deleted`)}`.execute(transaction);
 
   const readingsByTagKey = new Map<number, StoredReading[]>();
-  await decodeBatches(rows, (tagKey) => getOrCreate(readingsByTagKey, tagKey, () => []));
-  return { readingsByTagKey, isGroupComplete: rows.length === 0 || rows.at(-1)?.id === lastBatchId };
+  await decodeChunks(rows, (tagKey) => getOrCreate(readingsByTagKey, tagKey, () => []));
+  return { readingsByTagKey, isGroupComplete: rows.length === 0 || rows.at(-1)?.lastBatchId === lastBatchId };
 }

@@ -3,10 +3,12 @@ import type { CsvFile, CsvRow } from '../http/sendCsv.js';
 import type { CatalogTag } from '../plant/catalogTypes.js';
 import type { PlantCatalog } from '../plant/PlantCatalog.js';
 import { createZonedTimeFormatter } from '../runtime/zonedTime.js';
-import { type Aggregate, type Interval, MAX_EXPORT_ROW_COUNT, MAX_PAGE_ROW_COUNT } from './historySchemas.js';
+import { type Aggregate, type Interval, MAX_EXPORT_ROW_COUNT } from './historySchemas.js';
 import { type HistorySource, loadReadingPage } from './readingPages.js';
 import { countRows, findCoarserInterval, type ReportSelection } from './reports.js';
 
+/** Small enough that loading a page does not delay live values noticeably. */
+const PAGE_ROW_COUNT = 4000;
 const HEADER = ['timestamp', 'tag', 'value', 'unit', 'quality'];
 const INTERVAL_LABELS: Record<Interval, string> = { raw: 'raw', '1m': '1 min', '15m': '15 min', '1h': '1 h' };
 
@@ -32,7 +34,7 @@ function getTagLabel(catalog: PlantCatalog, tag: CatalogTag, { zonedTags }: Repo
 
 async function* generatePages(source: ExportSource, selection: ExportSelection): AsyncGenerator<CsvRow[]> {
   const { range, interval, aggregate } = selection;
-  const query = { from: range.fromMs, to: range.toMs, interval, aggregate, limit: MAX_PAGE_ROW_COUNT };
+  const query = { from: range.fromMs, to: range.toMs, interval, aggregate, limit: PAGE_ROW_COUNT };
   for (const zonedTag of selection.zonedTags) {
     const { tag, timeZone } = zonedTag;
     const label = getTagLabel(source.catalog, tag, selection);

@@ -3,7 +3,7 @@ import { thresholdSchema } from '../alarms/thresholdSchemas.js';
 import { idSchema, inputTimeSchema, timeSchema } from '../http/commonSchemas.js';
 import { qualitySchema, tagValueSchema } from '../telemetry/readingSchemas.js';
 
-export const MAX_PAGE_ROW_COUNT = 10_000;
+const MAX_PAGE_ROW_COUNT = 10_000;
 export const MAX_EXPORT_ROW_COUNT = 100_000;
 const MAX_REPORT_TAG_COUNT = 20;
 const MAX_TREND_TAG_COUNT = 50;

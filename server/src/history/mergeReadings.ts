@@ -11,7 +11,7 @@ import { combineStatistics, mergeSummaries, summarizeReadings, type Summary } fr
 // nothing, so its answer does not depend on whether the job has run.
 
 const KEYS_PER_QUERY = 500;
-const READINGS_PER_YIELD = 10_000;
+const READINGS_PER_YIELD = 2000;
 
 /** Replaces the stored summaries that `updatedRows` supersede, adds the others, and sorts by time. */
 export function applySummaryUpdates(
@@ -43,9 +43,9 @@ export async function computeMinuteUpdates(
   let readingCountSinceYield = 0;
   for (const chunk of splitIntoChunks(additions, KEYS_PER_QUERY)) {
     const storedMinutes = await selectMinutesByKey(database, chunk);
-    for (const [index, addition] of chunk.entries()) {
-      const readings = sortByTime((storedMinutes[index] ?? []).concat(addition.readings));
-      minutes.push({ ...addition, readings, summary: summarizeReadings(readings) });
+    for (const [index, { tagKey, epochMinute, readings: newReadings }] of chunk.entries()) {
+      const readings = sortByTime((storedMinutes[index] ?? []).concat(newReadings));
+      minutes.push({ tagKey, epochMinute, readings, summary: summarizeReadings(readings) });
       readingCountSinceYield += readings.length;
       if (readingCountSinceYield < READINGS_PER_YIELD) continue;
       readingCountSinceYield = 0;

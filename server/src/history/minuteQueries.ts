@@ -4,6 +4,7 @@ import { splitIntoChunks } from '../runtime/collections.js';
 import { type MinuteRange, ROLLUP_MINUTES } from './epochMinutes.js';
 import type { SortOrder } from './historySchemas.js';
 import { decodeMinuteReadings, encodeMinuteReadings, type StoredReading } from './readingRecords.js';
+import { createByteaArray, createIntegerArray } from './sqlArrays.js';
 import type { Summary } from './summaries.js';
 import { decodeSummaries, decodeSummary, encodeSummary } from './summaryRecords.js';
 
@@ -39,7 +40,7 @@ function decodeMinute({ epochMinute, summary, readings }: EncodedMinute): Stored
 function unnestKeys(keys: readonly RowKey[]): RawBuilder<unknown> {
   const tagKeys = keys.map((key) => key.tagKey);
   const epochMinutes = keys.map((key) => key.epochMinute);
-  return sql`unnest(${tagKeys}::integer[], ${epochMinutes}::integer[])
+  return sql`unnest(${createIntegerArray(tagKeys)}, ${createIntegerArray(epochMinutes)})
     with ordinality as keys (tag_key, epoch_minute, position)`;
 }
 
@@ -93,11 +94,11 @@ export async function upsertMinutes(database: Database, minutes: readonly Minute
     await sql`
       insert into reading_minutes (tag_key, epoch_minute, reading_count, summary, readings)
       select * from unnest(
-        ${rows.map((row) => row.tagKey)}::integer[],
-        ${rows.map((row) => row.epochMinute)}::integer[],
-        ${rows.map((row) => row.readings.length)}::integer[],
-        ${rows.map((row) => encodeSummary(row.summary))}::bytea[],
-        ${rows.map((row) => encodeMinuteReadings(row.readings))}::bytea[])
+        ${createIntegerArray(rows.map((row) => row.tagKey))},
+        ${createIntegerArray(rows.map((row) => row.epochMinute))},
+        ${createIntegerArray(rows.map((row) => row.readings.length))},
+        ${createByteaArray(rows.map((row) => encodeSummary(row.summary)))},
+        ${createByteaArray(rows.map((row) => encodeMinuteReadings(row.readings)))})
       on conflict (tag_key, epoch_minute) do update
       set reading_count = excluded.reading_count, summary = excluded.summary, readings = excluded.readings
     `.execute(database);
@@ -109,9 +110,9 @@ export async function upsertRollups(database: Database, rollups: readonly Summar
     await sql`
       insert into reading_rollups (tag_key, epoch_minute, summary)
       select * from unnest(
-        ${rows.map((row) => row.tagKey)}::integer[],
-        ${rows.map((row) => row.epochMinute)}::integer[],
-        ${rows.map((row) => encodeSummary(row.summary))}::bytea[])
+        ${createIntegerArray(rows.map((row) => row.tagKey))},
+        ${createIntegerArray(rows.map((row) => row.epochMinute))},
+        ${createByteaArray(rows.map((row) => encodeSummary(row.summary)))})
       on conflict (tag_key, epoch_minute) do update set summary = excluded.summary`.execute(database);
   }
 }
@@ -130,7 +131,7 @@ export async function selectSummaries(
         order by epoch_minute desc limit 1) as previous,
       (select string_agg(summary, '') from ${table}
         where tag_key = tags.tag_key and epoch_minute >= ${fromMinute} and epoch_minute < ${toMinute}) as summaries
-    from unnest(${query.tagKeys}::integer[]) as tags (tag_key)`.execute(database);
+    from unnest(${createIntegerArray(query.tagKeys)}) as tags (tag_key)`.execute(database);
   return new Map(
     rows.map((row) => [row.tagKey, [...decodeSummaries(row.previous), ...decodeSummaries(row.summaries)]]),
   );
@@ -141,7 +142,7 @@ export async function selectTagKeysWithRollups(
   tagKeys: readonly number[],
 ): Promise<Set<number>> {
   const { rows } = await sql<{ tagKey: number }>`
-    select tag_key from unnest(${tagKeys}::integer[]) as tags (tag_key)
+    select tag_key from unnest(${createIntegerArray(tagKeys)}) as tags (tag_key)
     cross join lateral (select from reading_rollups where tag_key = tags.tag_key limit 1) as rollup
   `.execute(database);
   return new Set(rows.map((row) => row.tagKey));
@@ -179,5 +180,7 @@ export async function selectMovedReadings(
     .where('epochMinute', '<', toMinute)
     .orderBy('epochMinute')
     .execute();
-  return rows.flatMap(decodeMinute);
+  const readings: StoredReading[] = [];
+  for (const row of rows) decodeMinute(row).forEach((reading) => readings.push(reading));
+  return readings;
 }

@@ -68,23 +68,31 @@ function summarizeReading({ timeMs, value, isGood, staleTimeoutMs }: StoredReadi
   };
 }
 
-/** `summaries` are in time order, and there is at least one. */
-export function mergeSummaries(summaries: readonly Summary[]): Summary {
-  const [first, ...others] = summaries;
-  if (!first) throw new RangeError('summaries must not be empty');
-  const merged = { ...first };
-  for (const summary of others) {
-    addHeldValue(merged, merged, merged.lastTimeMs, summary.firstTimeMs);
-    addStatistics(merged, summary);
-    merged.lastTimeMs = summary.lastTimeMs;
-    merged.lastValue = summary.lastValue;
-    merged.staleTimeoutMs = summary.staleTimeoutMs;
+function appendSummary(target: Summary, next: Summary): void {
+  addHeldValue(target, target, target.lastTimeMs, next.firstTimeMs);
+  addStatistics(target, next);
+  target.lastTimeMs = next.lastTimeMs;
+  target.lastValue = next.lastValue;
+  target.staleTimeoutMs = next.staleTimeoutMs;
+}
+
+/** `items` are in time order, and there is at least one. `createSummary` returns a new object. */
+function summarizeItems<Item>(items: readonly Item[], createSummary: (item: Item) => Summary): Summary {
+  let merged: Summary | undefined;
+  for (const item of items) {
+    if (merged) appendSummary(merged, createSummary(item));
+    else merged = createSummary(item);
   }
+  if (!merged) throw new RangeError('items must not be empty');
   return merged;
 }
 
+export function mergeSummaries(summaries: readonly Summary[]): Summary {
+  return summarizeItems(summaries, (summary) => ({ ...summary }));
+}
+
 export function summarizeReadings(readings: readonly StoredReading[]): Summary {
-  return mergeSummaries(readings.map(summarizeReading));
+  return summarizeItems(readings, summarizeReading);
 }
 
 export function combineStatistics(parts: readonly Statistics[]): Statistics {

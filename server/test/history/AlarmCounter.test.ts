@@ -35,6 +35,12 @@ test.each([
     delaySeconds: 90,
     expectedCount: 0,
   },
+  {
+    title: 'a bad reading does not restart the delay',
+    values: [7, null, null, 7],
+    delaySeconds: 15,
+    expectedCount: 1,
+  },
 ])('$title', ({ values, delaySeconds, expectedCount }) => {
   expect(countAlarms(values, delaySeconds)).toBe(expectedCount);
 });

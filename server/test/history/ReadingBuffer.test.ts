@@ -1,5 +1,5 @@
+import type { KyselyPlugin } from 'kysely';
 import { expect, test, vi } from 'vitest';
-import type { Database } from '../../src/database/database.js';
 import { MAX_BUFFERED_READING_COUNT, ReadingBuffer } from '../../src/history/ReadingBuffer.js';
 import {
   countStoredReadings,
@@ -62,13 +62,11 @@ test('readings beyond the buffer’s capacity are counted, and logged once', asy
 test('a flush whose commit answer was lost is stored once, although its batch has moved meanwhile', async () => {
   const { server, tag } = await startPlant();
   const { database, history, logger, telemetry } = server.services;
-  const transaction = database.transaction();
-  const execute = vi.fn(transaction.execute.bind(transaction)).mockImplementationOnce(async (callback) => {
-    await transaction.execute(callback);
-    throw new Error('Connection terminated unexpectedly');
-  });
+  const transformResult = vi
+    .fn<KyselyPlugin['transformResult']>(async ({ result }) => result)
+    .mockRejectedValueOnce(new Error('Connection terminated unexpectedly'));
   const buffer = new ReadingBuffer({
-    database: { transaction: () => ({ execute }) } as unknown as Database,
+    database: database.withPlugin({ transformQuery: ({ node }) => node, transformResult }),
     clock: { getTimeMs: () => START_MS, setTimer: () => () => undefined },
     logger,
   });

@@ -86,14 +86,12 @@ describe('export', () => {
     const tag = await server.createTag(await server.createDevice(await server.createSection(site)));
     const manager = await server.createUserWithRole('manager', site);
 
-    const response = await manager.api
-      .get('/exports/readings')
-      .query({
-        from: '2026-10-25T00:00:00+02:00',
-        to: '2026-10-26T00:00:00+01:00',
-        tagIds: tag.id,
-        interval: '15m',
-      });
+    const response = await manager.api.get('/exports/readings').query({
+      from: '2026-10-25T00:00:00+02:00',
+      to: '2026-10-26T00:00:00+01:00',
+      tagIds: tag.id,
+      interval: '15m',
+    });
 
     const timestamps = parse(response.text, { from: 2 }).map(([timestamp]) => timestamp);
     expect(new Set(timestamps).size).toBe(100);

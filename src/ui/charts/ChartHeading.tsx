@@ -11,10 +11,10 @@ interface ChartHeadingProps {
 export function ChartHeading({ title, note }: ChartHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <AppText variant="label" role="heading" numberOfLines={2} style={styles.title}>
+      <AppText variant="label" role="heading" style={styles.title}>
         {title}
       </AppText>
-      <AppText variant="detail" aria-live="polite">
+      <AppText variant="detail" aria-live="polite" style={styles.note}>
         {note}
       </AppText>
     </View>
@@ -23,5 +23,6 @@ export function ChartHeading({ title, note }: ChartHeadingProps): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  note: { flexShrink: 0 },
   title: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import {
   formatDayAndMonth,
   formatNumber,
@@ -26,13 +26,20 @@ export interface ValueAxis {
   readonly ticks: readonly Tick[];
 }
 
-/** A domain with round ends that holds every value. A constant value lies in its middle. */
-export function createValueAxis(values: readonly number[], tickCount: number): ValueAxis {
-  const [min, max] = values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 1];
-  const margin = min === max ? Math.abs(min) / 10 || 1 : 0;
-  const scale = scaleLinear()
-    .domain([min - margin, max + margin])
-    .nice(tickCount);
+function createRoundScale(min: number, max: number, tickCount: number): ScaleLinear<number, number> {
+  return scaleLinear().domain([min, max]).nice(tickCount);
+}
+
+/** The tightest domain with round ends that holds every value. A constant value lies in its middle. */
+export function createValueAxis(values: readonly number[], maxTickCount: number): ValueAxis {
+  const [lowest, highest] = values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 1];
+  const margin = lowest === highest ? Math.abs(lowest) / 10 || 1 : 0;
+  const [min, max] = [lowest - margin, highest + margin];
+  // d3 takes the count as a hint, and can return twice as many ticks.
+  let tickCount = maxTickCount;
+  while (tickCount > 2 && createRoundScale(min, max, tickCount).ticks(tickCount).length > maxTickCount)
+    tickCount -= 1;
+  const scale = createRoundScale(min, max, tickCount);
   const [domainMin = 0, domainMax = 1] = scale.domain();
   const tickValues = scale.ticks(tickCount);
   const step = (tickValues[1] ?? domainMax) - (tickValues[0] ?? domainMin);

@@ -12,7 +12,7 @@ export const AXIS_LABEL_GAP = 8;
 const MAX_STATE_LABEL_LENGTH = 10;
 const TOP_INSET = 18;
 const TIME_AXIS_HEIGHT = 24;
-const HEIGHT_PER_TICK = 55;
+const MIN_TICK_SPACING = 22;
 
 export interface ChartSeries {
   readonly tag: Tag;
@@ -69,7 +69,7 @@ export function createChartLayout(
     .concat(limits.map(({ limit }) => limit));
   const { domain, ticks } = boolTag
     ? createStateAxis(boolTag)
-    : createValueAxis(values, Math.max(2, Math.round((bottom - top) / HEIGHT_PER_TICK)));
+    : createValueAxis(values, Math.floor((bottom - top) / MIN_TICK_SPACING) + 1);
 
   const labelWidth = Math.max(2 * CHARACTER_WIDTH, ...ticks.map(({ label }) => estimateTextWidth(label)));
   const left = Math.min(labelWidth + AXIS_LABEL_GAP, width / 2);

@@ -5,6 +5,8 @@ import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 import { Icon } from '../../components';
 import { colors, metrics, opacities, typography } from '../../theme';
 
+/** Six weeks of touch targets. */
+const CALENDAR_HEIGHT = 6 * metrics.touchTarget;
 const LABEL_STYLE = { ...typography.body, color: colors.text };
 const SELECTOR_LABEL_STYLE = { ...typography.bodyStrong, color: colors.text };
 const SELECTED_STYLE = { backgroundColor: colors.actionFill, borderRadius: metrics.radius };
@@ -54,6 +56,7 @@ export function RangeCalendar({ firstDate, lastDate, maxDate, onChange }: RangeC
   return (
     <DateTimePicker
       mode="range"
+      containerHeight={CALENDAR_HEIGHT}
       firstDayOfWeek={1}
       startDate={firstDate}
       endDate={lastDate ?? undefined}

@@ -1,15 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerTime, useSite } from '../../../app';
-import {
-  formatRelativeDate,
-  formatTagValue,
-  formatTime,
-  formatTimeWithSeconds,
-  QUALITY_LABELS,
-} from '../../../app/formatting';
-import { formatAggregate, formatPercentage } from '../../../app/history/trendLabels';
-import type { HistoryReading, Tag } from '../../../protocol/generated';
+import { formatRelativeDate, formatTime, formatTimeWithSeconds } from '../../../app/formatting';
+import { listCells, listColumnTitles, type TableFormat } from '../../../app/reports/tableCells';
+import type { HistoryReading } from '../../../protocol/generated';
 import { AppText } from '../../components';
 import { colors, metrics, spacing, type ColorName } from '../../theme';
 
@@ -18,37 +12,19 @@ const DATE_RESOLUTION_MS = 15 * 60_000;
 /** Longer values get smaller type, so that three of them fit a narrow phone. */
 const MAX_FULL_SIZE_LENGTH = 7;
 
-interface TableProps {
-  readonly tag: Tag;
-  readonly isRaw: boolean;
-}
-
-function listColumnTitles({ tag, isRaw }: TableProps): string[] {
-  if (isRaw) return ['Value', 'Quality'];
-  return tag.dataType === 'bool'
-    ? [formatTagValue(tag, true), formatTagValue(tag, false)]
-    : ['Average', 'Min', 'Max'];
-}
-
-function listCells({ tag, isRaw }: TableProps, { value, min, max, quality }: HistoryReading): string[] {
-  if (isRaw) return [formatTagValue(tag, value), QUALITY_LABELS[quality]];
-  if (typeof value !== 'number') return [quality === 'bad' ? QUALITY_LABELS.bad : 'No data'];
-  if (tag.dataType === 'bool') return [formatPercentage(value), formatPercentage(1 - value)];
-  return [value, min, max].map((figure) => formatAggregate(tag, figure));
-}
-
 interface CellsProps {
+  readonly isRaw: boolean;
   readonly time: string;
   readonly cells: readonly string[];
   readonly color: ColorName;
   readonly accessibilityLabel?: string;
 }
 
-function Cells({ time, cells, color, accessibilityLabel }: CellsProps): ReactElement {
+function Cells({ isRaw, time, cells, color, accessibilityLabel }: CellsProps): ReactElement {
   const isLong = cells.length > 2 && cells.some((cell) => cell.length > MAX_FULL_SIZE_LENGTH);
   return (
     <View accessible role="group" aria-label={accessibilityLabel} style={styles.cells}>
-      <AppText color={color} style={styles.time}>
+      <AppText color={color} style={isRaw ? styles.cell : styles.time}>
         {time}
       </AppText>
       {cells.map((cell, index) => (
@@ -66,15 +42,16 @@ function Cells({ time, cells, color, accessibilityLabel }: CellsProps): ReactEle
   );
 }
 
-export function ReportTableHeader(props: TableProps): ReactElement {
+export function ReportTableHeader({ format }: { readonly format: TableFormat }): ReactElement {
   return (
     <View style={styles.header}>
-      <Cells time="Time" cells={listColumnTitles(props)} color="label" />
+      <Cells isRaw={format.isRaw} time="Time" cells={listColumnTitles(format)} color="label" />
     </View>
   );
 }
 
-interface ReportTableRowProps extends TableProps {
+interface ReportTableRowProps {
+  readonly format: TableFormat;
   readonly row: HistoryReading;
   /** The time of the row above. A date heading separates rows of different days. */
   readonly previousTime: string | undefined;
@@ -85,15 +62,15 @@ export const ReportTableRow = memo(function ReportTableRow({
   row,
   previousTime,
   isLast,
-  ...table
+  format,
 }: ReportTableRowProps): ReactElement {
   const { timezone } = useSite();
   const nowMs = useServerTime(DATE_RESOLUTION_MS);
   const date = formatRelativeDate(row.ts, timezone, nowMs);
   const startsDate = date !== formatRelativeDate(previousTime ?? nowMs, timezone, nowMs);
-  const time = (table.isRaw ? formatTimeWithSeconds : formatTime)(row.ts, timezone);
-  const cells = listCells(table, row);
-  const titles = listColumnTitles(table);
+  const time = (format.isRaw ? formatTimeWithSeconds : formatTime)(row.ts, timezone);
+  const cells = listCells(format, row);
+  const titles = listColumnTitles(format);
   const spokenCells =
     cells.length === titles.length ? cells.map((cell, index) => `${titles[index]} ${cell}`) : cells;
   return (
@@ -104,6 +81,7 @@ export const ReportTableRow = memo(function ReportTableRow({
         </AppText>
       )}
       <Cells
+        isRaw={format.isRaw}
         time={time}
         cells={cells}
         color={row.quality === 'good' ? 'text' : 'secondary'}

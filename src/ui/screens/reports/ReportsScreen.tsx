@@ -7,6 +7,7 @@ import { useConnection, useServices, useSiteTree } from '../../../app';
 import { useCsvExport } from '../../../app/exports/useCsvExport';
 import { NO_DATA_TEXT } from '../../../app/history/trendLabels';
 import { useReport, useReportRows } from '../../../app/reports/reportQueries';
+import { createTableFormat } from '../../../app/reports/tableCells';
 import { useReportSelection } from '../../../app/reports/useReportSelection';
 import type { ExportReadingsData } from '../../../protocol/generated';
 import { MessageView, PageBody, RaisedButton, RowGroup } from '../../components';
@@ -35,7 +36,9 @@ function ReportView(): ReactElement {
   const hasRows = tags.length > 0 && Boolean(reportQuery.data?.rowCount);
   const tableTag = hasRows ? (tags.find(({ id }) => id === tableTagId) ?? tags[0]) : undefined;
   const { rows, isComplete, error, loadNextPage } = useReportRows(tableTag?.id, query);
-  const isRaw = selection.interval === 'raw';
+  const tableTrend = reportQuery.data?.trends.find(({ tagId }) => tagId === tableTag?.id);
+  const format =
+    tableTag && tableTrend && createTableFormat(tableTag, tableTrend, selection.interval === 'raw');
 
   const exportRequest: ExportReadingsData = { url: '/exports/readings', query: { ...query, aggregate } };
   const exportButton = (
@@ -61,7 +64,7 @@ function ReportView(): ReactElement {
           />
         </RowGroup>
       )}
-      {tableTag && rows.length > 0 && <ReportTableHeader tag={tableTag} isRaw={isRaw} />}
+      {format && rows.length > 0 && <ReportTableHeader format={format} />}
     </View>
   );
   const footer = tableTag && (
@@ -76,10 +79,9 @@ function ReportView(): ReactElement {
       <FlashList
         data={rows}
         renderItem={({ item, index }) =>
-          tableTag ? (
+          format ? (
             <ReportTableRow
-              tag={tableTag}
-              isRaw={isRaw}
+              format={format}
               row={item}
               previousTime={rows[index - 1]?.ts}
               isLast={index === rows.length - 1}
