@@ -85,5 +85,9 @@ export function describeAuditEntry(entry: StoredAuditEntry, context: ValueContex
     value: typeof after?.value === 'string' ? after.value : 'a new value',
     alarm: typeof after?.summary === 'string' ? ` (${after.summary})` : '',
   });
-  return { ...entry, category, summary, changes: listChanges(before, after, context) };
+  // The sentence already gives the name of what was added or deleted.
+  const changes = listChanges(before, after, context).filter(
+    ({ label }) => label !== 'Name' || (before && after),
+  );
+  return { ...entry, category, summary, changes };
 }

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { formatServerAddress } from '../../config/serverAddress';
 import { signIn } from '../../protocol/generated';
 import { useServices } from '../useServices';
 import { createServerAddressSchema, emailSchema, passwordSchema } from './accountSchemas';
+import { useSessionState } from './sessionHooks';
 
 export interface SignInValues {
   readonly serverAddress: string;
@@ -22,7 +24,8 @@ export interface SignInForm {
 
 export function useSignInForm(): SignInForm {
   const { session, settings, adapters } = useServices();
-  const { serverAddress, expiredUser } = session.store.getState();
+  const serverAddressText = useSessionState((state) => formatServerAddress(state.serverAddress ?? ''));
+  const { expiredUser } = session.store.getState();
   const form = useForm<SignInValues>({
     resolver: zodResolver(
       z.object({
@@ -32,11 +35,13 @@ export function useSignInForm(): SignInForm {
       }),
     ),
     defaultValues: {
-      serverAddress: formatServerAddress(serverAddress ?? ''),
+      serverAddress: serverAddressText,
       email: expiredUser?.email ?? '',
       password: '',
     },
   });
+  // The invitation and password reset screens can change the address while this form stays mounted.
+  useEffect(() => form.setValue('serverAddress', serverAddressText), [form, serverAddressText]);
   const mutation = useMutation({
     mutationFn: async ({ serverAddress, ...body }: SignInValues) => {
       await session.setServerAddress(serverAddress);

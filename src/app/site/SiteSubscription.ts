@@ -15,7 +15,8 @@ const SUBSCRIBE_DELAY_MS = 50;
 const ALARM_DELAY_MS = 50;
 const RELOAD_DELAY_MS = 100;
 const RELOAD_RETRY_DELAY_MS = 15_000;
-const PERSIST_DELAY_MS = 10_000;
+/** The cache is also written on every disconnection, which includes leaving the app. */
+const PERSIST_DELAY_MS = 30_000;
 
 /** Keeps `SiteCache` current from the socket, and the socket's subscription equal to the tags on screen. */
 export class SiteSubscription {

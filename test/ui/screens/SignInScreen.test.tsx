@@ -78,3 +78,11 @@ describe('after the session expires on the Audit log', () => {
     expect(await screen.findByRole('heading', { name: 'Sites' })).toBeOnTheScreen();
   });
 });
+
+test('an address that another screen stores replaces the one in the form', async () => {
+  const { services } = await renderApp({ isSignedIn: false, settings: { defaultServerAddress: null } });
+
+  await act(() => services.session.setServerAddress('https://other.example.com'));
+
+  expect(screen.getByLabelText('Server address')).toHaveDisplayValue('other.example.com');
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../../app';
 import type { AuditFilter } from '../../../app/audit/useAuditEntries';
 import type { AuditCategory, Section } from '../../../protocol/generated';
@@ -32,12 +32,7 @@ interface AuditFilterBarProps {
 export function AuditFilterBar({ filter, sections, onChange }: AuditFilterBarProps): ReactElement {
   const { isOffline } = useConnection();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.chips}>
       {filter.user && (
         <ChoiceChip
           isDisabled={isOffline}
@@ -78,11 +73,16 @@ export function AuditFilterBar({ filter, sections, onChange }: AuditFilterBarPro
         value={filter.dayCount}
         onChange={(dayCount) => onChange({ ...filter, dayCount })}
       />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: metrics.screenPadding, paddingTop: spacing.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: metrics.screenPadding,
+    paddingTop: spacing.sm,
+  },
 });

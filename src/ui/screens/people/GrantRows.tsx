@@ -68,17 +68,21 @@ type GrantRowsProps<Values extends FieldValues> = FieldBinding<Values, Values> &
   readonly scopes: readonly GrantScope[];
   /** The user's whole-site roles, when `scopes` does not let the signed-in user change them. */
   readonly fixedSiteRoles?: readonly Role[];
+  readonly isAdministrator?: boolean;
 };
 
 /** A form field of type `Grant[]`, with one row for each of `scopes`. */
 export function GrantRows<Values extends FieldValues>({
   scopes,
   fixedSiteRoles = [],
+  isAdministrator = false,
   ...binding
 }: GrantRowsProps<Values>): ReactElement {
   const { field, fieldState } = useController(binding);
   const grants: readonly Grant[] = field.value;
-  const hasSiteRole = fixedSiteRoles.length > 0 || listScopeRoles(grants, null).length > 0;
+  const hasSiteRole = isAdministrator || fixedSiteRoles.length > 0 || listScopeRoles(grants, null).length > 0;
+  const emptySiteText = isAdministrator ? ROLE_LABELS.administrator : 'No role';
+  const emptySectionText = hasSiteRole ? 'As whole site' : 'No access';
   return (
     <>
       <RowGroup
@@ -91,7 +95,7 @@ export function GrantRows<Values extends FieldValues>({
             key={sectionId}
             label={label}
             roles={listScopeRoles(grants, sectionId)}
-            emptyText={sectionId === null ? 'No role' : hasSiteRole ? 'As whole site' : 'No access'}
+            emptyText={sectionId === null ? emptySiteText : emptySectionText}
             onChange={(roles) =>
               field.onChange(selectScopeGrants(replaceScopeRoles(grants, sectionId, roles), scopes))
             }

@@ -16,6 +16,7 @@ function UserEditor({ user }: { readonly user: SiteUser }): ReactElement {
   const services = useServices();
   const site = useSite();
   const scopes = listManagedScopes(site, useSiteTree().tree?.sections ?? []);
+  const isAdministrator = user.organizationRole === 'administrator';
   const isSiteManager = site.permissions.canManageUsers;
   const grants = selectScopeGrants(user.grants, scopes);
   const requestOptions = { client: services.apiClient, path: { siteId: site.id, userId: user.id } };
@@ -27,7 +28,7 @@ function UserEditor({ user }: { readonly user: SiteUser }): ReactElement {
   });
 
   const scopeName = isSiteManager ? site.name : 'the sections you manage';
-  const keepsAccess = user.organizationRole === 'administrator' || grants.length < user.grants.length;
+  const keepsAccess = isAdministrator || grants.length < user.grants.length;
   const removal = {
     label: isSiteManager ? 'Remove from this site' : 'Remove from your sections',
     title: `Remove ${user.displayName} from ${scopeName}?`,
@@ -50,7 +51,7 @@ function UserEditor({ user }: { readonly user: SiteUser }): ReactElement {
           message="You can’t change your own roles. Ask another manager or an administrator."
         />
       )}
-      {user.organizationRole === 'administrator' && (
+      {isAdministrator && (
         <Banner
           tone="neutral"
           message="An administrator manages every site. Add a role to let them operate or edit this one."
@@ -60,6 +61,7 @@ function UserEditor({ user }: { readonly user: SiteUser }): ReactElement {
         control={form.control}
         name="grants"
         scopes={scopes}
+        isAdministrator={isAdministrator}
         fixedSiteRoles={isSiteManager ? [] : listScopeRoles(user.grants, null)}
       />
     </PersonEditorFrame>
