@@ -63,17 +63,14 @@ export class CommandService {
   }
 
   async start(): Promise<void> {
-    const { database, events } = this.dependencies;
+    const { events } = this.dependencies;
     events.on('liveReadings', (readings) => this.valueWatcher.dispatchReadings(readings));
     events.on('tagSourcesChanged', (tags) => this.tracker.handleSourceChange(tags));
     events.on('commandReported', (report) => {
       this.tracker.handleReport(report);
       this.pulseResets.handleReport(report);
     });
-    for (const { command, tag } of await selectOpenCommands(database)) {
-      this.tracker.trackCommand(command, tag).timeOut('The server restarted before the device confirmed it.');
-    }
-    await this.writeBehindQueue.flushWrites();
+    await this.timeOutStoredCommands();
     await this.pulseResets.start();
   }
 
@@ -106,6 +103,15 @@ export class CommandService {
     if (earlier.userId !== actor.userId) return this.handleRefusal(actor, request, createIdConflictError());
     await earlier.result;
     return this.getCommand(actor, request.id);
+  }
+
+  /** Nothing tracks these commands, and whether their write left is unknown. They are never written again. */
+  private async timeOutStoredCommands(tagId?: string): Promise<void> {
+    for (const { command, tag } of await selectOpenCommands(this.dependencies.database)) {
+      if (tagId !== undefined && command.tagId !== tagId) continue;
+      this.tracker.trackCommand(command, tag).timeOut('The server restarted before the device confirmed it.');
+    }
+    await this.writeBehindQueue.flushWrites();
   }
 
   private async acceptCommand(actor: Actor, request: CommandRequest): Promise<Command> {
@@ -209,6 +215,8 @@ export class CommandService {
       });
     } catch (error) {
       if (isCommitting) this.abandonCommand(command, tag);
+      // The tag is free in memory, so an open row is one that an earlier instance committed after this one started.
+      else if (error instanceof ApiError) await this.timeOutStoredCommands(tag.id);
       throw error;
     }
   }
@@ -218,7 +226,11 @@ export class CommandService {
     const reason = 'The server lost its database connection and did not send it.';
     const finishedAt = formatIsoTime(this.dependencies.clock.getTimeMs());
     const failed: Command = { ...command, state: 'failed', reason, finishedAt };
-    this.writeBehindQueue.enqueueWrite((transaction) => updateCommand(transaction, failed, tag));
+    this.writeBehindQueue.enqueueWrite(async (transaction) => {
+      // The insert waits for that commit if it is still running. An update alone would not see the row.
+      await insertCommand(transaction, command, tag);
+      await updateCommand(transaction, failed, tag);
+    });
     if (isPulseTag(tag)) this.pulseResets.removeReset(tag.id);
   }
 

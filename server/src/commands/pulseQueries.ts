@@ -20,6 +20,7 @@ export async function insertPulseTarget(transaction: Database, target: PulseTarg
   await transaction
     .insertInto('pulseResets')
     .values({ tagId: target.tag.id, target: JSON.stringify(target) })
+    .onConflict((conflict) => conflict.column('tagId').doUpdateSet({ target: JSON.stringify(target) }))
     .execute();
 }
 

@@ -45,6 +45,18 @@ it('lets the database hold only one open command per tag', async () => {
   await expect(insertion).rejects.toThrow('commands_one_open_per_tag');
 });
 
+it('releases a tag that is locked by a row which no instance tracks', async () => {
+  const { server, pumpTag, sendCommand, postRequest, createRequest, waitForState } =
+    await startCommandPlant();
+  const first = await waitForState(await sendCommand(pumpTag, true), 'applied');
+  await server.services.database.updateTable('commands').set({ state: 'pending' }).execute();
+
+  await postRequest(createRequest(pumpTag, false)).expect(409);
+
+  await waitForState(first, 'timedOut');
+  await waitForState(await sendCommand(pumpTag, false), 'applied');
+});
+
 it('makes one write for a request that arrives twice at once', async () => {
   const { simulator, pumpTag, createRequest, postRequest, waitForState, listAuditActions } =
     await startCommandPlant();

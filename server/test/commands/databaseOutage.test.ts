@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { startCommandPlant } from './commandPlant.js';
 
@@ -43,4 +44,29 @@ it('reports an outcome during an outage, stores it afterwards and leaves the tag
   await expect.poll(plant.listAuditActions).toEqual(['command.sent', 'command.applied']);
   expect(await plant.getCommand(command)).toMatchObject({ state: 'applied' });
   expect(await plant.sendCommand(plant.setpointTag, 50, 40)).toMatchObject({ state: 'pending' });
+});
+
+it('fails a command whose commit succeeded unanswered, and leaves the tag unlocked', async () => {
+  const plant = await startProxiedPlant();
+  const { database } = plant.server.services;
+  // Holds the first commit open, so that the link can be cut between the request and its answer.
+  await sql`
+    create function delay_commit() returns trigger language plpgsql as 'begin perform pg_sleep(3); return null; end';
+    create constraint trigger delay_commit after insert on commands initially deferred
+      for each row when (new.requested = '40') execute function delay_commit()
+  `.execute(database);
+  const selectDelayedSessions = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'`;
+  const countDelayedSessions = async () => (await selectDelayedSessions.execute(database)).rows.length;
+  const request = plant.createRequest(plant.setpointTag, 40, 30);
+  const response = Promise.resolve(plant.postRequest(request));
+  await expect.poll(countDelayedSessions).toBe(1);
+
+  await plant.setLinkState(false);
+  expect((await response).status).toBe(503);
+  await plant.setLinkState(true);
+
+  await plant.waitForState(request, 'failed');
+  expect(plant.simulator.writes).toEqual([]);
+  expect(await plant.sendCommand(plant.setpointTag, 50, 30)).toMatchObject({ state: 'pending' });
 });

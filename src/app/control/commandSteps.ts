@@ -49,7 +49,8 @@ function describeState(command: Command, context: StepContext): CommandStep {
     return { status: 'failed', title: 'Failed', detail: appendReason('Nothing was changed.'), time };
   }
   if (state === 'timedOut') {
-    const detail = appendReason('The command may still have run. Check the value before you send it again.');
+    const advice = 'The command may still have run. Check the value before you send it again.';
+    const detail = appendReason(command.confirmedLateAt ? '' : advice);
     return { status: 'unknown', title: 'Timed out', detail, time };
   }
   return describeOpenCommand(command, context);

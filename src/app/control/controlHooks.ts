@@ -8,7 +8,7 @@ import { useServices } from '../useServices';
 import { PROGRESS_RETENTION_MS } from './CommandMonitor';
 import { findCurrentProgress, type CommandProgress } from './commandProgress';
 import { listCommandSteps, type CommandStep } from './commandSteps';
-import { formatCommandValueWithUnit, type ControlConditions } from './controlRules';
+import { quoteCommandValue, type ControlConditions } from './controlRules';
 
 export function useCommandProgress(commandId: string | null): CommandProgress | undefined {
   const { store } = useServices().commandMonitor;
@@ -26,7 +26,7 @@ export function useTagProgress(tagId: string): CommandProgress | undefined {
 export function useCommandSteps(tag: Tag, progress: CommandProgress): CommandStep[] {
   return listCommandSteps(progress, {
     deviceName: useDevice(tag.deviceId)?.name ?? 'The device',
-    valueText: formatCommandValueWithUnit(tag, progress.requested),
+    valueText: quoteCommandValue(tag, progress.requested),
     nowMs: useServerTime(1),
   });
 }

@@ -23,6 +23,11 @@ export function listControlActions({ writable, permissions, dataType, options }:
   return options.pulseDurationMs === undefined ? ['start', 'stop'] : [options.pulseAction ?? 'start'];
 }
 
+/** A command bit only repeats the last command, and a pulse rests at false. The feedback says what runs. */
+export function getStateTagId(tag: Tag): string {
+  return (tag.dataType === 'bool' ? tag.options.feedbackTagId : undefined) ?? tag.id;
+}
+
 function describeUnusableReading(reading: LiveValue | null): string | null {
   if (!reading) return 'unknown';
   return reading.quality === 'good' ? null : reading.quality;
@@ -66,6 +71,12 @@ export function formatCommandTitle(tag: Tag, action: ControlAction): string {
 /** Never rounded to the tag's `decimals`: the user must confirm exactly what is written. */
 export function formatCommandValue(tag: Tag, value: TagValue | null): string {
   return typeof value === 'number' ? formatExactNumber(value) : formatTagValue(tag, value);
+}
+
+/** For use inside a sentence: `40 bar`, `“Running”`. */
+export function quoteCommandValue(tag: Tag, value: TagValue): string {
+  const text = formatCommandValueWithUnit(tag, value);
+  return typeof value === 'boolean' ? `“${text}”` : text;
 }
 
 export function formatCommandValueWithUnit(tag: Tag, value: TagValue | null): string {

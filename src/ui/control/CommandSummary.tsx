@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser, useSite } from '../../app';
 import type { CommandProgress } from '../../app/control/commandProgress';
 import { useCommandSteps } from '../../app/control/controlHooks';
-import { formatCommandValueWithUnit } from '../../app/control/controlRules';
+import { quoteCommandValue } from '../../app/control/controlRules';
 import { formatTimeWithZone } from '../../app/formatting';
 import type { Tag } from '../../protocol/generated';
 import { RowGroup, ValueRow } from '../components';
@@ -27,7 +27,7 @@ export function CommandSummary({ tag, progress, onPress }: CommandSummaryProps):
       <ValueRow
         leading={<StepIcon status={step.status} />}
         label={step.title}
-        description={`${sender} requested ${formatCommandValueWithUnit(tag, progress.requested)} at ${time}`}
+        description={`${sender} requested ${quoteCommandValue(tag, progress.requested)} at ${time}`}
         onPress={onPress}
       />
     </RowGroup>

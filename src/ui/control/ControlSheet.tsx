@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useDevice, useSection, useSite } from '../../app';
+import { useDevice, useLiveReading, useSection, useSite } from '../../app';
 import { useCommandProgress, useControlConditions } from '../../app/control/controlHooks';
-import { findDisabledReason, formatCommandTitle } from '../../app/control/controlRules';
+import { findDisabledReason, formatCommandTitle, getStateTagId } from '../../app/control/controlRules';
 import type { ControlFlow, ControlStep } from '../../app/control/useControlFlow';
 import { usePin, type Pin } from '../../app/pin/usePin';
 import type { Tag } from '../../protocol/generated';
@@ -25,9 +25,7 @@ function StepContent({ tag, flow, step, pinState }: StepContentProps): ReactElem
   const conditions = useControlConditions(tag);
   const progress = useCommandProgress(step.name === 'tracking' ? step.commandId : null);
   const disabledReason = findDisabledReason(flow.action, conditions);
-  // A run bit only repeats the last command. Its feedback says whether the machine runs.
-  const isFeedbackShown = tag.dataType === 'bool' && tag.options.feedbackTagId !== undefined;
-  const reading = isFeedbackShown ? conditions.feedbackReading : conditions.reading;
+  const reading = useLiveReading(getStateTagId(tag));
   const current = reading?.quality === 'good' ? reading.value : null;
 
   switch (step.name) {

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: metrics.radius,
     backgroundColor: colors.background,
   },
-  column: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, alignSelf: 'flex-start', alignItems: 'center' },
 });

@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
-import { createSetpointSchema, roundSliderValue } from '../../app/control/setpointRules';
+import { createSetpointSchema } from '../../app/control/setpointRules';
 import { formatExactNumber, parseNumber } from '../../app/formatting';
 import type { Tag } from '../../protocol/generated';
 import { ErrorText, FormTextField, RaisedButton } from '../components';
-import { colors, metrics } from '../theme';
+import { SetpointSlider } from './SetpointSlider';
 import { ValueComparison } from './ValueComparison';
 import { WriteLimits } from './WriteLimits';
 
@@ -28,7 +27,6 @@ export function ValueEntryStep({
   disabledReason,
   onSubmit,
 }: ValueEntryStepProps): ReactElement {
-  const { minWrite, maxWrite } = tag;
   const [errors] = useState(() =>
     refused.notice === undefined ? undefined : { requested: { type: 'server', message: refused.notice } },
   );
@@ -58,22 +56,11 @@ export function ValueEntryStep({
         onSubmitEditing={submit}
       />
       <View>
-        {minWrite !== null && maxWrite !== null && minWrite < maxWrite && (
-          <Slider
-            accessibilityLabel="Adjust the value"
-            minimumValue={minWrite}
-            maximumValue={maxWrite}
-            value={Math.min(maxWrite, Math.max(minWrite, requested ?? current ?? minWrite))}
-            onValueChange={(position) => {
-              const value = roundSliderValue(position, minWrite, maxWrite, tag.options.decimals);
-              setValue('requested', formatExactNumber(value), { shouldValidate: true });
-            }}
-            minimumTrackTintColor={colors.actionFill}
-            maximumTrackTintColor={colors.normalBand}
-            thumbTintColor={colors.actionText}
-            style={styles.slider}
-          />
-        )}
+        <SetpointSlider
+          tag={tag}
+          value={requested ?? current}
+          onChange={(value) => setValue('requested', formatExactNumber(value), { shouldValidate: true })}
+        />
         <WriteLimits tag={tag} />
       </View>
       {disabledReason !== null && <ErrorText message={disabledReason} hasIcon />}
@@ -81,7 +68,3 @@ export function ValueEntryStep({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  slider: { height: metrics.touchTarget },
-});

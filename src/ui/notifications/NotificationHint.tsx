@@ -13,7 +13,7 @@ export function NotificationHint({ style }: { readonly style?: StyleProp<ViewSty
     <Banner
       tone="neutral"
       icon={BellOff}
-      message="Notifications are off, so this phone shows alarms only while the app is open."
+      message="Notifications are off. You may miss alarms."
       action={{
         label: 'Turn on',
         accessibilityLabel: 'Turn on in system settings',

@@ -1,5 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildAlarm, buildDevice, MANAGER_PERMISSIONS, OPERATOR_PERMISSIONS } from '../../fakes/builders';
+import {
+  buildAlarm,
+  buildDevice,
+  buildReading,
+  buildTag,
+  MANAGER_PERMISSIONS,
+  OPERATOR_PERMISSIONS,
+} from '../../fakes/builders';
 import { advanceTime } from '../../support/renderApp';
 import { PUMP, renderControl, SETPOINT } from '../control/renderControl';
 
@@ -85,6 +92,18 @@ test('airplane mode disables the control and says why', async () => {
 
   expect(getButton('Set value')).toBeDisabled();
   expect(screen.getByText('Controls need a live connection to the server.')).toBeOnTheScreen();
+});
+
+test('shows a machine as stopped while its command bit is on and its feedback is off', async () => {
+  const tags = [
+    buildTag({ ...PUMP, options: { feedbackTagId: 'tag-2' } }),
+    buildTag({ id: 'tag-2', name: 'Contactor', dataType: 'bool' }),
+  ];
+  const readings = [buildReading({ value: true }), buildReading({ tagId: 'tag-2', value: false })];
+
+  await renderControl({ data: { tags, readings } });
+
+  expect(screen.getByLabelText('Live value')).toHaveTextContent('Stopped');
 });
 
 test('a pulse tag offers only the action of its button', async () => {

@@ -1,30 +1,8 @@
 import type { ReactElement } from 'react';
-import { useConnection, useDevice, useLiveReading, useTag } from '../../../app';
-import { formatTagValueWithUnit, QUALITY_LABELS } from '../../../app/formatting';
+import { useConnection, useDevice } from '../../../app';
 import type { Tag } from '../../../protocol/generated';
 import { RowGroup, ValueRow } from '../../components';
 import { useRootNavigation } from '../../navigation/routes';
-
-/** The tag whose value confirms this tag's commands. */
-export function FeedbackRow({ tag }: { readonly tag: Tag }): ReactElement | null {
-  const navigation = useRootNavigation();
-  const { isOffline } = useConnection();
-  const feedbackTag = useTag(tag.options.feedbackTagId);
-  const reading = useLiveReading(feedbackTag?.id);
-  if (!feedbackTag) return null;
-  const qualityNote = reading && reading.quality !== 'good' ? ` · ${QUALITY_LABELS[reading.quality]}` : '';
-  return (
-    <RowGroup>
-      <ValueRow
-        label={feedbackTag.name}
-        description={`Feedback${qualityNote}`}
-        value={formatTagValueWithUnit(feedbackTag, reading?.value)}
-        valueColor={reading?.quality === 'good' && !isOffline ? 'text' : 'secondary'}
-        onPress={() => navigation.push('TagDetail', { siteId: tag.siteId, tagId: feedbackTag.id })}
-      />
-    </RowGroup>
-  );
-}
 
 export function SourceRows({ tag }: { readonly tag: Tag }): ReactElement {
   const navigation = useRootNavigation();

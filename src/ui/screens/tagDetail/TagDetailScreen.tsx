@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useDevice, useSection, useTag } from '../../../app';
 import { getOutcome, type CommandProgress } from '../../../app/control/commandProgress';
 import { useTagProgress } from '../../../app/control/controlHooks';
-import { listControlActions } from '../../../app/control/controlRules';
+import { getStateTagId, listControlActions } from '../../../app/control/controlRules';
 import { useControlFlow } from '../../../app/control/useControlFlow';
 import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
 import type { Tag } from '../../../protocol/generated';
@@ -15,8 +15,9 @@ import { ControlButtons } from '../../control/ControlButtons';
 import { ControlSheet } from '../../control/ControlSheet';
 import type { RootScreenProps } from '../../navigation/routes';
 import { WatchlistButton } from '../../tags/WatchlistButton';
+import { FeedbackRows } from './FeedbackRows';
 import { LiveValueTile } from './LiveValueTile';
-import { FeedbackRow, SourceRows } from './SourceRows';
+import { SourceRows } from './SourceRows';
 import { ThresholdSummary } from './ThresholdSummary';
 
 type Navigation = RootScreenProps<'TagDetail'>['navigation'];
@@ -34,9 +35,10 @@ function showOutcomeToast(tag: Tag, progress: CommandProgress): void {
 }
 
 /** A component of its own, so that a reading re-renders the tile and not the screen. */
-function LiveValue({ tagId }: { readonly tagId: string }): ReactElement | null {
-  const display = useTagDisplay(tagId);
-  return display ? <LiveValueTile display={display} /> : null;
+function LiveValue({ tag }: { readonly tag: Tag }): ReactElement | null {
+  const ownDisplay = useTagDisplay(tag.id);
+  const { reading = null, isCurrent = false } = useTagDisplay(getStateTagId(tag)) ?? {};
+  return ownDisplay ? <LiveValueTile display={{ ...ownDisplay, reading, isCurrent }} /> : null;
 }
 
 function TagDetail({
@@ -60,8 +62,8 @@ function TagDetail({
       banner={<OfflineBanner />}
       footer={listControlActions(tag).length > 0 && <ControlButtons tag={tag} onPress={flow.beginAction} />}
     >
-      <LiveValue tagId={tag.id} />
-      <FeedbackRow tag={tag} />
+      <LiveValue tag={tag} />
+      <FeedbackRows tag={tag} />
       {progress && (
         <CommandSummary
           tag={tag}

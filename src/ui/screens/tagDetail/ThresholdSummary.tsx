@@ -45,5 +45,5 @@ export function ThresholdSummary({ tag }: { readonly tag: Tag }): ReactElement {
 
 const styles = StyleSheet.create({
   levels: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.sm + 2 },
-  level: { flexGrow: 1, minWidth: 56, alignItems: 'center' },
+  level: { flexGrow: 1, minWidth: '20%', alignItems: 'center' },
 });

@@ -1,0 +1,41 @@
+import type { ComponentProps, ReactElement } from 'react';
+import type { TagDisplay } from '../../../app/dashboard/tagDisplay';
+import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
+import { formatTagValueWithUnit, QUALITY_LABELS } from '../../../app/formatting';
+import type { Tag } from '../../../protocol/generated';
+import { RowGroup, ValueRow } from '../../components';
+import { useRootNavigation } from '../../navigation/routes';
+
+function describeReading({ tag, reading, isCurrent }: TagDisplay): Partial<ComponentProps<typeof ValueRow>> {
+  return {
+    value: formatTagValueWithUnit(tag, reading?.value),
+    valueColor: isCurrent ? 'text' : 'secondary',
+    hint:
+      reading && reading.quality !== 'good' ? (reading.cause ?? QUALITY_LABELS[reading.quality]) : undefined,
+  };
+}
+
+/** The tag that confirms this tag's commands and, where that supplies the live value, the command bit itself. */
+export function FeedbackRows({ tag }: { readonly tag: Tag }): ReactElement | null {
+  const navigation = useRootNavigation();
+  const own = useTagDisplay(tag.id);
+  const feedback = useTagDisplay(tag.options.feedbackTagId);
+  if (!own || !feedback) return null;
+  return (
+    <RowGroup>
+      <ValueRow
+        {...describeReading(feedback)}
+        label={feedback.tag.name}
+        description="Feedback"
+        onPress={() => navigation.push('TagDetail', { siteId: tag.siteId, tagId: feedback.tag.id })}
+      />
+      {tag.dataType === 'bool' && (
+        // The tag's state labels describe the machine, so the bit is shown as plain On or Off.
+        <ValueRow
+          {...describeReading({ ...own, tag: { ...tag, kind: 'measure', options: {} } })}
+          label="Command bit"
+        />
+      )}
+    </RowGroup>
+  );
+}
