@@ -29,5 +29,6 @@ export default defineConfig({
     { name: 'app', testIgnore: ['interop/**', 'screenshots/**', 'bench/**'] },
     { name: 'interop', testDir: 'interop' },
     { name: 'screenshots', testDir: 'screenshots' },
+    { name: 'bench', testDir: 'bench', timeout: 600_000, workers: 1 },
   ],
 });
