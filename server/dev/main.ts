@@ -108,5 +108,6 @@ await runCommand(async () => {
   process.send?.({ serverAddress });
   await Promise.race([waitForStopSignal(), once(process, 'disconnect')]);
   await server.stop();
+  await plant.stop();
   process.exit(0);
 });

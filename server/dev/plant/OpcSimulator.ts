@@ -22,6 +22,9 @@ import {
   type VariantOptions,
 } from 'node-opcua';
 
+// On Node 20 the library warns, as it loads, about an RSA padding that only obsolete policies use.
+setLogLevel(LogLevel.Error);
+
 export const SIMULATOR_NAMESPACE = 'urn:gaugehouse:simulator';
 const APPLICATION_URI = 'urn:gaugehouse:simulator:server';
 
@@ -77,7 +80,6 @@ export class OpcSimulator {
   }
 
   async start(): Promise<void> {
-    setLogLevel(LogLevel.Error);
     const server = new OPCUAServer({
       host: '127.0.0.1',
       hostname: '127.0.0.1',

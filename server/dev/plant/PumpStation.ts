@@ -11,6 +11,12 @@ export class PumpStation {
     return this.state[signal];
   }
 
+  /** To a sensor's resolution. */
+  getRoundedValue(signal: Signal): TagValue {
+    const value = this.state[signal];
+    return typeof value === 'number' ? Number(value.toFixed(2)) : value;
+  }
+
   /** As a device does when it is written to. Ends a hold on the signal. */
   writeValue(signal: Signal, value: TagValue): void {
     const expectedType = typeof INITIAL_STATE[signal];

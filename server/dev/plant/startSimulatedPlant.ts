@@ -1,13 +1,22 @@
 import { startAnalyserPanel } from './analyserPanel.js';
+import { startDosingSkid } from './dosingSkid.js';
 import { startPumpPlc } from './pumpPlc.js';
 import { PumpStation } from './PumpStation.js';
 import type { DeviceStarter, SimulatedDevice } from './SimulatedDevice.js';
 import type { StationState } from './stationPhysics.js';
+import { startVentilationGateway } from './ventilationGateway.js';
+import { startVibrationSensors } from './vibrationSensors.js';
 
 const STEP_INTERVAL_MS = 250;
 
 /** A device's port follows from its index, so append new ones. */
-const DEVICE_STARTERS: readonly DeviceStarter[] = [startPumpPlc, startAnalyserPanel];
+const DEVICE_STARTERS: readonly DeviceStarter[] = [
+  startPumpPlc,
+  startAnalyserPanel,
+  startVibrationSensors,
+  startDosingSkid,
+  startVentilationGateway,
+];
 
 export interface SimulatedPlantOptions {
   /** The spare device's port; the other devices take the ports after it. By default all take free ports. */

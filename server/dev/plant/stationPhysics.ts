@@ -2,6 +2,7 @@ const SECONDS_PER_HOUR = 3600;
 const SECONDS_PER_DAY = 86_400;
 const NOMINAL_SETPOINT = 35;
 const STATIC_PRESSURE = 1.2;
+const HYPOCHLORITE_GRAMS_PER_LITRE = 125;
 
 /** The station with P-101 running. Levels are in %, pressure in bar, flow in m³/h and temperatures in °C. */
 export const INITIAL_STATE = {
@@ -21,6 +22,13 @@ export const INITIAL_STATE = {
   chlorineResidual: 0.82,
   turbidity: 0.21,
   hypochloriteLevel: 58,
+  p101Vibration: 2.8,
+  p102Vibration: 0.1,
+  dosingRunCommand: true,
+  doseSetpoint: 1.05,
+  dosingFlow: 3.46,
+  fanRunCommand: true,
+  hallTemperature: 22,
 };
 
 export type StationState = Readonly<typeof INITIAL_STATE>;
@@ -47,6 +55,9 @@ export function advanceStation(state: StationState, timeMs: number, elapsedSecon
   const flow = state.valveOpen ? 412 * speed * pumpEffect * (1 + 0.1 * demand + 0.02 * ripple) : 0;
   const getBearingTarget = (isRunning: boolean): number =>
     (isRunning ? 24 + 38 * speed ** 2 * (state.valveOpen ? 1 : 2) : 24) + 2 * demand;
+  const getVibrationTarget = (isRunning: boolean): number =>
+    isRunning ? 2.8 * speed ** 2 * (state.valveOpen ? 1 : 2) + 0.2 * ripple : 0.1;
+  const dose = state.dosingRunCommand ? state.doseSetpoint : 0;
   const hypochloriteUse = (state.outletFlow / 800) * (elapsedSeconds / SECONDS_PER_HOUR);
 
   return {
@@ -64,8 +75,20 @@ export function advanceStation(state: StationState, timeMs: number, elapsedSecon
     ),
     p101BearingTemperature: applyLag(state.p101BearingTemperature, getBearingTarget(state.p101Running), 90),
     p102BearingTemperature: applyLag(state.p102BearingTemperature, getBearingTarget(state.p102Running), 90),
-    chlorineResidual: applyLag(state.chlorineResidual, 1.05 - state.outletFlow / 1800 + 0.05 * ripple, 8),
+    chlorineResidual: applyLag(
+      state.chlorineResidual,
+      Math.max(0, dose - state.outletFlow / 1800 + 0.05 * ripple),
+      8,
+    ),
     turbidity: applyLag(state.turbidity, 0.1 + state.outletFlow / 3700 + 0.05 * demand + 0.02 * ripple, 8),
+    p101Vibration: applyLag(state.p101Vibration, getVibrationTarget(state.p101Running), 2),
+    p102Vibration: applyLag(state.p102Vibration, getVibrationTarget(state.p102Running), 2),
+    dosingFlow: applyLag(state.dosingFlow, (dose * state.outletFlow) / HYPOCHLORITE_GRAMS_PER_LITRE, 2),
+    hallTemperature: applyLag(
+      state.hallTemperature,
+      18 + (state.fanRunCommand ? 4 : 19) * pumpEffect + 3 * demand,
+      180,
+    ),
     // A delivery refills the tank a little after its low alarm.
     hypochloriteLevel: state.hypochloriteLevel < 17 ? 95 : state.hypochloriteLevel - hypochloriteUse,
   };

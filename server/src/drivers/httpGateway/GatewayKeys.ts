@@ -1,5 +1,4 @@
-import type { Actor } from '../../access/permissions.js';
-import { writeAuditEntry } from '../../audit/writeAuditEntries.js';
+import { type NewAuditEntry, writeAuditEntry } from '../../audit/writeAuditEntries.js';
 import { generateToken, hashToken } from '../../auth/tokens.js';
 import type { Database } from '../../database/database.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -49,7 +48,7 @@ export class GatewayKeys {
   }
 
   /** Replaces the device's previous key, if any. */
-  issueKey(actor: Actor, device: CatalogDevice): Promise<IssuedGatewayKey> {
+  issueKey(actor: NewAuditEntry['actor'], device: CatalogDevice): Promise<IssuedGatewayKey> {
     const { database, clock } = this.dependencies;
     return this.changeQueue.runTask(async () => {
       const key = generateToken();
@@ -69,7 +68,7 @@ export class GatewayKeys {
     });
   }
 
-  revokeKey(actor: Actor, device: CatalogDevice): Promise<void> {
+  revokeKey(actor: NewAuditEntry['actor'], device: CatalogDevice): Promise<void> {
     return this.changeQueue.runTask(async () => {
       if (!this.keysByDeviceId.has(device.id)) return;
       await this.dependencies.database.transaction().execute(async (transaction) => {

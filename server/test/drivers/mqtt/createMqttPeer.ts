@@ -4,13 +4,16 @@ import type { TagValue } from '../../../src/telemetry/readingSchemas.js';
 import { TcpProxy } from '../../support/TcpProxy.js';
 import { type ContractPeer, INITIAL_PEER_VALUES } from '../contract/ContractPeer.js';
 
-/** A JSON device on a running `broker`. Freezing stalls the server's link to the broker. */
-export async function createMqttPeer(broker: {
-  port: number;
-  start(): Promise<unknown>;
-  stop(): Promise<unknown>;
-}): Promise<ContractPeer> {
-  const proxy = await new TcpProxy({ host: '127.0.0.1', port: broker.port }).start();
+/** A JSON device on a running `broker`. Freezing stalls the server's link, which goes to `serverSidePort`. */
+export async function createMqttPeer(
+  broker: {
+    port: number;
+    start(): Promise<unknown>;
+    stop(): Promise<unknown>;
+  },
+  serverSidePort = broker.port,
+): Promise<ContractPeer> {
+  const proxy = await new TcpProxy({ host: '127.0.0.1', port: serverSidePort }).start();
   const values: Record<string, TagValue | string> = { ...INITIAL_PEER_VALUES, invalid: 'n/a' };
 
   async function connectDevice() {

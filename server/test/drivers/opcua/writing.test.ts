@@ -1,0 +1,71 @@
+import { StatusCodes } from 'node-opcua';
+import { expect, it } from 'vitest';
+import { writeTag } from '../../support/deviceActions.js';
+import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
+import { startOpcPlant } from './startOpcPlant.js';
+
+it.each(['Float', 'Int16', 'Double'] as const)(
+  'writes 40 to a %s node in that data type',
+  async (dataType) => {
+    const { server, simulator, tag } = await startOpcPlant({ dataType, value: 0 });
+
+    const outcome = await writeTag(server, tag, 40);
+
+    expect(outcome).toEqual({ status: 'accepted' });
+    expect(simulator.writes).toMatchObject([{ dataType, value: 40 }]);
+  },
+);
+
+it('writes and reads back a negative Int64', async () => {
+  const { server, simulator, tag } = await startOpcPlant({ dataType: 'Int64', value: [0, 0] });
+
+  await writeTag(server, tag, -12);
+
+  await waitForValue(server, tag, -12);
+  expect(simulator.writes).toMatchObject([{ dataType: 'Int64', value: [0xffff_ffff, 0xffff_fff4] }]);
+});
+
+it('refuses a fraction for an integer node, and writes nothing', async () => {
+  const { server, simulator, tag } = await startOpcPlant({ dataType: 'Int16', value: 0 });
+
+  const outcome = await writeTag(server, tag, 12.7);
+
+  expect(outcome).toMatchObject({ status: 'refused', cause: expect.stringContaining('steps of 1') });
+  expect(simulator.writes).toEqual([]);
+});
+
+it.each([
+  ['BadOutOfRange', 'refused', 'The OPC UA server refused the value as out of range.'],
+  ['BadTimeout', 'unknown', 'The OPC UA server reports “bad timeout”.'],
+] as const)('reports the status %s as %s', async (statusName, status, cause) => {
+  const { server, simulator, tag } = await startOpcPlant({ dataType: 'Double', value: 0 });
+  simulator.handleWrite = () => ({ isApplied: false, status: StatusCodes[statusName] });
+
+  expect(await writeTag(server, tag, 40)).toEqual({ status, cause });
+});
+
+it('reports a read-only node as refused', async () => {
+  const { server, tag } = await startOpcPlant({ dataType: 'Double', value: 0, isReadOnly: true });
+
+  expect(await writeTag(server, tag, 40)).toEqual({
+    status: 'refused',
+    cause: 'The OPC UA server doesn’t allow this node to be written.',
+  });
+});
+
+it('does not repeat a write on a new session when the server has dropped the old one', async () => {
+  const { server, simulator, device, tag } = await startOpcPlant({ dataType: 'Double', value: 0 });
+  simulator.beforeRequest = (requestType) => {
+    if (requestType !== 'WriteRequest') return;
+    simulator.beforeRequest = () => undefined;
+    simulator.closeSessions();
+  };
+
+  const outcome = await writeTag(server, tag, 40);
+  await waitForDeviceState(server, device, 'offline');
+  await waitForDeviceState(server, device, 'online');
+  await writeTag(server, tag, 41);
+
+  expect(outcome.status).not.toBe('accepted');
+  expect(simulator.writes).toMatchObject([{ value: 41 }]);
+});
