@@ -3,7 +3,7 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 /** The tree of a 10,000-tag site is several megabytes. */
 export const SITE_TREE_TIMEOUT_MS = 30_000;
 
-/** The server waits for the device: an MQTT test read, for one, waits 10 s for a message. */
+/** The server waits for the device: an MQTT test read, for one, waits for a message. */
 export const DEVICE_REQUEST_TIMEOUT_MS = 30_000;
 
 /** A tag list can be 10 MB. */

@@ -1,6 +1,5 @@
 import { type Principal, resolvePermissions } from '../access/permissions.js';
 import type { DriverDevice, Endpoint } from '../drivers/driver.js';
-import { resolveHost } from '../drivers/network/resolveHost.js';
 import { driverRegistry } from '../drivers/registry.js';
 import { ApiError } from '../http/ApiError.js';
 import { getOrCreate } from '../runtime/collections.js';
@@ -43,8 +42,9 @@ function hasSameTarget(candidate: DriverDevice, device: CatalogDevice, secretKey
 }
 
 /** A host that does not resolve today can still be saved, and is compared by name. */
-function resolveHostOrKeepName({ settings }: Services, hostName: string): Promise<string> {
-  return resolveHost(hostName, settings.DEVICE_NETWORK_ALLOWLIST).catch(() => hostName);
+async function resolveHostOrKeepName({ supervisor }: Services, device: DriverDevice, hostName: string): Promise<string> {
+  const endpoint = await supervisor.resolveEndpoint(device).catch(() => undefined);
+  return endpoint?.address ?? hostName;
 }
 
 /** Refuses an endpoint of a section that the user cannot configure, so that its PLC cannot be added again. */
@@ -67,7 +67,7 @@ export async function assertEndpointAvailable(
   const lookupsByHostName = new Map<string, Promise<string>>();
   const lookUpHost = (device: DriverDevice): Promise<string> => {
     const hostName = parseEndpoint(device)?.host.toLowerCase() ?? '';
-    return getOrCreate(lookupsByHostName, hostName, () => resolveHostOrKeepName(services, hostName));
+    return getOrCreate(lookupsByHostName, hostName, () => resolveHostOrKeepName(services, device, hostName));
   };
   const [candidateHost, ...protectedHosts] = await Promise.all([
     lookUpHost(candidate),

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { TAG_IMPORT_TIMEOUT_MS } from '../../config/timeouts';
-import { getErrorMessage } from '../../protocol/apiErrors';
+import { ApiNetworkError, getErrorMessage } from '../../protocol/apiErrors';
 import type { ApiClient } from '../../protocol/createApiClient';
 import { importTags, type TagImport, type TagListField } from '../../protocol/generated';
 import { useServices } from '../useServices';
@@ -25,6 +25,7 @@ export interface TagImportFlow {
   /** Why there is no preview. */
   readonly failure: string | undefined;
   readonly chooseFile: () => void;
+  /** Set when the preview failed for a reason other than the file. */
   readonly checkAgain: (() => void) | undefined;
   readonly setColumnFields: (fields: ColumnFields) => void;
   readonly startImport: () => void;
@@ -86,7 +87,7 @@ export function useTagImport(deviceId: string, onImported: (result: TagImport) =
     isChecking: check.isPending,
     failure: check.error ? getErrorMessage(check.error) : fileProblem,
     chooseFile: () => void pickFile().catch(() => rejectFile('The phone couldn’t open that file.')),
-    checkAgain: upload && (() => checkUpload(upload)),
+    checkAgain: upload && check.error instanceof ApiNetworkError ? () => checkUpload(upload) : undefined,
     setColumnFields: (columnFields) => upload && checkUpload({ ...upload, columnFields }),
     startImport: () => upload && commit.mutate(upload),
     isImporting: commit.isPending,
