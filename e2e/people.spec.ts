@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import type { TestServer } from '../server/test/support/TestServer.js';
 import { expect, test } from './support/fixtures.js';
 import { openSite, openTab, signIn } from './support/navigation.js';
-import { openSiteMenuItem, readLatestMail, toggleRole } from './support/peopleSteps.js';
+import { openSiteMenuItem, readLatestMail, resetApp, toggleRole } from './support/peopleSteps.js';
 
 async function arrangeSite(server: TestServer) {
   const { site } = await server.createPlant();
@@ -16,13 +15,6 @@ async function arrangeSite(server: TestServer) {
       .send({ email, grants: [{ sectionId: null, role: 'operator' }] })
       .expect(201);
   return { site, manager, operator, inviteUser };
-}
-
-/** Continues as on another phone. */
-async function resetApp(page: Page) {
-  await page.goto('/health');
-  await page.evaluate(() => localStorage.clear());
-  await page.goto('/');
 }
 
 test('acceptance check 10: an operator with a grant on one section sees no other section', async ({

@@ -17,12 +17,23 @@ export async function toggleRole(page: Page, scopeName: string, role: 'Operator'
   await page.getByRole('button', { name: 'Done' }).click();
 }
 
+/** Continues as on another phone. */
+export async function resetApp(page: Page) {
+  await page.goto('/health');
+  await page.evaluate(() => localStorage.clear());
+  await page.goto('/');
+}
+
+export function findMailCode(mailText: string) {
+  return /code: (\S+)/.exec(mailText)?.[1] ?? '';
+}
+
 /** The code of the newest email, and the preview's equivalent of its link. */
 export async function readLatestMail(server: TestServer) {
   await expect.poll(() => server.sentMail.length).toBeGreaterThan(0);
   const text = server.sentMail.at(-1)?.text ?? '';
   return {
-    code: /code: (\S+)/.exec(text)?.[1] ?? '',
+    code: findMailCode(text),
     linkPath: `/#${/gaugehouse:\/\/(\S+)/.exec(text)?.[1]}`,
   };
 }

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import cors from 'cors';
-import { MailDev } from 'maildev';
 import { runCommand, waitForStopSignal } from '../src/cli/runCommand.js';
 import { createDatabase, createPool } from '../src/database/database.js';
 import { migrateDatabase } from '../src/database/migrations.js';
@@ -20,6 +19,7 @@ import { type SimulatedPlant, startSimulatedPlant } from './plant/startSimulated
 import { getDevelopmentDatabaseUrl } from './postgres.js';
 import { prepareDatabase } from './prepareDatabase.js';
 import { createSimulationRouter } from './simulationRoutes.js';
+import { startMailCatcher } from './startMailCatcher.js';
 
 const LOOPBACK = '127.0.0.1';
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -79,13 +79,7 @@ await runCommand(async () => {
   await migrateDatabase(settings.DATABASE_URL, logger);
   const plant = await startSimulatedPlant({ firstPort: settings.PORT + PORT_OFFSETS.plant });
   await seedOnce(settings.DATABASE_URL, plant, logger);
-  await new MailDev({
-    ip: LOOPBACK,
-    webIp: LOOPBACK,
-    smtp: settings.PORT + PORT_OFFSETS.smtp,
-    web: inboxPort,
-    silent: true,
-  }).start();
+  const mailCatcher = await startMailCatcher(settings.PORT + PORT_OFFSETS.smtp, inboxPort);
 
   const server = await startServer({
     settings,
@@ -108,6 +102,7 @@ await runCommand(async () => {
   process.send?.({ serverAddress });
   await Promise.race([waitForStopSignal(), once(process, 'disconnect')]);
   await server.stop();
+  await mailCatcher.stop();
   await plant.stop();
   process.exit(0);
 });

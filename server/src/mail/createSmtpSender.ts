@@ -6,7 +6,10 @@ import type { MailSender } from './MailSender.js';
 const SMTP_TIMEOUT_MS = 8000;
 
 /** Undefined if the settings name no SMTP server. */
-export function createSmtpSender({ SMTP_URL, MAIL_FROM }: Settings): MailSender | undefined {
+export function createSmtpSender({
+  SMTP_URL,
+  MAIL_FROM,
+}: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): MailSender | undefined {
   if (!SMTP_URL) return undefined;
   const transport = createTransport({
     url: SMTP_URL,

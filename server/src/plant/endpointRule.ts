@@ -42,7 +42,11 @@ function hasSameTarget(candidate: DriverDevice, device: CatalogDevice, secretKey
 }
 
 /** A host that does not resolve today can still be saved, and is compared by name. */
-async function resolveHostOrKeepName({ supervisor }: Services, device: DriverDevice, hostName: string): Promise<string> {
+async function resolveHostOrKeepName(
+  { supervisor }: Services,
+  device: DriverDevice,
+  hostName: string,
+): Promise<string> {
   const endpoint = await supervisor.resolveEndpoint(device).catch(() => undefined);
   return endpoint?.address ?? hostName;
 }
