@@ -16,6 +16,11 @@ const TIME_STEPS_MINUTES = [1, 2, 5, 10, 15, 30, 60, 120, 180, 360, 720].concat(
 /** From this step on, labels name the year. */
 const YEAR_LABEL_STEP_MINUTES = 180 * DAY_MINUTES;
 
+/** A smaller span is rounding noise, and cannot be divided into ticks. */
+const MIN_RELATIVE_SPAN = 1e-12;
+/** A float that is decoded in the wrong byte order can have 38 digits. */
+const MAX_PLAIN_VALUE = 1e12;
+
 export interface Tick {
   readonly value: number;
   readonly label: string;
@@ -33,7 +38,8 @@ function createRoundScale(min: number, max: number, tickCount: number): ScaleLin
 /** The tightest domain with round ends that holds every value. A constant value lies in its middle. */
 export function createValueAxis(values: readonly number[], maxTickCount: number): ValueAxis {
   const [lowest, highest] = values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 1];
-  const margin = lowest === highest ? Math.abs(lowest) / 10 || 1 : 0;
+  const isConstant = highest - lowest <= Math.max(Math.abs(highest), 1) * MIN_RELATIVE_SPAN;
+  const margin = isConstant ? Math.max(Math.abs(highest) / 10, lowest === 0 ? 1 : MIN_RELATIVE_SPAN) : 0;
   const [min, max] = [lowest - margin, highest + margin];
   // d3 takes the count as a hint, and can return twice as many ticks.
   let tickCount = maxTickCount;
@@ -45,7 +51,10 @@ export function createValueAxis(values: readonly number[], maxTickCount: number)
   const step = (tickValues[1] ?? domainMax) - (tickValues[0] ?? domainMin);
   // The factor absorbs the rounding error of `step`, which is 1, 2 or 5 times a power of ten.
   const decimals = Math.max(0, -Math.floor(Math.log10(step * 1.01)));
-  const ticks = tickValues.map((value) => ({ value, label: formatNumber(value, decimals) }));
+  const ticks = tickValues.map((value) => ({
+    value,
+    label: Math.abs(value) < MAX_PLAIN_VALUE ? formatNumber(value, decimals) : value.toExponential(1),
+  }));
   return { domain: [domainMin, domainMax], ticks };
 }
 

@@ -32,7 +32,9 @@ export function createSeriesPaths(
 ): SeriesPaths {
   const vertices = isStepped ? convertToSteps(points) : points;
   const getX = (point: TrendPoint): number => scaleTime(getMidpointMs(point));
-  const getY = (point: TrendPoint): number => scaleValue(point.value ?? 0);
+  // A span that overflows a double scales to NaN, which the native path parser rejects.
+  const scaleToY = (value: number | null): number => scaleValue(value ?? 0) || 0;
+  const getY = (point: TrendPoint): number => scaleToY(point.value);
   const hasValue = (point: TrendPoint): boolean => point.value !== null;
   const lineShape = line(getX, getY).defined(hasValue).digits(PATH_DIGITS);
   const areaShape = area(getX, baselineY, getY).defined(hasValue).digits(PATH_DIGITS);
@@ -41,6 +43,6 @@ export function createSeriesPaths(
     areaShape.curve(curveStepAfter);
   }
   const fillPath = areaShape(vertices) ?? '';
-  areaShape.y0((point) => scaleValue(point.min ?? 0)).y1((point) => scaleValue(point.max ?? 0));
+  areaShape.y0((point) => scaleToY(point.min)).y1((point) => scaleToY(point.max));
   return { linePath: lineShape(vertices) ?? '', bandPath: areaShape(vertices) ?? '', fillPath };
 }
