@@ -56,6 +56,8 @@ export class BrokerClient {
       reconnectPeriod: 0,
       resubscribe: false,
       queueQoSZero: false,
+      // The default logger costs several calls per message even while it is disabled.
+      log: () => undefined,
     });
     this.client.on('error', (error) => this.abortConnection(describeBrokerError(error)));
     this.client.on('close', () => this.abortConnection(BROKER_CLOSED));

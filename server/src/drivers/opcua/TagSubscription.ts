@@ -1,4 +1,4 @@
-import { AttributeIds, type ClientSubscription, TimestampsToReturn } from 'node-opcua-client';
+import { AttributeIds, type ClientSubscription, DataChangeNotification, type DataValue, type NotificationMessage, TimestampsToReturn } from 'node-opcua-client';
 import type { Clock } from '../../runtime/clock.js';
 import { splitIntoChunks } from '../../runtime/collections.js';
 import type { DriverReading } from '../../telemetry/reading.js';
@@ -29,6 +29,9 @@ interface TagSubscriptionOptions {
 /** One OPC UA subscription, for one list of tags. */
 export class TagSubscription {
   private readonly unchangedValues = new UnchangedValues();
+  private readonly decodersByHandle = new Map<number, (dataValue: DataValue) => DriverReading>();
+  /** An item's first value can arrive before the response that creates the item has been handled. */
+  private readonly earlyValuesByHandle = new Map<number, DataValue>();
   private readonly failedTags: DriverTag[] = [];
   private lastMessageTimeMs = performance.now();
   private isActive = true;
@@ -50,8 +53,8 @@ export class TagSubscription {
       }),
     );
     const tagSubscription = new TagSubscription(options, subscription);
-    // The library emits a message's changes after this event, and they must come before its confirmations.
-    subscription.on('raw_notification', () => setImmediate(() => tagSubscription.confirmUnchangedValues()));
+    // The library's own `changed` events are deferred, and can be lost or reordered while an item is created.
+    subscription.on('raw_notification', (message) => tagSubscription.handleNotification(message));
     return tagSubscription;
   }
 
@@ -94,11 +97,17 @@ export class TagSubscription {
     );
     for (const [index, { tag }] of items.entries()) {
       const monitoredItem = group.monitoredItems[index];
-      const decodeDataValue = createDataValueDecoder(tag);
-      if (monitoredItem?.statusCode.isBad())
-        this.markTagFailed(tag, describeStatus(monitoredItem.statusCode));
-      else monitoredItem?.on('changed', (dataValue) => this.reportReading(decodeDataValue(dataValue)));
+      if (monitoredItem?.statusCode.isBad()) this.markTagFailed(tag, describeStatus(monitoredItem.statusCode));
+      else if (monitoredItem) this.registerItem(monitoredItem.monitoringParameters.clientHandle, tag);
     }
+  }
+
+  private registerItem(clientHandle: number, tag: DriverTag): void {
+    const decodeDataValue = createDataValueDecoder(tag);
+    this.decodersByHandle.set(clientHandle, decodeDataValue);
+    const earlyValue = this.earlyValuesByHandle.get(clientHandle);
+    this.earlyValuesByHandle.delete(clientHandle);
+    if (earlyValue) this.reportReading(decodeDataValue(earlyValue));
   }
 
   /** A structure is never monitored: the library would load the server's whole type system to decode it. */
@@ -130,10 +139,18 @@ export class TagSubscription {
     this.options.batcher.addReading(reading);
   }
 
-  private confirmUnchangedValues(): void {
+  /** A keep-alive is a message without changes. */
+  private handleNotification({ notificationData }: NotificationMessage): void {
     this.lastMessageTimeMs = performance.now();
-    const { session, batcher, clock } = this.options;
-    if (this.isActive && session.isOpen())
-      batcher.addReadings(this.unchangedValues.confirmReadings(clock.getTimeMs()));
+    for (const notification of notificationData ?? []) {
+      if (!(notification instanceof DataChangeNotification)) continue;
+      for (const { clientHandle, value } of notification.monitoredItems ?? []) {
+        const decodeDataValue = this.decodersByHandle.get(clientHandle);
+        if (decodeDataValue) this.reportReading(decodeDataValue(value));
+        else this.earlyValuesByHandle.set(clientHandle, value);
+      }
+    }
+    const { batcher, clock } = this.options;
+    if (this.isActive) batcher.addReadings(this.unchangedValues.confirmReadings(clock.getTimeMs()));
   }
 }

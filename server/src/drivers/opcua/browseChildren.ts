@@ -2,7 +2,6 @@ import {
   BrowseDirection,
   type BrowseResult,
   DataType,
-  NodeClass,
   NodeClassMask,
   ObjectIds,
   type ReferenceDescription,
@@ -26,7 +25,7 @@ async function listReferences(session: OpcSession, nodeId: string): Promise<Refe
       referenceTypeId: ReferenceTypeIds.HierarchicalReferences,
       includeSubtypes: true,
       nodeClassMask: NodeClassMask.Object | NodeClassMask.Variable,
-      resultMask: ResultMask.NodeClass | ResultMask.BrowseName | ResultMask.DisplayName,
+      resultMask: ResultMask.BrowseName | ResultMask.DisplayName,
     }),
   );
   if (page.statusCode.isBad()) throw new DeviceError(describeStatus(page.statusCode));
@@ -58,8 +57,7 @@ export async function browseChildren(
     const node = addressSpace.findNode(reference.nodeId.toString());
     return node ? [{ ...node, reference }] : [];
   });
-  const variables = children.filter(({ reference }) => reference.nodeClass === NodeClass.Variable);
-  const typesByNodeId = await addressSpace.readNodeTypes(variables.map(({ nodeId }) => nodeId));
+  const typesByNodeId = await addressSpace.readNodeTypes(children.map(({ nodeId }) => nodeId));
 
   // A node appears once for each reference to it.
   const nodesByAddress = new Map<string, BrowsedNode>();

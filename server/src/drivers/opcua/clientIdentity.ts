@@ -1,3 +1,4 @@
+import type { webcrypto } from 'node:crypto';
 import { hostname } from 'node:os';
 import { crypto_utils as opcCrypto, type OPCUAClientOptions } from 'node-opcua-client';
 import { decryptText, encryptText } from '../../runtime/encryption.js';
@@ -19,7 +20,7 @@ interface StoredIdentity {
 }
 
 async function generateIdentity({ secretKey, clock }: Dependencies): Promise<StoredIdentity> {
-  const privateKey = await opcCrypto.generatePrivateKey(KEY_BIT_COUNT);
+  const privateKey = (await opcCrypto.generatePrivateKey(KEY_BIT_COUNT)) as webcrypto.CryptoKey;
   const { cert } = await opcCrypto.createSelfSignedCertificate({
     privateKey,
     subject: `/CN=${APPLICATION_NAME}/O=${APPLICATION_NAME}`,
