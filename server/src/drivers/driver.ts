@@ -3,6 +3,7 @@ import type { FieldErrors } from '../http/ApiError.js';
 import type { PlantCatalog } from '../plant/PlantCatalog.js';
 import type { Clock } from '../runtime/clock.js';
 import type { Logger } from '../runtime/logger.js';
+import type { Settings } from '../settings.js';
 import type { DriverReading } from '../telemetry/reading.js';
 import type { DataType, TagValue } from '../telemetry/readingSchemas.js';
 import type { DeviceCredentials, DeviceOptions, DriverName, TagOptions } from './driverOptions.js';
@@ -111,7 +112,7 @@ export interface DriverDefinition {
   parseEndpoint(device: DriverDevice): Endpoint | undefined;
   /** A sentence for the user if the tag's raw type cannot hold `value` within 0.5 %. */
   findWriteProblem(tag: DriverTag, value: TagValue): string | undefined;
-  isEncrypted(device: DriverDevice): boolean;
+  isEncrypted(device: DriverDevice, settings: Pick<Settings, 'TLS_CERT_FILE' | 'TRUST_PROXY'>): boolean;
   /** Called once, for the first device of this protocol. */
   createDriver(context: DriverContext): Promise<Driver>;
 }

@@ -22,6 +22,8 @@ function createHandler(route: Route, services: Services): RequestHandler {
       route.authentication === 'session'
         ? await services.sessions.requireActor(getBearerToken(request))
         : undefined;
+    // The handler checks the key again, since it can be revoked while the body arrives.
+    if (route.authentication === 'deviceKey') services.gatewayKeys.requireDevice(getBearerToken(request));
     await readBody(request, response);
 
     const params = route.params?.safeParse(request.params);

@@ -65,7 +65,7 @@ export function describeDevice(services: Services, principal: Principal, device:
     address: device.address,
     options: device.options,
     hasCredentials: device.encryptedCredentials !== null,
-    isEncrypted: driverRegistry[device.driver].isEncrypted(device),
+    isEncrypted: driverRegistry[device.driver].isEncrypted(device, services.settings),
     tagCount: device.tags.length,
     version: device.version,
     permissions: resolvePermissions(principal, device),

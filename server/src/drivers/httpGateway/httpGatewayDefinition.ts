@@ -11,7 +11,7 @@ export const httpGatewayDefinition: DriverDefinition = {
       : {},
   parseEndpoint: () => undefined,
   findWriteProblem: (tag, value) => encodeValue(value, tag.options, 'float64').problem,
-  // The gateway uses the same address as the phones, and the app talks HTTPS only.
-  isEncrypted: () => true,
+  // The gateway calls this server, which serves HTTPS itself or stands behind a proxy that does.
+  isEncrypted: (_device, settings) => Boolean(settings.TLS_CERT_FILE ?? settings.TRUST_PROXY),
   createDriver: ({ gatewayHub }) => Promise.resolve(gatewayHub),
 };

@@ -1,4 +1,11 @@
-import { AttributeIds, type ClientSubscription, DataChangeNotification, type DataValue, type NotificationMessage, TimestampsToReturn } from 'node-opcua-client';
+import {
+  AttributeIds,
+  type ClientSubscription,
+  DataChangeNotification,
+  type DataValue,
+  type NotificationMessage,
+  TimestampsToReturn,
+} from 'node-opcua-client';
 import type { Clock } from '../../runtime/clock.js';
 import { splitIntoChunks } from '../../runtime/collections.js';
 import type { DriverReading } from '../../telemetry/reading.js';
@@ -97,7 +104,8 @@ export class TagSubscription {
     );
     for (const [index, { tag }] of items.entries()) {
       const monitoredItem = group.monitoredItems[index];
-      if (monitoredItem?.statusCode.isBad()) this.markTagFailed(tag, describeStatus(monitoredItem.statusCode));
+      if (monitoredItem?.statusCode.isBad())
+        this.markTagFailed(tag, describeStatus(monitoredItem.statusCode));
       else if (monitoredItem) this.registerItem(monitoredItem.monitoringParameters.clientHandle, tag);
     }
   }

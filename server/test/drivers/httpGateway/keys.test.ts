@@ -111,3 +111,24 @@ it('issues no key for a device of another protocol', async () => {
 
   expect(response.status).toBe(409);
 });
+
+it('checks the key before it parses the body', async () => {
+  const server = await startTestServer();
+
+  const response = await server.api.post('/gateway/readings').send({ readings: 'invalid' });
+
+  expect(response.status).toBe(401);
+});
+
+it.each([
+  [{}, false],
+  [{ TRUST_PROXY: '1' }, true],
+])('with the settings %j, reports the link’s encryption as %j', async (environment, isEncrypted) => {
+  const server = await startTestServer({ environment });
+  const { site, device } = await server.createPlant();
+  const operator = await server.createUserWithRole('operator', site);
+
+  const response = await operator.api.get(`/devices/${device.id}`);
+
+  expect(response.body).toMatchObject({ isEncrypted });
+});

@@ -13,7 +13,7 @@ it.each([
   ['mqtts://broker.example:443/', 443, true],
 ])('reads %s as port %d', (address, port, isEncrypted) => {
   expect(mqttDefinition.parseEndpoint({ ...device, address })).toEqual({ host: 'broker.example', port });
-  expect(mqttDefinition.isEncrypted({ ...device, address })).toBe(isEncrypted);
+  expect(mqttDefinition.isEncrypted({ ...device, address }, {})).toBe(isEncrypted);
 });
 
 it.each([

@@ -43,8 +43,10 @@ export class PathTree<Target> {
 
   private getChild(step: PathStep): PathTree<Target> {
     const createChild = (): PathTree<Target> => new PathTree();
-    if (typeof step === 'string') return getOrCreate((this.childrenByName ??= new Map<string, PathTree<Target>>()), step, createChild);
-    if (typeof step === 'number') return getOrCreate((this.childrenByIndex ??= new Map<number, PathTree<Target>>()), step, createChild);
+    if (typeof step === 'string')
+      return getOrCreate((this.childrenByName ??= new Map<string, PathTree<Target>>()), step, createChild);
+    if (typeof step === 'number')
+      return getOrCreate((this.childrenByIndex ??= new Map<number, PathTree<Target>>()), step, createChild);
     this.childrenByFilter ??= new Map();
     const childrenByKey = getOrCreate(
       this.childrenByFilter,
