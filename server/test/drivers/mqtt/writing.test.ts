@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
+import { createOperator } from '../../commands/commandPlant.js';
 import { writeTag } from '../../support/deviceActions.js';
-import { waitForDeviceState } from '../../support/waitForDevice.js';
+import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
 import { PUMP_TAG, startMqttPlant } from './startMqttPlant.js';
 
 const listPayloads = (messages: { payload: string | Buffer }[]) =>
@@ -87,4 +88,33 @@ it('refuses a command on a topic that another tag reads, where it would confirm 
     cause: expect.stringContaining('reads this command topic'),
   });
   expect(clientMessages).toEqual([]);
+});
+
+it('applies a command when the device publishes its new state', async () => {
+  const { server, broker, device, tags } = await startMqttPlant([PUMP_TAG]);
+  const { sendCommand, waitForState } = await createOperator(server, { id: device.siteId });
+  broker.onClientMessage = ({ payload }) => broker.publishMessage('pump/state', payload);
+  await broker.publishMessage('pump/state', 'OFF');
+  await waitForValue(server, tags[0], false);
+
+  const command = await sendCommand(tags[0], true);
+
+  expect(await waitForState(command, 'applied')).toMatchObject({ reason: null });
+});
+
+it('does not let a retained message confirm a command', async () => {
+  const { server, broker, device, tags } = await startMqttPlant([PUMP_TAG]);
+  const { sendCommand, waitForState } = await createOperator(server, { id: device.siteId });
+  await broker.publishMessage('pump/state', 'ON', { retain: true });
+  await broker.publishMessage('pump/state', 'OFF');
+  await waitForValue(server, tags[0], false);
+  const command = await sendCommand(tags[0], true);
+  await waitForState(command, 'acknowledged');
+
+  // A test read subscribes again, so the broker resends the retained message on the running connection.
+  const testRead = await server.services.supervisor.inspectTag(device, { ...tags[0], address: 'pump/state' });
+  server.clock.advanceTime(15_000);
+
+  expect(testRead).toMatchObject({ value: true, lastMessage: { isRetained: true } });
+  expect(await waitForState(command, 'timedOut')).toMatchObject({ confirmedLateAt: null });
 });

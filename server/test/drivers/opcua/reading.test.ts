@@ -5,6 +5,7 @@ import { parseNodeAddress } from '../../../src/drivers/opcua/opcAddress.js';
 import { getCurrentQuality } from '../../../src/telemetry/reading.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 import { writeTag } from '../../support/deviceActions.js';
+import { startDeviceWithTags } from '../../support/startDeviceWithTags.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import { waitForDeviceState, waitForReading, waitForValue } from '../../support/waitForDevice.js';
 import {
@@ -149,4 +150,21 @@ it('browses from the Objects node to variables, and says which can be tags', asy
     { name: 'Running', dataType: 'bool' },
     { name: 'Recipe', dataType: null },
   ]);
+});
+
+it('gives each of 500 tags, created over several requests, its own node’s value', async () => {
+  const variables = Array.from({ length: 500 }, (_, value) => ({
+    name: `V${value}`,
+    dataType: 'Int32' as const,
+    value,
+  }));
+  const simulator = await startSimulator(variables);
+  const { address, options } = createTrustingDevice(simulator);
+
+  const { values } = await startDeviceWithTags(
+    { protocol: 'opc', address, options: { ...options, pollIntervalMs: 1000 } },
+    variables.map(({ name }) => ({ address: getNodeAddress(name) })),
+  );
+
+  expect(values).toEqual(variables.map(({ value }) => value));
 });

@@ -1,4 +1,11 @@
-import { EndpointDescription, MessageSecurityMode, SecurityPolicy, UserTokenType } from 'node-opcua';
+import {
+  EndpointDescription,
+  InMemoryCertificateStore,
+  type OPCUACertificateManager,
+  MessageSecurityMode,
+  SecurityPolicy,
+  UserTokenType,
+} from 'node-opcua';
 import { expect, it } from 'vitest';
 import { assertPasswordIsEncrypted } from '../../../src/drivers/opcua/endpointSecurity.js';
 import { createUnsavedDevice, editDevice } from '../../support/deviceActions.js';
@@ -125,5 +132,33 @@ it.each([
     expect(() =>
       assertPasswordIsEncrypted([endpoint], { securityMode, securityPolicy, serverCertificate: undefined }),
     ).toThrow('asks for the password unencrypted');
+  },
+);
+
+it('says so when the OPC UA server does not trust the client certificate', async () => {
+  const rejectingStore = new InMemoryCertificateStore({ autoAcceptUnknown: false });
+  const simulator = await startSimulator([], {
+    serverCertificateManager: rejectingStore as unknown as OPCUACertificateManager,
+  });
+  const { supervisor } = (await startTestServer()).services;
+
+  const result = await supervisor.testConnection(createTrustingDevice(simulator));
+
+  expect(result).toMatchObject({
+    isConnected: false,
+    cause: expect.stringContaining('doesn’t trust Gaugehouse'),
+  });
+});
+
+it.each([SecurityPolicy.Aes256_Sha256_RsaPss, SecurityPolicy.Aes128_Sha256_RsaOaep])(
+  'connects to a server that offers only %s',
+  async (policy) => {
+    const simulator = await startSimulator([], {
+      securityPolicies: [policy],
+      securityModes: [MessageSecurityMode.SignAndEncrypt],
+    });
+    const { supervisor } = (await startTestServer()).services;
+
+    expect(await supervisor.testConnection(createTrustingDevice(simulator))).toEqual({ isConnected: true });
   },
 );
