@@ -11,7 +11,14 @@ import {
   type Tag,
   type ThresholdInput,
 } from '../../protocol/generated';
-import { formatExactNumber, numberTextSchema, optionalNumberTextSchema } from '../formatting';
+import {
+  appendUnit,
+  formatExactNumber,
+  numberTextSchema,
+  optionalNumberTextSchema,
+  parseNumber,
+  SEVERITY_LABELS,
+} from '../formatting';
 import { deadbandTextSchema, delayTextSchema, severitySchema } from './ruleSchemas';
 import { findThresholdErrors, LEVELS_ASCENDING } from './thresholdRules';
 
@@ -106,6 +113,17 @@ export function createThresholdFormValues(tag: Tag, preference: NotifyPref | und
       below: tag.dataType === 'number' ? formatOptionalNumber(preference?.below) : '',
     },
   };
+}
+
+/** `Warning · deadband 0.2 bar · after 5 s`. Pass a null `unit` for a rule without a deadband. */
+export function describeRuleSettings(
+  { severity, deadband, delaySeconds }: CommonRuleValues,
+  unit: string | null,
+): string {
+  const settings: string[] = [SEVERITY_LABELS[severity]];
+  if (unit !== null) settings.push(`deadband ${appendUnit(deadband, unit)}`);
+  if (parseNumber(delaySeconds)) settings.push(`after ${delaySeconds} s`);
+  return settings.join(' · ');
 }
 
 /** Parses each part by itself, so that the preview and the order check work while another field is incomplete. */

@@ -3,6 +3,7 @@ import type { Level, Threshold } from '../../protocol/generated';
 import { appendUnit, LEVEL_LABELS } from '../formatting';
 
 export const LEVELS_ASCENDING: readonly Level[] = ['LL', 'L', 'H', 'HH'];
+export const LEVELS_DESCENDING: readonly Level[] = [...LEVELS_ASCENDING].reverse();
 
 /**
  * Checks LL < L < H < HH, and that every deadband is below the smallest gap between two set levels. The keys of the

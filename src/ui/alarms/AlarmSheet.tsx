@@ -41,6 +41,16 @@ export function AlarmSheet({ alarm: selectedAlarm, onClose }: AlarmSheetProps): 
     onClose();
     showToast(message);
   };
+  if (shelveSheet.isOpen) {
+    return (
+      <ShelveSheet
+        alarm={alarm}
+        onCancel={shelveSheet.close}
+        onShelved={() => closeWithToast('Alarm shelved')}
+      />
+    );
+  }
+
   const footer = (canAcknowledge || canShelve) && (
     <Fieldset isDisabled={!isOnline}>
       {canAcknowledge && (
@@ -88,13 +98,6 @@ export function AlarmSheet({ alarm: selectedAlarm, onClose }: AlarmSheetProps): 
         />
       )}
       {error && <ErrorText hasIcon message={getErrorMessage(error)} />}
-      {shelveSheet.isOpen && (
-        <ShelveSheet
-          alarm={alarm}
-          onCancel={shelveSheet.close}
-          onShelved={() => closeWithToast('Alarm shelved')}
-        />
-      )}
     </BottomSheet>
   );
 }

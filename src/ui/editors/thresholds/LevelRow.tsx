@@ -3,8 +3,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { ThresholdFormValues } from '../../../app/alarms/thresholdForm';
-import { appendUnit, LEVEL_LABELS, parseNumber, SEVERITY_LABELS } from '../../../app/formatting';
+import { describeRuleSettings, type ThresholdFormValues } from '../../../app/alarms/thresholdForm';
+import { LEVEL_LABELS } from '../../../app/formatting';
 import type { Level } from '../../../protocol/generated';
 import {
   AppText,
@@ -25,15 +25,6 @@ interface LevelRowProps {
   readonly control: Control<ThresholdFormValues>;
   readonly level: Level;
   readonly unit: string;
-}
-
-function describeSettings(
-  { severity, deadband, delaySeconds }: ThresholdFormValues['levels'][Level],
-  unit: string,
-): string {
-  const settings = [SEVERITY_LABELS[severity], `deadband ${appendUnit(deadband, unit)}`];
-  if (parseNumber(delaySeconds)) settings.push(`after ${delaySeconds} s`);
-  return settings.join(' · ');
 }
 
 /** One of LL, L, H and HH: its switch and limit, with its other settings collapsed below. */
@@ -80,13 +71,13 @@ export function LevelRow({ control, level, unit }: LevelRowProps): ReactElement 
         )}
         {isEnabled && (
           <Touchable
-            aria-label={`${label} settings: ${describeSettings(values, unit)}`}
+            aria-label={`${label} settings: ${describeRuleSettings(values, unit)}`}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
             style={styles.settingsLine}
           >
             <AppText variant="caption" style={styles.label}>
-              {describeSettings(values, unit)}
+              {describeRuleSettings(values, unit)}
             </AppText>
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
           </Touchable>

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useConnection, useTag } from '../../../app';
@@ -11,19 +10,18 @@ import {
   saveThresholdForm,
   type ThresholdFormValues,
 } from '../../../app/alarms/thresholdForm';
-import { LEVELS_ASCENDING } from '../../../app/alarms/thresholdRules';
+import { LEVELS_DESCENDING } from '../../../app/alarms/thresholdRules';
 import { useEditedObject } from '../../../app/plant/useEditedObject';
 import type { Tag } from '../../../protocol/generated';
 import { ThresholdPreview } from '../../charts/ThresholdPreview';
-import { Banner, Fieldset, RowGroup, Skeleton, ValueRow } from '../../components';
+import { RowGroup, Skeleton, ValueRow } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlantEditorFrame } from '../plant/PlantEditorFrame';
 import { UnavailablePage } from '../plant/UnavailablePage';
 import { AlarmRuleRows } from './AlarmRuleRows';
 import { LevelRow } from './LevelRow';
 import { PersonalRows } from './PersonalRows';
-
-const LEVELS_DESCENDING = [...LEVELS_ASCENDING].reverse();
+import { ReadOnlyRules } from './ReadOnlyRules';
 
 interface ThresholdFormProps {
   readonly tag: Tag;
@@ -84,23 +82,18 @@ function ThresholdForm({ tag, canConfigure, onLoadLatest }: ThresholdFormProps):
       onLoadLatest={onLoadLatest}
     >
       {isNumberTag && <EditedLimitsPreview control={control} tag={tag} />}
-      {!canConfigure && (
-        <Banner
-          tone="neutral"
-          icon={Lock}
-          message="Only an engineer can change the plant’s alarms. Your own settings are below."
-        />
+      {canConfigure && isNumberTag && (
+        <RowGroup title="Limits">
+          {LEVELS_DESCENDING.map((level) => (
+            <LevelRow key={level} control={control} level={level} unit={tag.unit} />
+          ))}
+        </RowGroup>
       )}
-      <Fieldset isDisabled={!canConfigure}>
-        {isNumberTag && (
-          <RowGroup title="Limits">
-            {LEVELS_DESCENDING.map((level) => (
-              <LevelRow key={level} control={control} level={level} unit={tag.unit} />
-            ))}
-          </RowGroup>
-        )}
+      {canConfigure ? (
         <AlarmRuleRows control={control} tag={tag} />
-      </Fieldset>
+      ) : (
+        <ReadOnlyRules tag={tag} values={initialValues} />
+      )}
       {preference.isSuccess && <PersonalRows control={control} tag={tag} />}
       {preference.isPending && <Skeleton count={1} label="Loading your settings" />}
       {preference.isError && (

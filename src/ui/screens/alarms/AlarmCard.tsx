@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: metrics.radius,
     backgroundColor: colors.surface,
   },
-  pressed: { backgroundColor: colors.surfaceSelected },
+  pressed: { transform: [{ translateY: metrics.tileEdge - 1 }] },
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   title: { flex: 1 },
