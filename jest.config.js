@@ -19,6 +19,11 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  // The entry that Metro resolves. In the CommonJS build, the gesture callbacks are not compiled as worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
