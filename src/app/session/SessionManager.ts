@@ -63,6 +63,7 @@ export class SessionManager implements AccessTokenSource {
     const serverAddress = storedAddress ?? this.settings.defaultServerAddress;
     // The iOS keychain outlives an uninstall and the preferences do not, so a fresh install starts signed out.
     if (storedSession?.serverAddress === serverAddress) await this.activateSession(storedSession);
+    else if (storedSession) await this.persistSession();
     this.store.setState({ serverAddress, user: this.session?.stored.user ?? null });
   }
 

@@ -14,7 +14,7 @@ const SUBSCRIBE_DELAY_MS = 50;
 /** Collects a flood of alarms into one render. */
 const ALARM_DELAY_MS = 50;
 const RELOAD_DELAY_MS = 100;
-const RELOAD_RETRY_DELAY_MS = 15_000;
+const RETRY_DELAY_MS = 15_000;
 /** The cache is also written on every disconnection, which includes leaving the app. */
 const PERSIST_DELAY_MS = 30_000;
 
@@ -25,7 +25,7 @@ export class SiteSubscription {
   private readonly subscribeTask = new DelayedTask(SUBSCRIBE_DELAY_MS, () => this.sendSubscribe());
   private readonly alarmTask = new DelayedTask(ALARM_DELAY_MS, () => this.applyPendingAlarms());
   private readonly reloadTask = new DelayedTask(RELOAD_DELAY_MS, () => void this.siteCache.reload());
-  private readonly retryTask = new DelayedTask(RELOAD_RETRY_DELAY_MS, () => this.reloadTask.runNow());
+  private readonly retryTask = new DelayedTask(RETRY_DELAY_MS, () => this.retryIfIncomplete());
   private readonly persistTask = new DelayedTask(PERSIST_DELAY_MS, () => this.siteCache.persist());
 
   constructor(private readonly siteCache: SiteCache) {
@@ -63,7 +63,8 @@ export class SiteSubscription {
     const { store, readings } = this.siteCache;
     const { siteId, isSynchronized } = store.getState();
     if (message.type === 'snapshot' && message.siteId === siteId) this.applySnapshot(message);
-    if (message.type === 'refusal' && message.code === 'notFound') this.reloadTask.runNow();
+    if (message.type === 'refusal' && message.code === 'notFound') this.handleSubscriptionEnd();
+    if (message.type === 'heartbeat' && this.isIncomplete()) this.retryTask.schedule();
     // Until the snapshot arrives, an event can still belong to the previous site.
     if (!isSynchronized) return;
 
@@ -88,7 +89,27 @@ export class SiteSubscription {
     }
   }
 
+  /** The refusal names no site, so the reload decides whether the open one is gone. */
+  private handleSubscriptionEnd(): void {
+    this.siteCache.store.setState({ isSynchronized: false });
+    this.reloadTask.runNow();
+  }
+
+  private isIncomplete(): boolean {
+    const { siteId, isNotFound, isSynchronized, dashboardError, treeError } = this.siteCache.store.getState();
+    return (
+      siteId !== null && !isNotFound && (!isSynchronized || dashboardError !== null || treeError !== null)
+    );
+  }
+
+  /** A failed reload would otherwise leave an old configuration under a live connection. */
+  private retryIfIncomplete(): void {
+    if (this.isIncomplete()) this.resynchronize();
+  }
+
   private resynchronize(): void {
+    // The server sends only readings when the subscribed site stays the same.
+    this.sendMessage?.({ type: 'unsubscribe' });
     this.subscribeTask.runNow();
     this.reloadTask.runNow();
   }
@@ -120,11 +141,7 @@ export class SiteSubscription {
   }
 
   private handleHeartbeat(serverTime: string): void {
-    const { store } = this.siteCache;
-    store.setState({ updatedAtMs: Date.parse(serverTime) });
+    this.siteCache.store.setState({ updatedAtMs: Date.parse(serverTime) });
     this.persistTask.schedule();
-    // A failed reload would otherwise leave an old configuration under a live connection.
-    const { dashboardError, treeError } = store.getState();
-    if (dashboardError || treeError) this.retryTask.schedule();
   }
 }

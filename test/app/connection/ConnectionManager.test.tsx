@@ -133,3 +133,13 @@ test('a late confirmation of an earlier command leaves the newer one open', asyn
 
   expect(screen.getByText('command newer')).toBeOnTheScreen();
 });
+
+test('a subscription that the server ends disables controls until it is renewed', async () => {
+  const { backend } = await renderInSite(<SiteProbe />);
+
+  act(() => backend.socket.sendMessage({ type: 'refusal', code: 'notFound', reason: 'No access.' }));
+  expect(screen.getByText('connecting')).toBeOnTheScreen();
+  await advanceTime(20_000);
+
+  expect(screen.getByText('online')).toBeOnTheScreen();
+});

@@ -76,13 +76,14 @@ test('a request whose response is lost has an unknown outcome and is not repeate
   expect(backend.http.getRequests(listSites)).toHaveLength(1);
 });
 
-test('a session that outlived an uninstall in the keychain is not restored', async () => {
+test('a session that outlived an uninstall in the keychain is erased', async () => {
   const { adapters, restartSession } = await arrangeSession();
   adapters.preferenceStorage.items.clear();
 
   const restarted = await restartSession();
 
   expect(restarted.store.getState().user).toBeNull();
+  expect(adapters.secureStorage.items.size).toBe(0);
 });
 
 describe('sign-out', () => {
