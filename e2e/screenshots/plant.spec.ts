@@ -214,3 +214,16 @@ test('tag import', async ({ page, server, plc }) => {
   await pressButton(page, 'Columns');
   await captureScreen(page, 'tag-import-columns');
 });
+
+test('an editor after the engineer role is taken away', async ({ page, server }) => {
+  await openNewDevice(page, server, {});
+  await pressButton(page, 'Add a tag');
+  const { database, events } = server.services;
+  const grant = await database
+    .updateTable('roleGrants')
+    .set({ role: 'operator' })
+    .returning('userId')
+    .executeTakeFirstOrThrow();
+  events.emit('accessChanged', grant);
+  await captureWhenShown(page, /needs the engineer role/, 'tag-editor-not-permitted');
+});

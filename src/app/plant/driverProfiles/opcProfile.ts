@@ -17,8 +17,8 @@ export const opcProfile: DriverProfile = {
   identity: { protocol: 'opc' },
   address: {
     label: 'Endpoint',
-    placeholder: 'e.g. opc.tcp://plc:4840',
-    hint: 'Include the path if the server has one.',
+    placeholder: 'e.g. opc.tcp://plc',
+    hint: 'Such as opc.tcp://192.168.1.30:4840, with the path if the server has one.',
   },
   deviceFields: [
     {

@@ -27,7 +27,7 @@ export function TrustFingerprintSheet({
     <ConfirmationSheet
       {...sheetProps}
       title="Trust this certificate?"
-      message={`${warning}Trust it only if the OPC UA server itself shows the same fingerprint:\n\n${groups.join(' ')}`}
+      message={`${warning}Trust it only if the OPC UA server itself shows the same SHA-256 fingerprint:\n\n${groups.join(' ')}`}
       confirmLabel="Trust"
       isDestructive={hasChanged}
     />
