@@ -51,3 +51,16 @@ test('a custom range exports the chosen hours of the site’s clock', async ({ p
 
   expect(rows.map((row) => row.slice(11, 16))).toEqual(['00:00', '00:15']);
 });
+
+test('dragging across a chart moves its cursor, not the tab', async ({ page, server }) => {
+  await openReports(page, server);
+  const chart = page.getByRole('slider');
+  await chart.hover({ position: { x: 250, y: 60 } });
+
+  await page.mouse.down();
+  await page.mouse.move(0, ((await chart.boundingBox())?.y ?? 0) + 60, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(chart).toHaveAttribute('aria-valuenow', '0');
+  await expect(page.getByRole('tab', { name: 'Reports' })).toHaveAttribute('aria-selected', 'true');
+});

@@ -46,6 +46,10 @@ test('the trend of a number', async ({ page, server }) => {
   await page.getByRole('radio', { name: '7 d' }).click();
   await expect(page.getByRole('slider', { name: '7 d' })).toBeVisible();
   await captureScreen(page, 'trend-week');
+
+  await page.getByRole('button', { name: /^Edit( thresholds)?$/ }).click();
+  await expect(page.getByText(/^Would raise/)).toBeVisible();
+  await captureScreen(page, 'trend-threshold-preview');
 });
 
 test('the trend of a bool', async ({ page, server }) => {
@@ -53,6 +57,9 @@ test('the trend of a bool', async ({ page, server }) => {
   await openTagDetail(page, server, pump, (timeMs) => timeMs % (23 * MINUTE_MS) < 14.4 * MINUTE_MS);
   await page.getByRole('slider').click();
   await captureScreen(page, 'trend-bool');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen(page, 'trend-bool-sparkline');
 });
 
 test('a trend without data', async ({ page, context, server }) => {

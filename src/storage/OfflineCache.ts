@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import type { CacheStorage } from '../platform/PlatformAdapters';
-import type { Alarm, Dashboard, LiveReading, Site, SiteTree, SnapshotMessage } from '../protocol/generated';
+import type {
+  Alarm,
+  Dashboard,
+  LiveReading,
+  Site,
+  SiteTree,
+  SnapshotMessage,
+  Trend,
+} from '../protocol/generated';
 import { createVersionedRecord, readValueOrNull, type VersionedRecord } from './versionedRecord';
 
 /** Increment it when a cached API type changes incompatibly; older records then count as corrupt. */
@@ -40,6 +48,16 @@ const treeSchema = createOutlineSchema<SiteTree>({
   sections: listSchema,
   devices: listSchema,
   tags: listSchema,
+});
+const trendSchema = createOutlineSchema<Trend>({
+  tagId: z.string(),
+  from: z.string(),
+  to: z.string(),
+  bucketSeconds: z.number(),
+  means: listSchema,
+  minimums: listSchema,
+  maximums: listSchema,
+  summary: z.object({}),
 });
 const siteSchema = createOutlineSchema<CachedSite>({
   dashboard: createOutlineSchema<Dashboard>({
@@ -96,6 +114,11 @@ export class OfflineCache {
 
   getTreeRecord(siteId: string): CacheRecord<SiteTree> {
     return this.createRecord(`tree.${encodeURIComponent(siteId)}`, treeSchema);
+  }
+
+  /** The tag's last hour. */
+  getTrendRecord(tagId: string): CacheRecord<Trend> {
+    return this.createRecord(`trend.${encodeURIComponent(tagId)}`, trendSchema);
   }
 
   private createRecord<Value>(key: string, schema: z.ZodType<Value>): CacheRecord<Value> {

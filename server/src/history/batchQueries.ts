@@ -144,7 +144,7 @@ export async function deleteOldestBatches(
     ), deleted as (
       delete from reading_batches
       where tag_group = ${tagGroup}
-        and id = any(array(select id from oldest where preceding_count < ${MAX_READINGS_PER_MOVE}))
+        and id <= (select max(id) from oldest where preceding_count < ${MAX_READINGS_PER_MOVE})
       returning *
     )
     ${selectChunks(sql`deleted`)}`.execute(transaction);

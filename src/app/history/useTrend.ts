@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { Trend, TrendRange } from '../../protocol/generated';
 import { useConnection } from '../connection/useConnection';
@@ -18,7 +18,7 @@ const REFRESH_INTERVAL_MS = 60_000;
 
 export interface LiveTrend {
   readonly points: readonly TrendPoint[];
-  /** Ends at the present, so that the time since the last data shows as a gap. */
+  /** Ends at the present, so that the time since the last data shows as a gap. Offline, it ends with the data. */
   readonly timeRange: TimeRange;
   readonly summary: Trend['summary'];
 }
@@ -36,16 +36,32 @@ interface TailState {
   readonly point: TrendPoint | null;
 }
 
-function useTrendQuery(tagId: string, range: TrendRange): UseQueryResult<Trend | null> {
-  const { apiClient } = useServices();
-  const { isOnline } = useConnection();
-  return useQuery({
+/** The last hour is also saved, so that a cold start offline still has its sparklines. */
+function useStoredTrend(
+  tagId: string,
+  range: TrendRange,
+): Omit<LiveTrendResult, 'trend'> & { storedTrend: Trend | null } {
+  const { apiClient, offlineCache } = useServices();
+  const { isOnline, isOffline } = useConnection();
+  const isSavedRange = range === '1h';
+  const { data, error, refetch } = useQuery({
     queryKey: ['trend', tagId, range],
-    queryFn: () => loadTrend(apiClient, tagId, range),
+    async queryFn({ signal }) {
+      const trend = await loadTrend(apiClient, tagId, range);
+      if (trend && isSavedRange && !signal.aborted) void offlineCache.getTrendRecord(tagId).write(trend);
+      return trend;
+    },
     enabled: isOnline,
     staleTime: REFRESH_INTERVAL_MS,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
+  const needsSavedTrend = isSavedRange && isOffline && data === undefined;
+  const { data: savedTrend } = useQuery({
+    queryKey: ['savedTrend', tagId],
+    queryFn: () => offlineCache.getTrendRecord(tagId).read(),
+    enabled: needsSavedTrend,
+  });
+  return { storedTrend: (needsSavedTrend ? savedTrend : data) ?? null, error, retry: () => void refetch() };
 }
 
 /** The live readings since `trend` was loaded, as one point. */
@@ -66,10 +82,10 @@ function addTail(
   trend: Trend,
   storedPoints: readonly TrendPoint[],
   tail: TrendPoint | null,
-  nowMs: number,
+  minEndMs: number,
 ): LiveTrend {
   const stored = getTrendTimeRange(trend);
-  const toMs = Math.max(stored.toMs, tail?.toMs ?? 0, nowMs);
+  const toMs = Math.max(stored.toMs, tail?.toMs ?? 0, minEndMs);
   const fromMs = stored.fromMs + (toMs - stored.toMs);
   const points = storedPoints.filter((point) => point.toMs > fromMs);
   if (!tail) return { points, timeRange: { fromMs, toMs }, summary: trend.summary };
@@ -93,13 +109,14 @@ function addTail(
 
 /** The tag's stored trend, refreshed every minute and continued by its live readings. */
 export function useTrend(tagId: string, range: TrendRange): LiveTrendResult {
-  const { data: storedTrend = null, error, refetch } = useTrendQuery(tagId, range);
+  const { storedTrend, error, retry } = useStoredTrend(tagId, range);
   const tail = useLiveTail(tagId, storedTrend);
-  const nowMs = useServerTime(REFRESH_INTERVAL_MS);
+  const serverTimeMs = useServerTime(REFRESH_INTERVAL_MS);
+  const minEndMs = useConnection().isOffline ? 0 : serverTimeMs;
   const storedPoints = useMemo(() => (storedTrend ? listTrendPoints(storedTrend) : []), [storedTrend]);
   const trend = useMemo(
-    () => storedTrend && addTail(storedTrend, storedPoints, tail, nowMs),
-    [storedTrend, storedPoints, tail, nowMs],
+    () => storedTrend && addTail(storedTrend, storedPoints, tail, minEndMs),
+    [storedTrend, storedPoints, tail, minEndMs],
   );
-  return { trend, error, retry: () => void refetch() };
+  return { trend, error, retry };
 }

@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { G, Line, Text, type TextProps } from 'react-native-svg';
 import { useSite } from '../../app';
-import { formatExactNumber } from '../../app/formatting';
+import { formatTagLimit } from '../../app/formatting';
 import type { TimeRange } from '../../app/history/trendPoints';
+import type { Tag } from '../../protocol/generated';
 import { colors, fontFamilies, severityColors } from '../theme';
 import { listTimeTicks } from './axisTicks';
 import {
@@ -83,6 +84,11 @@ export function TimeAxis({ layout, timeRange, isEndingNow }: TimeAxisProps): Rea
   );
 }
 
+interface LimitLinesProps extends LayoutProps {
+  readonly tag: Tag;
+  readonly limits: readonly ChartLimit[];
+}
+
 interface PlacedLimit extends ChartLimit {
   readonly label: string;
   readonly x: number;
@@ -90,25 +96,23 @@ interface PlacedLimit extends ChartLimit {
 }
 
 /** A label that would overlap the one above it moves to the right of that one. */
-function placeLimits(limits: readonly ChartLimit[], { left, scaleValue }: ChartLayout): PlacedLimit[] {
+function placeLimits({ tag, limits, layout: { left, scaleValue } }: LimitLinesProps): PlacedLimit[] {
   const placedLimits: PlacedLimit[] = [];
   for (const limit of [...limits].sort((first, second) => second.limit - first.limit)) {
     const y = scaleValue(limit.limit);
     const above = placedLimits.at(-1);
     const isOverlapping = above !== undefined && y - above.y < AXIS_FONT_SIZE + 4;
     const x = isOverlapping ? above.x + estimateTextWidth(above.label) + AXIS_LABEL_GAP : left + 3;
-    placedLimits.push({ ...limit, label: `${limit.level} ${formatExactNumber(limit.limit)}`, x, y });
+    placedLimits.push({ ...limit, label: `${limit.level} ${formatTagLimit(tag, limit.limit)}`, x, y });
   }
   return placedLimits;
 }
 
-export function LimitLines({
-  layout,
-  limits,
-}: LayoutProps & { readonly limits: readonly ChartLimit[] }): ReactElement {
+export function LimitLines(props: LimitLinesProps): ReactElement {
+  const { layout } = props;
   return (
     <G>
-      {placeLimits(limits, layout).map(({ level, severity, label, x, y }) => {
+      {placeLimits(props).map(({ level, severity, label, x, y }) => {
         const color = colors[severityColors[severity].text];
         const labelProps = { x, y: y - 5, fontFamily: fontFamilies.semiBold, children: label };
         return (

@@ -61,7 +61,7 @@ export function LiveTrendChart({
   return (
     <View style={styles.content}>
       <TrendChart
-        isEndingNow
+        isEndingNow={!isOffline}
         label={`${tag.name}, last ${TREND_RANGE_LABELS[range]}`}
         series={series}
         timeRange={trend.timeRange}

@@ -2,7 +2,8 @@ import { scaleLinear } from 'd3-scale';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useConnection, useTag } from '../../app';
+import { useConnection, useSite, useTag } from '../../app';
+import { formatTime } from '../../app/formatting';
 import { NO_DATA_TEXT } from '../../app/history/trendLabels';
 import { hasValues } from '../../app/history/trendPoints';
 import { useTrend, type LiveTrend } from '../../app/history/useTrend';
@@ -63,10 +64,15 @@ function SparklinePlot({
 export const Sparkline = memo(function Sparkline({ tagId, isStale }: SparklineProps): ReactElement {
   const { trend, error } = useTrend(tagId, '1h');
   const { isOffline } = useConnection();
+  const { timezone } = useSite();
   const isStepped = useTag(tagId)?.dataType === 'bool';
   const { width, onLayout } = useMeasuredWidth();
   const hasPlot = trend !== null && hasValues(trend.points);
   const unloadedText = error || isOffline ? 'Trend unavailable' : '';
+  const [startLabel, endLabel] =
+    trend && isOffline
+      ? [trend.timeRange.fromMs, trend.timeRange.toMs].map((timeMs) => formatTime(timeMs, timezone))
+      : ['1 h ago', 'Now'];
   return (
     <View aria-hidden>
       <View onLayout={onLayout} style={[styles.plot, !hasPlot && styles.emptyPlot]}>
@@ -84,8 +90,8 @@ export const Sparkline = memo(function Sparkline({ tagId, isStale }: SparklinePr
         )}
       </View>
       <View style={styles.labels}>
-        <AppText variant="caption">1 h ago</AppText>
-        <AppText variant="caption">Now</AppText>
+        <AppText variant="caption">{startLabel}</AppText>
+        <AppText variant="caption">{endLabel}</AppText>
       </View>
     </View>
   );

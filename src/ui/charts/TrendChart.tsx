@@ -100,7 +100,7 @@ function PlottedChart(props: TrendChartProps): ReactElement {
             {series.map((entry) => (
               <SeriesShapes key={entry.tag.id} series={entry} layout={layout} />
             ))}
-            {limits && <LimitLines layout={layout} limits={limits} />}
+            {limits && series[0] && <LimitLines tag={series[0].tag} layout={layout} limits={limits} />}
             {cursorPoint && (
               <CursorMarks series={series} layout={layout} index={cursorIndex} point={cursorPoint} />
             )}

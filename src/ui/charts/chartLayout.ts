@@ -10,6 +10,7 @@ export const AXIS_FONT_SIZE = 12;
 const CHARACTER_WIDTH = 7.2;
 export const AXIS_LABEL_GAP = 8;
 const MAX_STATE_LABEL_LENGTH = 10;
+const LIMIT_MARGIN_SHARE = 0.03;
 const TOP_INSET = 18;
 const TIME_AXIS_HEIGHT = 24;
 const MIN_TICK_SPACING = 22;
@@ -67,6 +68,9 @@ export function createChartLayout(
       points.flatMap(({ min, max }) => (min === null || max === null ? [] : [min, max])),
     )
     .concat(limits.map(({ limit }) => limit));
+  // Keeps each limit off the edge of the plot.
+  const limitMargin = (Math.max(...values) - Math.min(...values)) * LIMIT_MARGIN_SHARE;
+  values.push(...limits.flatMap(({ limit }) => [limit - limitMargin, limit + limitMargin]));
   const { domain, ticks } = boolTag
     ? createStateAxis(boolTag)
     : createValueAxis(values, Math.floor((bottom - top) / MIN_TICK_SPACING) + 1);

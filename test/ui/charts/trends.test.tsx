@@ -80,6 +80,21 @@ describe('TagTrend', () => {
     expect(screen.getByText('Stopped 75 %')).toBeOnTheScreen();
   });
 
+  test('shows the saved hour after a cold start offline', async () => {
+    const { adapters, backend, services } = await renderInSite(<TagTrend tagId="tag-1" />, {
+      backend: createBackend([4.5]),
+    });
+    await screen.findByRole('slider');
+    services.siteCache.persist();
+    await advanceTime(1000);
+    screen.unmount();
+    adapters.network.setConnected(false);
+
+    await renderInSite(<TagTrend tagId="tag-1" />, { adapters, backend });
+
+    expect(await screen.findByText('Average 4.5')).toBeOnTheScreen();
+  });
+
   test('loads on Retry after a failure', async () => {
     const backend = new FakeBackend({ tags: [buildTag()] });
     backend.http.setHandler(listTrends, () => Promise.reject(createLostResponse()));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatExactNumber, formatNumber, LEVEL_LABELS, MISSING_VALUE_TEXT } from '../../../app/formatting';
+import { formatTagLimit, LEVEL_LABELS, MISSING_VALUE_TEXT } from '../../../app/formatting';
 import type { Tag } from '../../../protocol/generated';
 import { AppText, Row, RowGroup, ValueRow } from '../../components';
 import { useRootNavigation } from '../../navigation/routes';
@@ -8,12 +8,10 @@ import { spacing } from '../../theme';
 
 const LEVELS = ['LL', 'L', 'H', 'HH'] as const;
 
-/** Padded to the tag's decimals, and never rounded to them. */
 function formatLimit(tag: Tag, level: (typeof LEVELS)[number]): string {
   const limit = tag.thresholds.find((threshold) => threshold.level === level)?.limit;
   if (limit === undefined) return MISSING_VALUE_TEXT;
-  const exactDecimals = formatExactNumber(limit).split('.')[1]?.length ?? 0;
-  return formatNumber(limit, Math.max(exactDecimals, tag.options.decimals ?? 0));
+  return formatTagLimit(tag, limit);
 }
 
 export function ThresholdSummary({ tag }: { readonly tag: Tag }): ReactElement {
