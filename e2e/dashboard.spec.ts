@@ -203,3 +203,17 @@ test('tapping a widget opens its tag', async ({ page, server }) => {
 
   await expect(page.getByRole('heading', { name: 'Outlet pressure' })).toBeVisible();
 });
+
+test('on a large dashboard, a tile moves to a chosen position', async ({ page, server }) => {
+  const titles = Array.from({ length: 41 }, (_, index) => `Widget ${index + 1}`);
+  const { site, engineer, listWidgetTitles } = await arrangeSite(server, titles);
+  await openSite(page, engineer, site);
+  await pressButton(page, 'Edit dashboard');
+  await pressButton(page, 'Move Widget 1');
+
+  await page.getByRole('button', { name: /^Position/ }).click();
+  await page.getByRole('searchbox').fill('30');
+  await page.getByRole('radio', { name: 'Widget 30' }).click();
+
+  await expect.poll(async () => (await listWidgetTitles()).indexOf('Widget 1')).toBe(29);
+});

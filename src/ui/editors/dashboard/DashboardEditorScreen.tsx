@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useConnection, useSite, useWidgets } from '../../../app';
 import { MAX_WIDGET_COUNT, moveItem } from '../../../app/dashboard/widgetLayout';
@@ -20,10 +19,15 @@ import {
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { WidgetGrid } from '../../widgets/WidgetGrid';
+import { CORNER_OVERHANG, EditableTile, type TileActions } from './EditableTile';
 import { MoveWidgetSheet } from './MoveWidgetSheet';
 import { SortableWidgets } from './SortableWidgets';
 import { getDeletionTexts } from './widgetTexts';
 import { WidgetTypeTiles } from './WidgetTypeTiles';
+
+/** Dragging needs every tile mounted, which takes seconds for a full dashboard. A larger one is virtualised. */
+const MAX_DRAGGABLE_WIDGET_COUNT = 40;
 
 export function DashboardEditorScreen({ navigation }: RootScreenProps<'DashboardEditor'>): ReactElement {
   const site = useSite();
@@ -33,7 +37,6 @@ export function DashboardEditorScreen({ navigation }: RootScreenProps<'Dashboard
   const deletion = useWidgetDeletion();
   const [selectedWidgetId, setSelectedWidgetId] = useState<string | null>(null);
   const [widgetToDelete, setWidgetToDelete] = useState<Widget | null>(null);
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const listPadding = useListPadding();
   const goBack = (): void => navigation.goBack();
 
@@ -74,51 +77,56 @@ export function DashboardEditorScreen({ navigation }: RootScreenProps<'Dashboard
     deletion.reset();
   };
 
+  const tileActions: TileActions = {
+    isDisabled: isLocked,
+    onSelect: ({ id }) => setSelectedWidgetId(id),
+    onEdit: ({ id, type }) => navigation.navigate('WidgetEditor', { siteId: site.id, type, widgetId: id }),
+    onDelete: setWidgetToDelete,
+  };
+  const isDraggable = widgets.length <= MAX_DRAGGABLE_WIDGET_COUNT;
+  const moveHint = isDraggable ? 'Hold and drag a tile to move it' : 'Tap a tile to move it';
+  const addSection = (
+    <View style={!isDraggable && styles.listHeader}>
+      <GroupHeading title="Add a widget" />
+      <WidgetTypeTiles
+        isDisabled={!isOnline || isFull}
+        onSelect={(type) => navigation.navigate('WidgetEditor', { siteId: site.id, type })}
+      />
+      {isFull && (
+        <AppText variant="caption" style={styles.limitNote}>
+          A dashboard holds at most {MAX_WIDGET_COUNT} widgets. Delete one to add another.
+        </AppText>
+      )}
+    </View>
+  );
+
   return (
     <PageFrame
       title="Edit dashboard"
-      subtitle={widgets.length > 1 ? 'Hold and drag a tile to move it' : site.name}
+      subtitle={widgets.length > 1 ? moveHint : site.name}
       onBack={goBack}
       actions={<TextLink label="Done" onPress={goBack} />}
       banner={<OfflineBanner />}
       isScrollable={false}
     >
-      <Animated.ScrollView
-        ref={scrollViewRef}
-        tabIndex={0}
-        contentContainerStyle={[listPadding, styles.content]}
-      >
-        {widgets.length > 0 && (
-          <SortableWidgets
-            widgets={widgets}
-            scrollViewRef={scrollViewRef}
-            isDisabled={isLocked}
-            onMove={moveWidget}
-            onSelect={({ id }) => setSelectedWidgetId(id)}
-            onEdit={({ id, type }) =>
-              navigation.navigate('WidgetEditor', { siteId: site.id, type, widgetId: id })
-            }
-            onDelete={setWidgetToDelete}
-          />
-        )}
-        <View>
-          <GroupHeading title="Add a widget" />
-          <WidgetTypeTiles
-            isDisabled={!isOnline || isFull}
-            onSelect={(type) => navigation.navigate('WidgetEditor', { siteId: site.id, type })}
-          />
-        </View>
-        {isFull && (
-          <AppText variant="caption">
-            A dashboard holds at most {MAX_WIDGET_COUNT} widgets. Delete one to add another.
-          </AppText>
-        )}
-      </Animated.ScrollView>
+      {isDraggable ? (
+        <SortableWidgets {...tileActions} widgets={widgets} footer={addSection} onMove={moveWidget} />
+      ) : (
+        <WidgetGrid
+          widgets={widgets}
+          renderWidget={(widget) => <EditableTile {...tileActions} widget={widget} />}
+          rowStyle={styles.row}
+          ListHeaderComponent={addSection}
+          contentContainerStyle={{
+            ...listPadding,
+            paddingHorizontal: listPadding.paddingHorizontal - CORNER_OVERHANG,
+          }}
+        />
+      )}
       {selectedWidget && (
         <MoveWidgetSheet
-          title={selectedWidget.title}
-          index={widgets.indexOf(selectedWidget)}
-          widgetCount={widgets.length}
+          widget={selectedWidget}
+          widgets={widgets}
           isDisabled={isLocked}
           onMove={moveWidget}
           onClose={() => setSelectedWidgetId(null)}
@@ -142,5 +150,7 @@ export function DashboardEditorScreen({ navigation }: RootScreenProps<'Dashboard
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  row: { gap: spacing.xs, paddingBottom: spacing.xs },
+  listHeader: { paddingHorizontal: CORNER_OVERHANG, paddingBottom: spacing.xl },
+  limitNote: { paddingTop: spacing.sm },
 });

@@ -4,12 +4,12 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ReactElement } from 'react';
 
-import { BottomSheet, RowGroup, ValueRow } from '../../components';
+import type { Widget } from '../../../protocol/generated';
+import { BottomSheet, ChoiceRow, RowGroup, ValueRow } from '../../components';
 
 interface MoveWidgetSheetProps {
-  readonly title: string;
-  readonly index: number;
-  readonly widgetCount: number;
+  readonly widget: Widget;
+  readonly widgets: readonly Widget[];
   readonly isDisabled: boolean;
   readonly onMove: (fromIndex: number, toIndex: number) => void;
   readonly onClose: () => void;
@@ -17,14 +17,19 @@ interface MoveWidgetSheetProps {
 
 /** Stays open after a move, so that a widget can be moved by several steps. */
 export function MoveWidgetSheet({
-  title,
-  index,
-  widgetCount,
+  widget,
+  widgets,
   isDisabled,
   onMove,
   onClose,
 }: MoveWidgetSheetProps): ReactElement {
-  const lastIndex = widgetCount - 1;
+  const index = widgets.indexOf(widget);
+  const lastIndex = widgets.length - 1;
+  const positions = widgets.map(({ title }, value) => ({
+    value,
+    label: String(value + 1),
+    description: title,
+  }));
   const moves = [
     { label: 'Move to the top', icon: ArrowUpToLine, toIndex: 0 },
     { label: 'Move earlier', icon: ArrowUp, toIndex: Math.max(0, index - 1) },
@@ -34,8 +39,8 @@ export function MoveWidgetSheet({
   return (
     <BottomSheet
       isOpen
-      title={`Move ${title}`}
-      subtitle={`Position ${index + 1} of ${widgetCount}`}
+      title={`Move ${widget.title}`}
+      subtitle={`Position ${index + 1} of ${widgets.length}`}
       onClose={onClose}
     >
       <RowGroup isInset>
@@ -48,6 +53,14 @@ export function MoveWidgetSheet({
             onPress={() => onMove(index, toIndex)}
           />
         ))}
+        <ChoiceRow
+          presentation="list"
+          label="Position"
+          options={positions}
+          value={index}
+          isDisabled={isDisabled}
+          onChange={(toIndex) => onMove(index, toIndex)}
+        />
       </RowGroup>
     </BottomSheet>
   );

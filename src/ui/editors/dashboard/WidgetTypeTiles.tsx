@@ -1,12 +1,21 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { WIDGET_TYPE_LABELS } from '../../../app/dashboard/widgetForm';
 import type { WidgetType } from '../../../protocol/generated';
-import { AppText, Icon, Tile } from '../../components';
+import { AppText, Icon, Tile, type IconComponent } from '../../components';
 import { spacing } from '../../theme';
-import { WIDGET_ICONS } from './widgetIcons';
 
+const WIDGET_ICONS: Readonly<Record<WidgetType, IconComponent>> = {
+  kpi: Gauge,
+  lamp: CircleDot,
+  sparkline: ChartLine,
+  flow: Workflow,
+};
 const WIDGET_TYPES: readonly WidgetType[] = ['kpi', 'lamp', 'sparkline', 'flow'];
 
 interface WidgetTypeTilesProps {
