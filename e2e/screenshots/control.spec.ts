@@ -41,7 +41,7 @@ test('tag detail of a measure', async ({ page, server, plant }) => {
   });
   await openTag(page, engineer, plant.site, tag);
   await captureWithText(page, /^High · /, 'tag-detail-alarm');
-  await page.getByText('Edit tag').scrollIntoViewIfNeeded();
+  await page.getByText('Edit tag').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'tag-detail-end');
 
   plant.simulator.refusedAddresses.add('40011');
@@ -63,7 +63,7 @@ test('a setpoint from entry to applied', async ({ page, server, plant }) => {
   await openTag(page, operator, plant.site, plant.setpointTag);
   await captureScreen(page, 'tag-detail-setpoint');
   await getButton(page, 'Set value').click();
-  await page.getByRole('slider').click();
+  await page.getByRole('slider', { name: 'Adjust the value' }).click();
   await expect(page.getByRole('textbox', { name: 'New value' })).toHaveValue(/^4\d$/);
   await captureScreen(page, 'control-value');
   await reviewValue(page, '95');

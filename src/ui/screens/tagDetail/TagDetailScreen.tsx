@@ -73,7 +73,7 @@ function TagDetail({
           }
         />
       )}
-      <TagTrend tagId={tag.id} />
+      <TagTrend tagId={getStateTagId(tag)} />
       <ThresholdSummary tag={tag} />
       <RecentAlarms tagId={tag.id} />
       <SourceRows tag={tag} />
