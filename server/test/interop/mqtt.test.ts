@@ -4,6 +4,7 @@ import { encryptCredentials } from '../../src/drivers/credentials.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { createMqttPeer } from '../drivers/mqtt/createMqttPeer.js';
 import { createUnsavedDevice } from '../support/deviceActions.js';
+import { recordReadings } from '../support/recordReadings.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { waitForDeviceState } from '../support/waitForDevice.js';
 import { MOSQUITTO_CREDENTIALS, startMosquitto } from './support/startMosquitto.js';
@@ -66,4 +67,26 @@ it('goes offline when mosquitto publishes the device’s last will', async () =>
   expect(await waitForDeviceState(server, device, 'offline')).toMatchObject({
     cause: 'The device has lost its connection to the broker.',
   });
+});
+
+it('reads a message on each of 10,000 topics of one device, once', async () => {
+  const address = `mqtt://127.0.0.1:${(await startMosquitto()).port}`;
+  const publisher = await connectAsync(address, { reconnectPeriod: 0 });
+  onTestFinished(() => publisher.endAsync(true));
+  const server = await startTestServer();
+  const { device } = await server.createPlant({ device: { protocol: 'mqtt', address } });
+  const seeds = Array.from({ length: 10_000 }, (_, index) => ({
+    name: `Tag ${index}`,
+    address: `plant/${index}`,
+  }));
+  await server.createTags(device, seeds);
+  // After a restart, the device is online only once all of its topics are subscribed.
+  await server.restart();
+  await waitForDeviceState(server, device, 'online');
+  const readings = recordReadings(server);
+
+  for (const [index, seed] of seeds.entries()) publisher.publish(seed.address, String(index));
+
+  await expect.poll(() => readings.length).toBe(10_000);
+  expect(readings.filter(({ tag, value }) => tag.address !== `plant/${value}`)).toEqual([]);
 });

@@ -19,6 +19,7 @@ import { TopicDecoder } from './json/TopicDecoder.js';
 import { MAX_PAYLOAD_BYTES, PAYLOAD_TOO_LARGE } from './limits.js';
 import { MessageWaiters } from './MessageWaiters.js';
 
+const MAX_REMEMBERED_PAYLOAD_BYTES = 8192;
 const ANNOUNCED_OFFLINE = 'The device has lost its connection to the broker.';
 const TOPIC_REFUSED = 'The broker doesn’t let this user read the topic.';
 
@@ -32,6 +33,8 @@ export interface MqttConnectionOptions {
 /** A device that publishes plain or JSON payloads on topics of its choice. */
 export class MqttConnection implements DeviceConnection {
   private decodersByTopic = new Map<string, TopicDecoder>();
+  /** For test reads, which cannot wait for a device that reports every few minutes. */
+  private readonly lastTextsByTopic = new Map<string, string | undefined>();
   private readonly batcher: ReadingBatcher;
   private readonly testReads: MessageWaiters<ReceivedMessage>;
   /** False from the device's last will until it announces its return. */
@@ -53,6 +56,9 @@ export class MqttConnection implements DeviceConnection {
     this.decodersByTopic = new Map(
       [...tagsByTopic].map(([topic, topicTags]) => [topic, new TopicDecoder(topicTags)]),
     );
+    for (const topic of this.lastTextsByTopic.keys()) {
+      if (!tagsByTopic.has(topic)) this.lastTextsByTopic.delete(topic);
+    }
 
     // The availability topic goes first, so that a retained last will arrives before any reading.
     const topics = new Set([...(availabilityTopic ? [availabilityTopic] : []), ...tagsByTopic.keys()]);
@@ -67,17 +73,17 @@ export class MqttConnection implements DeviceConnection {
   }
 
   handleMessage(topic: string, payload: Buffer, isRetained: boolean): void {
-    if (this.testReads.hasWaiters()) this.testReads.finishWaits(topic, { payload, isRetained });
-    const isTooLarge = payload.length > MAX_PAYLOAD_BYTES;
-    if (topic === this.options.device.options.availabilityTopic && !isTooLarge) {
-      this.updateAvailability(parseAvailability(payload.toString()));
-    }
+    const text = payload.length > MAX_PAYLOAD_BYTES ? undefined : payload.toString();
+    if (this.testReads.hasWaiters()) this.testReads.finishWaits(topic, { text, isRetained });
+    if (topic === this.options.device.options.availabilityTopic)
+      this.updateAvailability(parseAvailability(text ?? ''));
 
     const decoder = this.decodersByTopic.get(topic);
     // A retained message may be of any age.
     if (!decoder || isRetained) return;
+    this.lastTextsByTopic.set(topic, payload.length > MAX_REMEMBERED_PAYLOAD_BYTES ? undefined : text);
     this.batcher.addReadings(
-      isTooLarge ? decoder.markTagsBad(PAYLOAD_TOO_LARGE) : decoder.decodeMessage(payload.toString()),
+      text === undefined ? decoder.markTagsBad(PAYLOAD_TOO_LARGE) : decoder.decodeMessage(text),
     );
   }
 
@@ -96,6 +102,9 @@ export class MqttConnection implements DeviceConnection {
   async inspectTag(tag: DriverTag): Promise<TestRead> {
     const { broker, device } = this.options;
     const topic = tag.address;
+    const lastText = this.lastTextsByTopic.get(topic);
+    if (lastText) return describeMessage(tag, { text: lastText, isRetained: false });
+
     const nextMessage = this.testReads.waitForMessage(topic);
     const isRefused = (await broker.subscribe([topic])).length > 0;
     if (isRefused) this.testReads.finishWaits(topic);

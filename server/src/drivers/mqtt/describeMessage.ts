@@ -3,18 +3,18 @@ import type { TestRead } from '../inspectionSchemas.js';
 import { convertToTestRead } from '../values/decodeValue.js';
 import { listMessageFields } from './json/listMessageFields.js';
 import { parseJson, TopicDecoder } from './json/TopicDecoder.js';
-import { MAX_PAYLOAD_BYTES, PAYLOAD_TOO_LARGE } from './limits.js';
+import { PAYLOAD_TOO_LARGE } from './limits.js';
 
 const MAX_SHOWN_TEXT_LENGTH = 4000;
 
 export interface ReceivedMessage {
-  readonly payload: Buffer;
+  /** Undefined if the payload is over the size limit. */
+  readonly text: string | undefined;
   readonly isRetained: boolean;
 }
 
-export function describeMessage(tag: DriverTag, { payload, isRetained }: ReceivedMessage): TestRead {
-  if (payload.length > MAX_PAYLOAD_BYTES) return { value: null, cause: PAYLOAD_TOO_LARGE };
-  const text = payload.toString();
+export function describeMessage(tag: DriverTag, { text, isRetained }: ReceivedMessage): TestRead {
+  if (text === undefined) return { value: null, cause: PAYLOAD_TOO_LARGE };
   const fields = listMessageFields(parseJson(text));
   const lastMessage = { text: text.slice(0, MAX_SHOWN_TEXT_LENGTH), isRetained, fields };
   if (!tag.options.valuePath && fields.length > 0) {

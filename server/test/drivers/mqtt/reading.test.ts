@@ -208,3 +208,16 @@ it('says so when no message arrives for a test read', async () => {
 
   expect(await result).toEqual({ value: null, cause: expect.stringContaining('No message arrived') });
 });
+
+it('answers a test read from the last message of a topic that another tag reads', async () => {
+  const { server, broker, device, tags } = await startMqttPlant([
+    { ...PRESSURE_TAG, options: { valuePath: '$.a' } },
+  ]);
+  await broker.publishMessage('pressure', '{"a":1,"b":2}');
+  await waitForValue(server, tags[0], 1);
+  const secondTag = createDriverTag({ address: 'pressure', options: { valuePath: '$.b' } });
+
+  const result = await server.services.supervisor.inspectTag(device, secondTag);
+
+  expect(result).toMatchObject({ value: 2, lastMessage: { isRetained: false } });
+});

@@ -29,6 +29,8 @@ export async function startMosquitto() {
   const lines = [
     `user ${userInfo().username}`,
     'per_listener_settings true',
+    // By default mosquitto drops the part of a burst that exceeds 1,000 queued messages.
+    'max_queued_messages 0',
     `listener ${tlsPort} 127.0.0.1`,
     `certfile ${certificate.certificateFile}`,
     `keyfile ${certificate.keyFile}`,

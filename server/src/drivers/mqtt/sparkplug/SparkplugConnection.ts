@@ -53,7 +53,9 @@ export class SparkplugConnection implements DeviceConnection {
     this.testReads = new MessageWaiters(options.clock);
     this.rebirths = new RebirthScheduler(options.clock, {
       sendRequest: () => options.broker.publishMessage(this.createCommand(REBIRTH_METRIC, undefined)),
-      onBirthTimeout: () => this.handleDeath(this.offlineCause),
+      onBirthTimeout: () => {
+        if (!this.metricTable) options.listener.onOffline(this.offlineCause);
+      },
     });
   }
 

@@ -172,3 +172,15 @@ it('lists the device’s metrics in a test read', async () => {
     },
   });
 });
+
+it('stays online when the rebirth request for a new tag is not answered', async () => {
+  const { server, edgeNode, device } = await startSparkplugPlant();
+  const { rebirthRequestCount } = edgeNode;
+  edgeNode.isAnswering = false;
+  await server.createTag(device, { name: 'Second level', address: 'Level' });
+  await expect.poll(() => edgeNode.rebirthRequestCount).toBeGreaterThan(rebirthRequestCount);
+
+  server.clock.advanceTime(5000);
+
+  expect(server.services.deviceStatuses.getStatus(device.id).state).toBe('online');
+});
