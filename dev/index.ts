@@ -3,9 +3,12 @@ import { Platform } from 'react-native';
 import { createApp } from '../src/App';
 import { createPhoneAdapters } from '../src/platform/phone/createPhoneAdapters';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
+import { preserveCoveredScreenLayout } from './browser/preserveCoveredScreenLayout';
 
 const isBrowser = Platform.OS === 'web';
 const configuredServerAddress = process.env.EXPO_PUBLIC_SERVER_ADDRESS;
+
+if (isBrowser) preserveCoveredScreenLayout();
 
 registerRootComponent(
   createApp(isBrowser ? createBrowserAdapters() : createPhoneAdapters(), {
