@@ -8,6 +8,9 @@ import { signIn } from '../support/navigation.js';
 const LONG_NAME = 'Secondary clarifier return activated sludge pump discharge header flow setpoint';
 const FLOAT32 = { rawType: 'float32' } as const;
 
+// Each test captures and scans up to eight states.
+test.describe.configure({ timeout: 300_000 });
+
 async function captureWithText(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, name);
