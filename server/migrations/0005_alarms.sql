@@ -25,7 +25,8 @@ create table alarms (
   value jsonb,
   "limit" double precision,
   summary text not null,
-  raised_at timestamptz not null,
+  -- Milliseconds, as in a page's cursor.
+  raised_at timestamptz(3) not null,
   ack_by uuid,
   ack_by_name text,
   ack_at timestamptz,

@@ -149,7 +149,6 @@ export class AlarmMonitor {
 
   private applyCatalogChange(deviceIds: readonly string[]): void {
     const affectedIds = [...this.rules.listAffectedDeviceIds(deviceIds)];
-    // Every removal precedes the evaluation, because a moved tag's old alarm must clear before its new one raises.
     for (const deviceId of affectedIds) this.rebuildDeviceRules(deviceId);
     this.clearRemovedPulseResetAlarms();
     this.evaluateRules(
@@ -199,19 +198,16 @@ export class AlarmMonitor {
 
   private clearRemovedPulseResetAlarms(): void {
     for (const [sourceKey, source] of this.pulseResetSources) {
-      if (source.tagId && this.dependencies.catalog.getTag(source.tagId)?.sectionId === source.sectionId)
-        continue;
+      if (source.tagId && this.dependencies.catalog.getTag(source.tagId)) continue;
       this.pulseResetSources.delete(sourceKey);
       this.addClearance(sourceKey, this.describeRemoval(source));
     }
     this.submitTransitions();
   }
 
-  private describeRemoval({ sectionId, deviceId, tagId, kind }: AlarmSource): string {
+  private describeRemoval({ deviceId, tagId, kind }: AlarmSource): string {
     const { catalog } = this.dependencies;
-    const device = catalog.getDevice(deviceId);
-    if (!device) return 'The device was deleted';
-    if (device.sectionId !== sectionId) return 'The device was moved to another section';
+    if (!catalog.getDevice(deviceId)) return 'The device was deleted';
     if (tagId && !catalog.getTag(tagId)) return 'The tag was deleted';
     return kind === 'limit' ? 'The threshold was removed' : 'The alarm rule was removed';
   }

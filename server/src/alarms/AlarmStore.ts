@@ -123,7 +123,8 @@ export class AlarmStore {
         return task();
       });
     } catch (error) {
-      this.scheduleFlush(RETRY_DELAY_MS);
+      // The task may have left an unconfirmed batch or stale alarms.
+      this.scheduleFlush(0);
       throw error;
     }
   }

@@ -72,7 +72,7 @@ export async function acknowledgeSupersededAlarms(
     select earlier.id from alarms
     join alarms as earlier
       on coalesce(earlier.tag_id, earlier.device_id) = coalesce(alarms.tag_id, alarms.device_id)
-      and (earlier.section_id, earlier.kind, earlier.level) is not distinct from (alarms.section_id, alarms.kind, alarms.level)
+      and (earlier.kind, earlier.level) is not distinct from (alarms.kind, alarms.level)
     where ${hasAlarmId(alarmIds)} and alarms.earlier_count > 0
       and earlier.is_superseded and earlier.ack_at is null and earlier.sequence < alarms.sequence
   )`;

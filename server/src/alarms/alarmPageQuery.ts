@@ -53,7 +53,6 @@ function createKeyQuery(
   const conditions = [
     sql`${sql.ref(owners.column)} = owners.id and severity = severities.name and state = states.name`,
   ];
-  if (owners.column !== 'section_id') conditions.push(sql`section_id = any(${filter.sectionIds})`);
   if (filter.fromMs !== undefined) conditions.push(sql`raised_at >= ${new Date(filter.fromMs)}`);
   if (filter.toMs !== undefined) conditions.push(sql`raised_at < ${new Date(filter.toMs)}`);
   if (cursor) {

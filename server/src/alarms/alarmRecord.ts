@@ -13,9 +13,8 @@ export type AlarmSource = Pick<AlarmRecord, 'siteId' | 'sectionId' | 'deviceId' 
 
 export const NO_SHELF = { shelvedUntil: null, shelvedByName: null, shelveReason: null } as const;
 
-/** The section is part of the key, so that an alarm is raised again for the users of a device's new section. */
-export function getSourceKey({ sectionId, deviceId, tagId, kind, level }: AlarmSource): string {
-  return `${sectionId}/${tagId ?? deviceId}/${level ?? kind}`;
+export function getSourceKey({ deviceId, tagId, kind, level }: AlarmSource): string {
+  return `${tagId ?? deviceId}/${level ?? kind}`;
 }
 
 /** Must agree with the index `alarms_open`. */

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import supertest from 'supertest';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { MAX_QUEUED_GROUP_COUNT } from '../../src/alarms/AlarmStore.js';
 import type { Database } from '../../src/database/database.js';
@@ -8,6 +9,7 @@ import {
   HIGH_THRESHOLD,
   waitForNotifications,
 } from '../support/alarmFixtures.js';
+import { ServerProcess } from '../support/ServerProcess.js';
 import type { TestServer } from '../support/TestServer.js';
 
 const arrangeProxiedPlant = () => arrangeAlarmPlant({}, { hasDatabaseProxy: true });
@@ -69,6 +71,47 @@ describe('a restart', () => {
     await waitForNotifications(server);
     expect(await listStoredAlarms()).toMatchObject([{ state: 'active' }]);
     expect(server.pushSender.sentPushes).toHaveLength(1);
+  });
+});
+
+describe('another instance', () => {
+  it('delivers a job that a killed instance left locked', async () => {
+    const { server, publishValues } = await arrangeAlarmPlant();
+    server.pushSender.failure = new Error('Relay down');
+    await publishValues(6.3);
+    const lockFailedJob = sql`
+      update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now()
+      where last_error is not null and locked_by is null returning id`;
+    await expect
+      .poll(async () => (await lockFailedJob.execute(server.services.database)).rows)
+      .toHaveLength(1);
+    server.pushSender.failure = undefined;
+
+    await server.restart();
+
+    await waitForNotifications(server);
+    expect(server.pushSender.sentPushes).toHaveLength(1);
+  });
+
+  it('finds the alarm that its predecessor raised during an outage in history, cleared', async () => {
+    const { server, tag, operator } = await arrangeProxiedPlant();
+    const standby = await ServerProcess.start({
+      ...server.environment,
+      DATABASE_URL: server.database.url,
+      PORT: '0',
+    });
+    onTestFinished(async () => void (await standby.stop('SIGKILL')));
+    await cutDatabase(server);
+    server.publishValue(tag, 6.3);
+    await expect.poll(() => standby.isReady()).toBe(true);
+
+    server.databaseProxy.restoreLink();
+
+    const listAlarms = () =>
+      supertest(standby.url).get('/alarms').auth(operator.accessToken, { type: 'bearer' });
+    await expect
+      .poll(async () => (await listAlarms()).body.items)
+      .toMatchObject([{ value: 6.3, clearReason: 'The server stopped watching the plant' }]);
   });
 });
 
