@@ -4,7 +4,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import type { ChoiceValue } from '../inputs/choiceOption';
 import type { InputBoxProps } from '../inputs/InputBox';
 import { TextField, type TextFieldProps } from '../inputs/TextField';
-import { ChoiceRow, MultiChoiceRow, type ChoiceRowProps, type MultiChoiceRowProps } from '../rows/ChoiceRow';
+import { ChoiceRow, type ChoiceRowProps } from '../rows/ChoiceRow';
 import { InputRow, type InputRowProps } from '../rows/InputRow';
 import { SwitchRow, type SwitchRowProps } from '../rows/SwitchRow';
 
@@ -14,7 +14,7 @@ export interface FieldBinding<Values extends FieldValues, Output> {
 }
 
 type BoundProps<Props, Values extends FieldValues, Output> = FieldBinding<Values, Output> &
-  Omit<Props, 'value' | 'values' | 'onChange' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;
+  Omit<Props, 'value' | 'onChange' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;
 
 /** Binds a text field of a form to an `InputBox`, or to a component that wraps one. */
 export function useTextBinding<Values extends FieldValues, Output>(
@@ -73,22 +73,6 @@ export function FormChoiceRow<Values extends FieldValues, Output, Value extends 
     <ChoiceRow<Value>
       {...props}
       value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-export function FormMultiChoiceRow<Values extends FieldValues, Output, Value extends ChoiceValue>({
-  control,
-  name,
-  ...props
-}: BoundProps<MultiChoiceRowProps<Value>, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <MultiChoiceRow<Value>
-      {...props}
-      values={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}
     />
