@@ -49,7 +49,7 @@ export class GatewayKeys {
 
   /** Replaces the device's previous key, if any. */
   issueKey(actor: NewAuditEntry['actor'], device: CatalogDevice): Promise<IssuedGatewayKey> {
-    const { database, clock } = this.dependencies;
+    const { database, clock, gatewayHub } = this.dependencies;
     return this.changeQueue.runTask(async () => {
       const key = generateToken();
       const stored = { deviceId: device.id, keyHash: hashToken(key), issuedAt: new Date(clock.getTimeMs()) };
@@ -64,6 +64,8 @@ export class GatewayKeys {
       });
       this.removeKey(device.id);
       this.addKey(stored);
+      // The poll belongs to the previous key. The device stays online, so that replacing a key raises no alarm.
+      gatewayHub.getLink(device.id).commandQueue.endPoll();
       return { key, issuedAt: stored.issuedAt.toISOString() };
     });
   }
@@ -81,6 +83,7 @@ export class GatewayKeys {
         });
       });
       this.removeKey(device.id);
+      this.dependencies.gatewayHub.getLink(device.id).disconnectGateway('The gateway’s key was revoked.');
     });
   }
 
@@ -94,6 +97,5 @@ export class GatewayKeys {
     if (!key) return;
     this.keysByDeviceId.delete(deviceId);
     this.deviceIdsByHash.delete(key.keyHash);
-    this.dependencies.gatewayHub.getLink(deviceId).disconnectGateway('The gateway’s key was revoked.');
   }
 }

@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 import { GatewayClient } from '../../../dev/GatewayClient.js';
+import { writeTag } from '../../support/deviceActions.js';
+import { SWITCH } from '../../support/startDeviceWithTags.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import { waitForDeviceState } from '../../support/waitForDevice.js';
 
@@ -75,6 +77,18 @@ it('ends the open poll and takes the device offline when the key is revoked', as
     cause: 'The gateway’s key was revoked.',
   });
   expect((await pollWithKey(key)).status).toBe(401);
+});
+
+it('ends the previous key’s poll, and keeps the device online, when the key is replaced', async () => {
+  const { server, device, issueKey } = await createGatewayDevice();
+  const openPoll = new GatewayClient(server.url, await issueKey()).pollCommands();
+  await waitForDeviceState(server, device, 'online');
+
+  await issueKey();
+  void writeTag(server, await server.createTag(device, { ...SWITCH, name: 'Pump', address: 'pump' }), true);
+
+  expect(await openPoll).toEqual([]);
+  expect(server.services.deviceStatuses.getStatus(device.id).state).toBe('online');
 });
 
 it('accepts the key after a restart', async () => {
