@@ -152,7 +152,7 @@ test('a device’s offline alarm', async ({ page, server }) => {
   server.services.deviceStatuses.markOffline(dosingPlc.id, 'The device refused the connection.');
   await openAlarmsTab(page);
   await getAlarmCard(page, 'Dosing PLC').click();
-  await page.getByRole('button', { name: 'Offline alarm' }).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'Recent alarms' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'alarms-recent-device');
 
   await page.getByRole('button', { name: 'Offline alarm' }).click();

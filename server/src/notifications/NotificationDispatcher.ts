@@ -27,12 +27,13 @@ export interface DispatcherDependencies {
 interface UserDispatch {
   userId: string;
   announcements: readonly Announcement[];
+  floodKey: string;
   floodState: FloodState;
 }
 
 /** Decides who is told what: enqueues one delivery job per user and channel, then tells their open apps. */
 export class NotificationDispatcher {
-  private readonly floodStatesByUserId = new Map<string, FloodState>();
+  private readonly floodStatesByKey = new Map<string, FloodState>();
   /** One dispatch at a time, because each reads and then replaces the flood states. */
   private readonly dispatchQueue = new SerialQueue();
 
@@ -85,8 +86,8 @@ export class NotificationDispatcher {
         await yieldToEventLoop();
       }
     });
-    for (const { userId, floodState, announcements: userAnnouncements } of dispatches) {
-      this.floodStatesByUserId.set(userId, floodState);
+    for (const { userId, floodKey, floodState, announcements: userAnnouncements } of dispatches) {
+      this.floodStatesByKey.set(floodKey, floodState);
       for (const { notification, scope } of userAnnouncements)
         events.emit('notificationDue', { userId, scope, notification });
     }
@@ -96,13 +97,16 @@ export class NotificationDispatcher {
     const { userId } = recipient;
     const nowMs = this.dependencies.clock.getTimeMs();
     const allowed = announcements.filter((announcement) => isDeliveryAllowed(recipient, announcement, nowMs));
+    // Counted apart, so that a noisy personal limit cannot silence the plant's alarms.
+    const floodKey = announcements[0]?.occasion === 'personalLimit' ? `${userId}/personal` : userId;
     const { state, passed, summaryCause } = applyFloodRule(
-      this.floodStatesByUserId.get(userId) ?? NO_FLOOD,
+      this.floodStatesByKey.get(floodKey) ?? NO_FLOOD,
       allowed,
       nowMs,
     );
     return {
       userId,
+      floodKey,
       floodState: state,
       announcements: summaryCause ? [...passed, createFloodAnnouncement(summaryCause)] : passed,
     };

@@ -77,13 +77,24 @@ export function createCrossingAnnouncement(
   return { notification, scope: { siteId, sectionId }, occasion: 'personalLimit' };
 }
 
-export function createFloodAnnouncement({ scope }: Announcement): Announcement {
-  const notification = {
-    id: randomUUID(),
-    title: `More than ${FLOOD_ALARM_COUNT} alarms in ${FLOOD_WINDOW_MINUTES} minutes`,
-    body: 'Open Alarms to see them all. Until this passes, only critical alarms are sent one by one.',
-    isCritical: false,
-    siteId: scope.siteId,
+/** `cause` is the first announcement that the summary replaces. */
+export function createFloodAnnouncement(cause: Announcement): Announcement {
+  const rate = `in ${FLOOD_WINDOW_MINUTES} minutes`;
+  const content =
+    cause.occasion === 'personalLimit'
+      ? {
+          ...cause.notification,
+          title: `Your limits were crossed more than ${FLOOD_ALARM_COUNT} times ${rate}`,
+          body: 'Until this passes, you aren’t told about each crossing.',
+        }
+      : {
+          siteId: cause.scope.siteId,
+          title: `More than ${FLOOD_ALARM_COUNT} alarms ${rate}`,
+          body: 'Open Alarms to see them all. Until this passes, only critical alarms are sent one by one.',
+        };
+  return {
+    notification: { ...content, id: randomUUID(), isCritical: false },
+    scope: cause.scope,
+    occasion: 'flood',
   };
-  return { notification, scope, occasion: 'flood' };
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { SESSION_LIFETIME_MS } from '../../src/auth/SessionService.js';
+import { enqueueJobs } from '../../src/notifications/notificationJobs.js';
 import { arrangeAlarmPlant, registerPhone, waitForNotifications } from '../support/alarmFixtures.js';
 
 describe('phones', () => {
@@ -167,6 +168,20 @@ describe('personal limits', () => {
     await publishAndRestart(3, 1);
 
     expect(server.pushSender.sentPushes).toHaveLength(2);
+  });
+
+  it('still sends a plant warning during a flood of personal crossings', async () => {
+    const { server, tag, operator, publishValues } = await arrangeAlarmPlant();
+    const crossing = { side: 'above', value: 5.5, limit: 5, timeMs: Date.now() } as const;
+    const job = { payload: { userId: operator.id, tagId: tag.id, crossing }, priority: 0 };
+    await enqueueJobs(server.services.database, 'announceCrossing', Array(20).fill(job));
+    await waitForNotifications(server);
+
+    await publishValues(6.3);
+
+    await waitForNotifications(server);
+    expect(server.pushSender.sentPushes).toHaveLength(12);
+    expect(server.pushSender.sentPushes.at(-1)?.title).toBe('Warning: Outlet pressure');
   });
 
   it('refuses an upper limit that is not above the lower one', async () => {

@@ -43,7 +43,7 @@ function AlarmSettingsForm({ settings, onLoadLatest }: AlarmSettingsFormProps): 
       onLoadLatest={onLoadLatest}
     >
       <RowGroup
-        title="If nobody acknowledges a critical alarm"
+        title="Unacknowledged critical alarms"
         note="Both times count from the alarm. Acknowledging or shelving it stops them."
       >
         <FormInputRow

@@ -42,9 +42,9 @@ export function DeviceDetailScreen({ navigation, route }: RootScreenProps<'Devic
         <TrustCertificateButton device={device} fingerprint={device.untrustedFingerprint} />
       )}
       <DeviceStatusRows device={device} />
+      <RecentAlarms deviceId={deviceId} />
       {canConfigure && DRIVER_PROFILES[device.driver].hasGatewayKey && <GatewayKeyRows deviceId={deviceId} />}
       <DeviceTagActions device={device} />
-      <RecentAlarms deviceId={deviceId} />
       <RowGroup>
         <ValueRow
           label="Offline alarm"
