@@ -2,12 +2,22 @@ import type { CatalogTag } from '../plant/catalogTypes.js';
 import type { PlantCatalog } from '../plant/PlantCatalog.js';
 import type { Clock } from '../runtime/clock.js';
 import type { ServerEvents } from '../serverEvents.js';
+import { classifyLateReadings } from './clockReset.js';
 import type { DriverReading, Reading } from './reading.js';
 
 interface LiveValue {
   reading: Reading;
   /** Device times are compared only with each other, because a device's clock may lag the server's. */
   latestDeviceTimeMs: number;
+  /** Begins the run of late readings that have arrived since `reading`. */
+  firstLateReading: Reading | undefined;
+}
+
+/** Records a late reading. True once it shows that the device's clock was set back, which must not silence alarms. */
+function detectClockReset(liveValue: LiveValue, lateReading: Reading): boolean {
+  const cause = classifyLateReadings((liveValue.firstLateReading ??= lateReading), lateReading);
+  if (cause === 'backlog') liveValue.firstLateReading = lateReading;
+  return cause === 'clockReset';
 }
 
 /** Where every reading enters the server. Keeps each tag's latest one. */
@@ -65,14 +75,16 @@ export class Telemetry {
   private updateLiveValue(reading: Reading): boolean {
     let liveValue = this.liveValuesByTagKey.get(reading.tag.key);
     if (!liveValue) {
-      liveValue = { reading, latestDeviceTimeMs: 0 };
+      liveValue = { reading, latestDeviceTimeMs: 0, firstLateReading: undefined };
       this.liveValuesByTagKey.set(reading.tag.key, liveValue);
     }
     if (reading.hasDeviceTime) {
-      if (reading.timeMs < liveValue.latestDeviceTimeMs) return false;
+      if (reading.timeMs < liveValue.latestDeviceTimeMs && !detectClockReset(liveValue, reading))
+        return false;
       liveValue.latestDeviceTimeMs = reading.timeMs;
     }
     liveValue.reading = reading;
+    liveValue.firstLateReading = undefined;
     return true;
   }
 }

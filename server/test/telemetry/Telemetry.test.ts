@@ -48,6 +48,44 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toMatchObject({ value: 6.3, quality: 'good' });
   });
 
+  it('follows a device whose clock was set back, after 10 s', async () => {
+    const { server, tag, getLatestReading, nowMs } = await arrangeTag();
+    server.publishValue(tag, 5, { deviceTimeMs: nowMs });
+    server.publishValue(tag, 6.2, { deviceTimeMs: nowMs - 60 * MINUTE_MS });
+    server.clock.advanceTime(10_000);
+
+    server.publishValue(tag, 6.3, { deviceTimeMs: nowMs - 60 * MINUTE_MS + 10_000 });
+
+    expect(await getLatestReading()).toMatchObject({ value: 6.3, quality: 'good' });
+  });
+
+  it.each([
+    ['oldest', [-60, -40, -20]],
+    ['newest', [-20, -40, -60]],
+  ])('is not replaced by a backlog that is uploaded %s first', async (_order, offsetsInMinutes) => {
+    const { server, tag, getLatestReading, nowMs } = await arrangeTag();
+    server.publishValue(tag, 5, { deviceTimeMs: nowMs });
+
+    for (const offset of offsetsInMinutes) {
+      server.clock.advanceTime(10_000);
+      server.publishValue(tag, 6.3, { deviceTimeMs: nowMs + offset * MINUTE_MS });
+    }
+
+    expect(await getLatestReading()).toMatchObject({ value: 5 });
+  });
+
+  it('is not replaced by late readings that alternate with current ones', async () => {
+    const { server, tag, getLatestReading } = await arrangeTag();
+
+    for (let index = 0; index < 3; index++) {
+      server.clock.advanceTime(10_000);
+      server.publishValue(tag, 5, { deviceTimeMs: server.clock.getTimeMs() });
+      server.publishValue(tag, 6.3, { deviceTimeMs: server.clock.getTimeMs() - 60 * MINUTE_MS });
+    }
+
+    expect(await getLatestReading()).toMatchObject({ value: 5 });
+  });
+
   it('takes the time of receipt in place of a future device time', async () => {
     const { server, tag, getLatestReading, nowMs } = await arrangeTag();
 
