@@ -1,4 +1,5 @@
 import type { Logger } from '../../runtime/logger.js';
+import { SerialQueue } from '../../runtime/SerialQueue.js';
 import { DeviceError } from '../driver.js';
 import { CONNECTION_CLOSED, INVALID_RESPONSE, NO_ANSWER } from '../network/socketErrors.js';
 import { withTimeout } from '../network/withTimeout.js';
@@ -8,6 +9,8 @@ import type { SessionLifetime } from './sessionSocket.js';
 
 const CONNECT_TIMEOUT_MS = 4000;
 const RESPONSE_TIMEOUT_MS = 2000;
+/** After an unanswered retry, the other devices have the connection for as long as the retry held it. */
+const RETRY_GAP_MS = RESPONSE_TIMEOUT_MS;
 /** Many devices close a connection that has been idle. That is no outage. */
 const MIN_IDLE_CLOSE_MS = 5000;
 
@@ -25,6 +28,7 @@ export interface LinkOptions<Session> {
  */
 export class DeviceLink<Session> {
   private readonly queue = new RequestQueue();
+  private readonly retryQueue = new SerialQueue();
   private readonly lossListeners = new Set<(cause: string) => void>();
   private session: Session | undefined;
   private sessionController = new AbortController();
@@ -63,6 +67,19 @@ export class DeviceLink<Session> {
         throw this.handleFailure(error, priority);
       }
     });
+  }
+
+  /** A poll of a device whose last poll failed. These run one at a time, so that silent devices cannot fill the link. */
+  runRetry<Result>(sendRequest: (session: Session) => Promise<Result>): Promise<Result> {
+    const result = this.retryQueue.runTask(() => this.runRequest('poll', sendRequest));
+    void this.retryQueue.runTask(() => result.catch((error: unknown) => this.waitAfterRetry(error)));
+    return result;
+  }
+
+  private async waitAfterRetry(error: unknown): Promise<void> {
+    const isUnanswered = error instanceof RequestError && error.failure === 'unanswered';
+    const isShared = this.lossListeners.size > 1;
+    if (isUnanswered && isShared) await new Promise((resolve) => setTimeout(resolve, RETRY_GAP_MS).unref());
   }
 
   private handleFailure(error: unknown, priority: RequestPriority): RequestError {

@@ -183,16 +183,19 @@ export class PolledConnection<Session> implements DeviceConnection {
     priority: RequestPriority,
     sendRequest: (session: Session) => Promise<Result>,
   ): Promise<Result> {
+    const { link } = this.dependencies;
     const read = { isAnswered: false };
+    const sendRead = async (session: Session): Promise<Result> => {
+      this.readInFlight = read;
+      try {
+        return await sendRequest(session);
+      } finally {
+        read.isAnswered = true;
+      }
+    };
+    const isRetry = priority === 'poll' && this.consecutiveFailureCount > 0;
     try {
-      return await this.dependencies.link.runRequest(priority, async (session) => {
-        this.readInFlight = read;
-        try {
-          return await sendRequest(session);
-        } finally {
-          read.isAnswered = true;
-        }
-      });
+      return await (isRetry ? link.runRetry(sendRead) : link.runRequest(priority, sendRead));
     } finally {
       if (this.readInFlight === read) this.readInFlight = undefined;
     }

@@ -71,3 +71,21 @@ it('stays open until its last user releases it', async () => {
   releaseSecondUse();
   expect(sessions[0].signal.aborted).toBe(true);
 });
+
+it('answers a device’s consecutive polls after one timeout, while four silent devices retry', async () => {
+  const { link, getSessionNumber } = await connectLink();
+  for (let index = 0; index < 4; index++) {
+    link.acquire(() => {});
+    link.runRetry(() => new Promise(() => {})).catch(() => {});
+  }
+  await vi.advanceTimersByTimeAsync(0);
+  let answeredCount = 0;
+  const pollBlocks = async () => {
+    for (; answeredCount < 10; answeredCount++) await getSessionNumber();
+  };
+
+  void pollBlocks();
+  await vi.advanceTimersByTimeAsync(2100);
+
+  expect(answeredCount).toBe(10);
+});
