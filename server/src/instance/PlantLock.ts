@@ -64,13 +64,30 @@ export class PlantLock {
 
   private async poll(listener: PlantLockListener): Promise<void> {
     const client = (this.client ??= await this.connect());
-    const requestTimeMs = performance.now();
-    if (this.isAcquired) await client.query('select 1');
+    if (this.isAcquired) await this.renewLease(client);
     else await this.tryAcquire(client, listener);
+  }
+
+  private async renewLease(client: pg.Client): Promise<void> {
+    const requestTimeMs = performance.now();
+    await client.query('select 1');
     this.leaseExpiryMs = requestTimeMs + LEASE_DURATION_MS;
   }
 
+  /** Loading a large plant can outlast the idle timeout, and two instances would then take the lock in turn. */
+  private async renewLeaseDuring(client: pg.Client, activation: Promise<void>): Promise<void> {
+    const completion = activation.then(() => true);
+    try {
+      while (!(await Promise.race([completion, sleep(POLL_INTERVAL_MS, false, { ref: false })]))) {
+        await this.renewLease(client);
+      }
+    } finally {
+      await activation;
+    }
+  }
+
   private async tryAcquire(client: pg.Client, listener: PlantLockListener): Promise<void> {
+    const requestTimeMs = performance.now();
     const { rows } = await client.query<{ number: number; processId: number }>(
       `select nextval('plant_lock_terms')::int as number, pg_backend_pid() as "processId"
        where (select pg_try_advisory_lock($1))`,
@@ -80,10 +97,10 @@ export class PlantLock {
     if (term) {
       const isContinuous = this.isListenerCurrent && term.number - 1 === this.lastTerm?.number;
       this.isAcquired = true;
-      this.leaseExpiryMs = performance.now() + LEASE_DURATION_MS;
+      this.leaseExpiryMs = requestTimeMs + LEASE_DURATION_MS;
       this.lastTerm = term;
       this.isListenerCurrent = false;
-      await listener.onAcquired(isContinuous);
+      await this.renewLeaseDuring(client, listener.onAcquired(isContinuous));
       this.isListenerCurrent = true;
     } else if (!(await this.isHeldByOwnLostSession(client))) {
       await listener.onHeldElsewhere();
