@@ -1,7 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
-  type Job,
   Logger as WorkerLogger,
   runTaskList,
   type Task,
@@ -28,7 +27,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const MAX_REMEMBERED_JOB_COUNT = 1000;
 
 export type JobHandlers = {
-  [Name in keyof JobPayloads]: (payload: JobPayloads[Name], job: Job) => Promise<void>;
+  [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>;
 };
 
 export interface JobRunnerDependencies {
@@ -117,7 +116,7 @@ export class JobRunner {
     return async (payload, { job }) => {
       if (this.finishedJobIds.has(job.id)) return;
       try {
-        await this.handlers[name](payload as never, job);
+        await this.handlers[name](payload as never);
         this.finishedJobIds.set(job.id, true);
       } catch (error) {
         const fields = { err: error, job: name, attemptCount: job.attempts };

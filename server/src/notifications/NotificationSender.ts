@@ -48,7 +48,7 @@ export class NotificationSender {
   }
 
   /** Checks the delivery rule again, because a retry may come hours later. Rejects if a retry may help. */
-  async deliverNotification(delivery: Delivery, isFirstAttempt: boolean): Promise<void> {
+  async deliverNotification(delivery: Delivery): Promise<void> {
     const { database, clock, mailSender, logger } = this.dependencies;
     const { notification, userId, occasion } = delivery;
     const [record] = notification.alarmId ? await selectAlarmRecords(database, [notification.alarmId]) : [];
@@ -60,12 +60,17 @@ export class NotificationSender {
     try {
       await this.sendPush(userId, notification);
     } catch (error) {
+      const isRetryable = !(error instanceof PushRejectedError);
       // No phone is reachable now. An escalation has its own email already.
-      if (mailSender && isFirstAttempt && notification.isCritical && occasion !== 'escalated') {
-        await enqueueDeliveries(database, [{ ...delivery, channel: 'email' }]);
+      const needsEmail = notification.isCritical && occasion !== 'escalated' && !delivery.hasFallbackEmail;
+      if (mailSender && needsEmail) {
+        // A new job takes over the retries, because a failed job cannot record that the email is enqueued.
+        const retries = isRetryable ? [{ ...delivery, hasFallbackEmail: true }] : [];
+        await enqueueDeliveries(database, [{ ...delivery, channel: 'email' }, ...retries]);
+      } else if (isRetryable) {
+        throw error;
       }
-      if (!(error instanceof PushRejectedError)) throw error;
-      logger.warn({ err: error, userId }, 'Push rejected');
+      logger.warn({ err: error, userId }, 'Push failed');
     }
   }
 

@@ -31,7 +31,7 @@ export class Notifications {
       {
         announceAlarms: (payload) => dispatcher.announceAlarms(payload),
         announceCrossing: (payload) => dispatcher.announceCrossing(payload),
-        deliverNotification: (payload, job) => this.sender.deliverNotification(payload, job.attempts === 1),
+        deliverNotification: (payload) => this.sender.deliverNotification(payload),
       },
       dependencies,
     );

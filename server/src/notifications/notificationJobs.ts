@@ -11,6 +11,8 @@ export const JOB_PRIORITIES = { announcement: 0, criticalDelivery: 1, otherDeliv
 export interface Delivery extends Announcement {
   readonly userId: string;
   readonly channel: 'push' | 'email';
+  /** Set on the retry of a push whose failure has already been covered by an email. */
+  readonly hasFallbackEmail?: boolean;
 }
 
 export interface JobPayloads {

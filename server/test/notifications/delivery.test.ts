@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { PushRejectedError } from '../../src/notifications/PushSender.js';
 import { arrangeAlarmPlant, registerPhone, waitForNotifications } from '../support/alarmFixtures.js';
 import type { TestServer, TestUser } from '../support/TestServer.js';
@@ -182,6 +182,19 @@ describe('failing transports', () => {
 
     await waitForNotifications(server);
     expect([server.pushSender.sentPushes.length, server.sentMail.length]).toEqual([1, 1]);
+  });
+
+  it('emails a critical alarm whose first attempt failed before it reached the push service', async () => {
+    const { server, publishValues } = await arrangeAlarmPlant();
+    server.pushSender.failure = new PushRejectedError('Unregistered');
+    vi.spyOn(server.services.notifications.sender, 'deliverNotification').mockRejectedValueOnce(
+      new Error('Connection terminated unexpectedly'),
+    );
+
+    await publishValues(7.5);
+
+    await waitForNotifications(server);
+    expect(server.sentMail).toHaveLength(1);
   });
 
   it('delivers an email once after the mail server has refused it', async () => {
