@@ -3,6 +3,8 @@ import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { assertNoFieldErrors, createValidationError, createVersionConflictError } from '../http/ApiError.js';
 import { versionSchema } from '../http/commonSchemas.js';
 import { defineRoute } from '../http/defineRoute.js';
+import { assertCurrentVersion, commitPlantChange } from '../plant/commitPlantChange.js';
+import { updateVersionedRow } from '../plant/plantQueries.js';
 import { deviceParamsSchema, siteParamsSchema, tagParamsSchema, tagSchema } from '../plant/plantSchemas.js';
 import { describeTag } from '../plant/plantViews.js';
 import { alarmSettingsSchema, selectAlarmSettings } from './alarmSettings.js';
@@ -36,16 +38,15 @@ export const alarmRuleRoutes = [
     }),
     result: tagSchema,
     async handle({ actor, params, body, services }) {
-      const { authorizer, catalog, database } = services;
+      const { authorizer, catalog } = services;
       const tag = authorizer.requireTag(actor, params.tagId, 'canConfigure');
-      if (body.version !== undefined && body.version !== tag.version) throw createVersionConflictError('tag');
+      if (body.version !== undefined) assertCurrentVersion(tag, body.version, 'tag');
       assertNoFieldErrors(validateTagRules(catalog, tag, body));
-      try {
-        await database.transaction().execute((transaction) => saveTagRules(transaction, actor, tag, body));
-      } finally {
-        // Also after an error, because the commit may have succeeded with its answer lost.
-        await catalog.reloadSite(tag.siteId, [tag.deviceId]);
-      }
+      await commitPlantChange(services, {
+        siteId: tag.siteId,
+        changedDeviceIds: [tag.deviceId],
+        applyChange: (transaction) => saveTagRules(transaction, actor, tag, body),
+      });
       return describeTag(services, actor, authorizer.requireTag(actor, tag.id));
     },
   }),
@@ -74,24 +75,27 @@ export const alarmRuleRoutes = [
     result: versionedCommunicationRuleSchema,
     async handle({ actor, params, body: { version, ...rule }, services }) {
       const device = services.authorizer.requireDevice(actor, params.deviceId, 'canConfigure');
-      await services.database.transaction().execute(async (transaction) => {
-        const { numUpdatedRows } = await transaction
-          .updateTable('devices')
-          .set({ communicationRule: JSON.stringify(rule), version: device.version + 1 })
-          .where('id', '=', device.id)
-          .where('version', '=', version)
-          .executeTakeFirstOrThrow();
-        if (numUpdatedRows === 0n || version !== device.version) throw createVersionConflictError('device');
-        await writeAuditEntry(transaction, {
-          actor,
-          scope: device,
-          action: 'communicationRule.updated',
-          target: device,
-          before: device.communicationRule ?? DEFAULT_COMMUNICATION_RULE,
-          after: rule,
-        });
+      assertCurrentVersion(device, version, 'device');
+      await commitPlantChange(services, {
+        siteId: device.siteId,
+        changedDeviceIds: [device.id],
+        async applyChange(transaction) {
+          await updateVersionedRow(transaction, 'devices', device, {
+            communicationRule: JSON.stringify(rule),
+          });
+          const before = device.communicationRule ?? DEFAULT_COMMUNICATION_RULE;
+          return [
+            {
+              actor,
+              scope: device,
+              action: 'communicationRule.updated',
+              target: device,
+              before,
+              after: rule,
+            },
+          ];
+        },
       });
-      await services.catalog.reloadSite(device.siteId, [device.id]);
       return { ...rule, version: version + 1 };
     },
   }),

@@ -1,9 +1,10 @@
 import type { Actor } from '../access/permissions.js';
-import { writeAuditEntry } from '../audit/writeAuditEntries.js';
+import type { NewAuditEntry } from '../audit/writeAuditEntries.js';
 import type { Database } from '../database/database.js';
-import { createVersionConflictError, type FieldErrors } from '../http/ApiError.js';
+import type { FieldErrors } from '../http/ApiError.js';
 import type { CatalogTag } from '../plant/catalogTypes.js';
 import type { PlantCatalog } from '../plant/PlantCatalog.js';
+import { updateVersionedRow } from '../plant/plantQueries.js';
 import { canBeSetpointOf } from './conditions.js';
 import { validateThresholds } from './thresholdRules.js';
 import type { AlarmRule, ThresholdInput } from './thresholdSchemas.js';
@@ -56,15 +57,11 @@ export async function saveTagRules(
   actor: Actor,
   tag: CatalogTag,
   rules: TagRules,
-): Promise<void> {
+): Promise<NewAuditEntry[]> {
   const { thresholds, alarmRule = tag.alarmRule } = rules;
-  const { numUpdatedRows } = await transaction
-    .updateTable('tags')
-    .set({ version: tag.version + 1, alarmRule: alarmRule ? JSON.stringify(alarmRule) : null })
-    .where('id', '=', tag.id)
-    .where('version', '=', tag.version)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw createVersionConflictError('tag');
+  await updateVersionedRow(transaction, 'tags', tag, {
+    alarmRule: alarmRule ? JSON.stringify(alarmRule) : null,
+  });
 
   await transaction.deleteFrom('thresholds').where('tagId', '=', tag.id).execute();
   const rows = thresholds.map((threshold) => ({
@@ -74,12 +71,6 @@ export async function saveTagRules(
   }));
   if (rows.length > 0) await transaction.insertInto('thresholds').values(rows).execute();
 
-  await writeAuditEntry(transaction, {
-    actor,
-    scope: tag,
-    action: 'thresholds.updated',
-    target: tag,
-    before: describeRules(tag),
-    after: describeRules({ thresholds, alarmRule }),
-  });
+  const [before, after] = [tag, { thresholds, alarmRule }].map(describeRules);
+  return [{ actor, scope: tag, action: 'thresholds.updated', target: tag, before, after }];
 }

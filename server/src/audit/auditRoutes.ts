@@ -2,6 +2,7 @@ import type { Response } from 'express';
 import type { z } from 'zod';
 import { requirePermission } from '../access/authorize.js';
 import { type Actor, canViewScope } from '../access/permissions.js';
+import { MAX_EXPORT_ROW_COUNT } from '../history/historySchemas.js';
 import { ApiError } from '../http/ApiError.js';
 import { createListSchema } from '../http/commonSchemas.js';
 import { defineRoute } from '../http/defineRoute.js';
@@ -23,7 +24,6 @@ import {
 import { type AuditVisibility, resolveAuditVisibility } from './auditVisibility.js';
 import { describeAuditEntry } from './describeAuditEntry.js';
 
-const MAX_EXPORT_ROW_COUNT = 100_000;
 const EXPORT_PAGE_SIZE = 1000;
 const CSV_HEADER = ['timestamp', 'user', 'section', 'action', 'target', 'description', 'before', 'after'];
 

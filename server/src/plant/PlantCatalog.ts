@@ -3,7 +3,7 @@ import type { Clock } from '../runtime/clock.js';
 import type { Logger } from '../runtime/logger.js';
 import { SerialQueue } from '../runtime/SerialQueue.js';
 import type { ServerEvents } from '../serverEvents.js';
-import { selectCatalogSite, selectSiteIds } from './catalogQueries.js';
+import { type KeptTagsLookup, selectCatalogSite, selectSiteIds } from './catalogQueries.js';
 import type { CatalogDevice, CatalogSection, CatalogSite, CatalogTag } from './catalogTypes.js';
 import { hasSameDeviceSource, hasSameTagSource } from './tagSource.js';
 
@@ -64,8 +64,11 @@ export class PlantCatalog {
    */
   async reloadSite(siteId: string, changedDeviceIds: readonly string[] = []): Promise<void> {
     const { database, clock, logger } = this.dependencies;
-    const getKeptTags = (deviceId: string): readonly CatalogTag[] | undefined =>
-      changedDeviceIds.includes(deviceId) ? undefined : this.devices.get(deviceId)?.tags;
+    const getKeptTags: KeptTagsLookup = ({ id, version }) => {
+      const device = this.devices.get(id);
+      // A new version of an unlisted device is a concurrent edit, whose own reload would find no difference.
+      return device?.version === version && !changedDeviceIds.includes(id) ? device.tags : undefined;
+    };
     try {
       await this.reloadQueue.runTask(async () => {
         this.replaceSite(siteId, await selectCatalogSite(database, siteId, getKeptTags));

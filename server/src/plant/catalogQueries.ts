@@ -11,7 +11,9 @@ import { groupBy } from '../runtime/collections.js';
 import type { CatalogDevice, CatalogSite, CatalogTag } from './catalogTypes.js';
 
 /** Gives the tags to keep for a device, or undefined to have them read again. */
-export type KeptTagsLookup = (deviceId: string) => readonly CatalogTag[] | undefined;
+export type KeptTagsLookup = (
+  device: Pick<CatalogDevice, 'id' | 'version'>,
+) => readonly CatalogTag[] | undefined;
 
 type DeviceRow = Omit<CatalogDevice, 'tags'>;
 
@@ -106,12 +108,12 @@ export async function selectCatalogSite(
   const deviceRows = await selectDevices(database, siteId);
   const tagsByDeviceId = await selectTagsByDevice(
     database,
-    deviceRows.filter(({ id }) => !getKeptTags(id)),
+    deviceRows.filter((row) => !getKeptTags(row)),
   );
 
   const devices = deviceRows.map((row) => ({
     ...row,
-    tags: tagsByDeviceId.get(row.id) ?? getKeptTags(row.id) ?? [],
+    tags: tagsByDeviceId.get(row.id) ?? getKeptTags(row) ?? [],
   }));
   const devicesBySectionId = groupBy(devices, (device) => device.sectionId);
   return {

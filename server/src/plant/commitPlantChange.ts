@@ -1,4 +1,5 @@
 import { type NewAuditEntry, writeAuditEntries } from '../audit/writeAuditEntries.js';
+import { commitAndPublish } from '../database/commitAndPublish.js';
 import type { Database } from '../database/database.js';
 import { isUniqueViolation } from '../database/databaseErrors.js';
 import { ApiError, createVersionConflictError } from '../http/ApiError.js';
@@ -32,13 +33,14 @@ export async function commitPlantChange(
   { siteId, changedDeviceIds, applyChange }: PlantChange,
 ): Promise<void> {
   try {
-    await database.transaction().execute(async (transaction) => {
-      await writeAuditEntries(transaction, await applyChange(transaction));
-    });
+    await commitAndPublish(
+      database,
+      async (transaction) => writeAuditEntries(transaction, await applyChange(transaction)),
+      () => catalog.reloadSite(siteId, changedDeviceIds),
+    );
   } catch (error) {
     throw convertDuplicateNameError(error);
   }
-  await catalog.reloadSite(siteId, changedDeviceIds);
 }
 
 /** The audit entry's `before` comes from the catalog, so the edit must be based on that very version. */

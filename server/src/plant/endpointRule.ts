@@ -6,16 +6,7 @@ import { getOrCreate } from '../runtime/collections.js';
 import type { Services } from '../services.js';
 import type { CatalogDevice } from './catalogTypes.js';
 import { readStoredCredentials } from './deviceSettings.js';
-
-/** The options that select one of several controllers behind an endpoint. */
-const TARGET_OPTION_NAMES = [
-  'unitId',
-  'rack',
-  'slot',
-  'sparkplugGroupId',
-  'sparkplugEdgeNodeId',
-  'sparkplugDeviceId',
-] as const;
+import { hasSameDeviceSource } from './tagSource.js';
 
 const ENDPOINT_IN_USE_REASON =
   'This address is already used in a section where you aren’t an engineer. Ask an engineer of that section.';
@@ -33,12 +24,7 @@ function hasSameAccount(candidate: DriverDevice, device: CatalogDevice, secretKe
 }
 
 function hasSameTarget(candidate: DriverDevice, device: CatalogDevice, secretKey: Buffer): boolean {
-  return (
-    candidate.driver === device.driver &&
-    candidate.address === device.address &&
-    TARGET_OPTION_NAMES.every((name) => candidate.options[name] === device.options[name]) &&
-    hasSameAccount(candidate, device, secretKey)
-  );
+  return hasSameDeviceSource(device, candidate) && hasSameAccount(candidate, device, secretKey);
 }
 
 /** A host that does not resolve today can still be saved, and is compared by name. */

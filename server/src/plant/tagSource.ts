@@ -2,6 +2,16 @@ import type { CatalogDevice, CatalogTag } from './catalogTypes.js';
 
 export type DeviceSource = Pick<CatalogDevice, 'driver' | 'address' | 'options'>;
 
+/** The options that select one of several controllers behind an endpoint. */
+const TARGET_OPTION_NAMES = [
+  'unitId',
+  'rack',
+  'slot',
+  'sparkplugGroupId',
+  'sparkplugEdgeNodeId',
+  'sparkplugDeviceId',
+] as const;
+
 const DECODING_OPTION_NAMES = [
   'scale',
   'offset',
@@ -26,6 +36,6 @@ export function hasSameDeviceSource(previous: DeviceSource, current: DeviceSourc
   return (
     previous.driver === current.driver &&
     previous.address === current.address &&
-    previous.options.unitId === current.options.unitId
+    TARGET_OPTION_NAMES.every((name) => previous.options[name] === current.options[name])
   );
 }

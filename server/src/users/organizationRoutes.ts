@@ -9,6 +9,7 @@ import { defineRoute } from '../http/defineRoute.js';
 import { groupBy } from '../runtime/collections.js';
 import { lockAccount, lockAdministratorIds, selectAccounts } from './accountQueries.js';
 import { requireAdministrator } from './authorizeManager.js';
+import { commitAccessChange } from './commitAccessChange.js';
 import { createGrantAuditEntries } from './grantAudit.js';
 import { compareGrants } from './grantRules.js';
 import { type Account, accountSchema } from './userSchemas.js';
@@ -49,9 +50,9 @@ export const organizationRoutes = [
     params: userParamsSchema,
     body: z.object({ organizationRole: organizationRoleSchema.or(z.null()) }),
     result: accountSchema,
-    async handle({ actor, params, body: { organizationRole }, services }) {
+    handle({ actor, params, body: { organizationRole }, services }) {
       requireAdministrator(actor);
-      const account = await services.database.transaction().execute(async (transaction) => {
+      return commitAccessChange(services, params.userId, async (transaction) => {
         const lock = organizationRole === 'administrator' ? lockAccount : lockDemotableAccount;
         const stored = await lock(transaction, params.userId);
         if (stored.organizationRole === organizationRole) return stored;
@@ -70,8 +71,6 @@ export const organizationRoutes = [
         });
         return { ...stored, organizationRole };
       });
-      services.events.emit('accessChanged', { userId: account.id });
-      return account;
     },
   }),
   defineRoute({
@@ -82,7 +81,8 @@ export const organizationRoutes = [
     params: userParamsSchema,
     async handle({ actor, params, services }) {
       requireAdministrator(actor);
-      const userId = await services.database.transaction().execute(async (transaction) => {
+      // The sessions are deleted with the account, so each of its sockets closes when it reloads.
+      await commitAccessChange(services, params.userId, async (transaction) => {
         const { id, displayName, email, organizationRole } = await lockDemotableAccount(
           transaction,
           params.userId,
@@ -96,10 +96,7 @@ export const organizationRoutes = [
           { ...entry, scope: null, before: { email, organizationRole } },
         ]);
         await transaction.deleteFrom('users').where('id', '=', id).execute();
-        return id;
       });
-      // The sessions were deleted with the account, so each of its sockets closes when it reloads.
-      services.events.emit('accessChanged', { userId });
     },
   }),
 ];

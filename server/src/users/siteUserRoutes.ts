@@ -21,6 +21,7 @@ import {
   requireAssignableGrants,
   requireManagedSite,
 } from './authorizeManager.js';
+import { commitAccessChange } from './commitAccessChange.js';
 import { createGrantAuditEntries } from './grantAudit.js';
 import {
   canManageAllGrants,
@@ -96,17 +97,15 @@ async function storeGrants(transaction: Database, actor: Actor, update: GrantUpd
   return describeSiteUser(actor, siteId, { ...account, grants });
 }
 
-async function updateGrants(services: Services, actor: Actor, update: GrantUpdate): Promise<SiteUser> {
+function updateGrants(services: Services, actor: Actor, update: GrantUpdate): Promise<SiteUser> {
   const site = requireManagedSite(services, actor, update.siteId);
   // Identifiers are compared as text, and PostgreSQL also accepts a UUID in upper case.
   const userId = update.userId.toLowerCase();
   rejectSelfChange(actor, userId === actor.userId);
   requireAssignableGrants(actor, site, update.grants);
-  const user = await services.database
-    .transaction()
-    .execute((transaction) => storeGrants(transaction, actor, { ...update, userId }));
-  services.events.emit('accessChanged', { userId });
-  return user;
+  return commitAccessChange(services, userId, (transaction) =>
+    storeGrants(transaction, actor, { ...update, userId }),
+  );
 }
 
 export const siteUserRoutes = [

@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { MAX_QUEUED_GROUP_COUNT } from '../../src/alarms/AlarmStore.js';
-import type { Database } from '../../src/database/database.js';
 import {
   arrangeAlarmPlant,
   flushAlarms,
   HIGH_THRESHOLD,
   waitForNotifications,
 } from '../support/alarmFixtures.js';
+import { loseNextCommitAnswer } from '../support/loseNextCommitAnswer.js';
 import { ServerProcess } from '../support/ServerProcess.js';
 import type { TestServer } from '../support/TestServer.js';
 
@@ -22,18 +22,6 @@ async function cutDatabase(server: TestServer) {
 async function restoreDatabase(server: TestServer) {
   server.databaseProxy.restoreLink();
   await expect.poll(() => server.services.plantLock.isHeld()).toBe(true);
-}
-
-/** The next transaction commits, and then rejects as if the connection had dropped before the answer. */
-function loseNextCommitAnswer(database: Database) {
-  const builder = database.transaction();
-  const executeTransaction = builder.execute.bind(builder);
-  vi.spyOn(builder, 'execute').mockImplementation(async (callback) => {
-    await executeTransaction(callback);
-    throw new Error('Connection terminated unexpectedly');
-  });
-  const spy = vi.spyOn(database, 'transaction').mockReturnValueOnce(builder);
-  onTestFinished(() => spy.mockRestore());
 }
 
 async function countRows(server: TestServer, expression = 'id') {

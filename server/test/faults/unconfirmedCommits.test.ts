@@ -1,0 +1,29 @@
+import { describe, expect, it } from 'vitest';
+import { loseNextCommitAnswer } from '../support/loseNextCommitAnswer.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+describe('a commit whose response is lost', () => {
+  it('still applies a plant edit', async () => {
+    const server = await startTestServer();
+    const { site, tag } = await server.createPlant();
+    const engineer = await server.createUserWithRole('engineer', site);
+    loseNextCommitAnswer(server.services.database);
+
+    await engineer.api.delete(`/tags/${tag.id}`).expect(503);
+
+    expect((await engineer.api.get(`/tags/${tag.id}`)).status).toBe(404);
+  });
+
+  it('still ends a removed user’s access', async () => {
+    const server = await startTestServer();
+    const { site, tag } = await server.createPlant();
+    const manager = await server.createUserWithRole('manager', site);
+    const operator = await server.createUserWithRole('operator', site);
+    await operator.api.get(`/tags/${tag.id}`).expect(200);
+    loseNextCommitAnswer(server.services.database);
+
+    await manager.api.delete(`/sites/${site.id}/users/${operator.id}`).expect(503);
+
+    expect((await operator.api.get(`/tags/${tag.id}`)).status).toBe(404);
+  });
+});
