@@ -96,11 +96,11 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     core.telemetry,
     core.gatewayHub,
     gatewayKeys,
-    gatewayBatches,
     history,
     notifications,
     alarms,
     realtime,
+    gatewayBatches,
     supervisor,
     // Stops before the drivers, which it needs to reset a running pulse.
     commands,

@@ -1,10 +1,14 @@
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/database.js';
 import { insertReadingBatches } from '../../history/batchQueries.js';
+import { ApiError } from '../../http/ApiError.js';
 import type { CatalogDevice, CatalogTag } from '../../plant/catalogTypes.js';
-import type { CancelTimer, Clock } from '../../runtime/clock.js';
+import type { PlantCatalog } from '../../plant/PlantCatalog.js';
+import type { Clock } from '../../runtime/clock.js';
 import { getOrCreate } from '../../runtime/collections.js';
 import type { Logger } from '../../runtime/logger.js';
-import type { DriverReading } from '../../telemetry/reading.js';
+import { PeriodicTask } from '../../runtime/PeriodicTask.js';
+import type { DriverReading, Reading } from '../../telemetry/reading.js';
 import type { Telemetry } from '../../telemetry/Telemetry.js';
 import { createValueDecoder } from '../values/decodeValue.js';
 import { decodeGatewayReading, type TagDecoder } from './decodeGatewayReading.js';
@@ -12,6 +16,17 @@ import { deleteBatchIdsBefore, insertBatchId } from './gatewayQueries.js';
 import type { GatewayBatch, GatewayReceipt } from './gatewaySchemas.js';
 
 const BATCH_ID_RETENTION_MS = 7 * 24 * 3_600_000;
+const MAX_PUBLISHED_BATCH_COUNT = 10_000;
+/** Below BATCH_ID_RETENTION_MS, after which a gateway may use an id again. */
+const PUBLISHED_BATCH_RETENTION_MS = 24 * 3_600_000;
+
+interface Dependencies {
+  database: Database;
+  catalog: PlantCatalog;
+  telemetry: Telemetry;
+  clock: Clock;
+  logger: Logger;
+}
 const PRUNE_INTERVAL_MS = 600_000;
 
 type DecodersByAddress = ReadonlyMap<string, readonly TagDecoder[]>;
@@ -30,22 +45,75 @@ function createDecoders(tags: readonly CatalogTag[]): DecodersByAddress {
 export class GatewayBatches {
   /** The catalog replaces a device's tag list when it changes, which invalidates the entry. */
   private readonly decodersByTagList = new WeakMap<readonly CatalogTag[], DecodersByAddress>();
-  private cancelPruneTimer: CancelTimer | undefined;
+  /** A batch that could not be stored is published at once, and must not be published again when it is resent. */
+  private readonly publishedBatchKeys = new LRUCache<string, true>({
+    max: MAX_PUBLISHED_BATCH_COUNT,
+    ttl: PUBLISHED_BATCH_RETENTION_MS,
+  });
+  private readonly pendingBatches = new Set<Promise<GatewayReceipt>>();
+  private readonly pruneTask: PeriodicTask;
+  private isStopped = false;
 
-  constructor(
-    private readonly dependencies: { database: Database; telemetry: Telemetry; clock: Clock; logger: Logger },
-  ) {}
+  constructor(private readonly dependencies: Dependencies) {
+    const { database, clock } = dependencies;
+    this.pruneTask = new PeriodicTask(dependencies, {
+      name: 'Pruning gateway_batches',
+      intervalMs: PRUNE_INTERVAL_MS,
+      run: () => deleteBatchIdsBefore(database, new Date(clock.getTimeMs() - BATCH_ID_RETENTION_MS)),
+    });
+  }
 
   start(): void {
-    this.schedulePruning();
+    this.pruneTask.start();
   }
 
-  stop(): void {
-    this.cancelPruneTimer?.();
+  /** Waits for the pending batches, so that the alarms evaluate every batch that is answered with 2xx. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    await Promise.allSettled([...this.pendingBatches, this.pruneTask.stop()]);
   }
 
-  async storeBatch(device: CatalogDevice, batch: GatewayBatch): Promise<GatewayReceipt> {
-    const { database, telemetry, clock } = this.dependencies;
+  storeBatch(device: CatalogDevice, batch: GatewayBatch): Promise<GatewayReceipt> {
+    if (this.isStopped) throw new ApiError(503, 'standby', 'This server is stopping. Try again shortly.');
+    const receipt = this.processBatch(device, batch).finally(() => this.pendingBatches.delete(receipt));
+    this.pendingBatches.add(receipt);
+    return receipt;
+  }
+
+  private async processBatch(device: CatalogDevice, batch: GatewayBatch): Promise<GatewayReceipt> {
+    const { database, clock } = this.dependencies;
+    const { readings, unknownAddresses } = this.decodeBatch(device, batch);
+    const batchKey = { deviceId: device.id, batchId: batch.batchId, receivedAt: new Date(clock.getTimeMs()) };
+    let isDuplicate = false;
+    try {
+      isDuplicate = await database.transaction().execute(async (transaction) => {
+        if (!(await insertBatchId(transaction, batchKey))) return true;
+        if (readings.length > 0) await insertReadingBatches(transaction, readings);
+        return false;
+      });
+    } finally {
+      // Also after a failure: the commit may have succeeded, and the resent batch would then be a duplicate.
+      if (!isDuplicate) this.publishBatch(device, batch, readings);
+    }
+    return { storedCount: isDuplicate ? 0 : readings.length, isDuplicate, unknownAddresses };
+  }
+
+  private publishBatch(device: CatalogDevice, batch: GatewayBatch, readings: readonly Reading[]): void {
+    const { catalog, telemetry } = this.dependencies;
+    const batchKey = `${device.id}/${batch.batchId}`;
+    const currentDevice = catalog.getDevice(device.id);
+    if (!currentDevice || this.publishedBatchKeys.has(batchKey)) return;
+    this.publishedBatchKeys.set(batchKey, true);
+    // A tag may have been edited while the batch was being stored.
+    telemetry.publishReadings(
+      currentDevice.tags === device.tags ? readings : this.decodeBatch(currentDevice, batch).readings,
+    );
+  }
+
+  private decodeBatch(
+    device: CatalogDevice,
+    batch: GatewayBatch,
+  ): { readings: Reading[]; unknownAddresses: string[] } {
     const decodersByAddress = this.getDecoders(device);
     const driverReadings: DriverReading[] = [];
     const unknownAddresses = new Set<string>();
@@ -54,35 +122,13 @@ export class GatewayBatches {
       if (!decoders) unknownAddresses.add(reading.address);
       for (const decoder of decoders ?? []) driverReadings.push(decodeGatewayReading(decoder, reading));
     }
-
-    const readings = telemetry.stampReadings(driverReadings);
-    const batchKey = { deviceId: device.id, batchId: batch.batchId, receivedAt: new Date(clock.getTimeMs()) };
-    const isDuplicate = await database.transaction().execute(async (transaction) => {
-      if (!(await insertBatchId(transaction, batchKey))) return true;
-      if (readings.length > 0) await insertReadingBatches(transaction, readings);
-      return false;
-    });
-    if (!isDuplicate) telemetry.publishReadings(readings);
-    return {
-      storedCount: isDuplicate ? 0 : readings.length,
-      isDuplicate,
-      unknownAddresses: [...unknownAddresses],
-    };
+    const readings = this.dependencies.telemetry.stampReadings(driverReadings);
+    return { readings, unknownAddresses: [...unknownAddresses] };
   }
 
   private getDecoders({ tags }: CatalogDevice): DecodersByAddress {
     const decoders = this.decodersByTagList.get(tags) ?? createDecoders(tags);
     this.decodersByTagList.set(tags, decoders);
     return decoders;
-  }
-
-  private schedulePruning(): void {
-    const { database, clock, logger } = this.dependencies;
-    this.cancelPruneTimer = clock.setTimer(PRUNE_INTERVAL_MS, () => {
-      this.schedulePruning();
-      deleteBatchIdsBefore(database, new Date(clock.getTimeMs() - BATCH_ID_RETENTION_MS)).catch(
-        (error: unknown) => logger.warn({ err: error }, 'Pruning gateway_batches failed'),
-      );
-    });
   }
 }

@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+import { flushAlarms, HIGH_THRESHOLD } from '../../support/alarmFixtures.js';
+import { editTag } from '../../support/deviceActions.js';
+import { loseNextCommitAnswer } from '../../support/loseNextCommitAnswer.js';
+import type { TestServer } from '../../support/TestServer.js';
+import { startGatewayPlant } from './startGatewayPlant.js';
+
+const HIGH_PRESSURE = { address: 'pressure', value: 6.3 };
+
+/** Runs `action` while the batch that `sendBatch` sends is waiting for a table lock. */
+async function runWhileStoring(server: TestServer, sendBatch: () => Promise<unknown>, action: () => unknown) {
+  const { database } = server.services;
+  const waitingLocks = sql`
+    select from pg_locks where relation = 'gateway_batches'::regclass and not granted
+      and database = (select oid from pg_database where datname = current_database())`;
+  const { response } = await database.transaction().execute(async (transaction) => {
+    await sql`lock table gateway_batches`.execute(transaction);
+    const response = sendBatch();
+    await expect.poll(async () => (await waitingLocks.execute(transaction)).rows.length).toBe(1);
+    await action();
+    return { response };
+  });
+  await response;
+}
+
+it('raises the alarm of a batch whose commit’s response was lost', async () => {
+  const { server, gateway, site } = await startGatewayPlant({ thresholds: [HIGH_THRESHOLD] });
+  loseNextCommitAnswer(server.services.database);
+  await expect(gateway.sendReadings([HIGH_PRESSURE], 'batch-1')).rejects.toThrow('503');
+
+  await gateway.sendReadings([HIGH_PRESSURE], 'batch-1');
+
+  await flushAlarms(server);
+  expect(server.services.alarms.listOpenAlarms(site.id)).toMatchObject([{ level: 'H', value: 6.3 }]);
+});
+
+it('keeps values live while the database is unreachable', async () => {
+  const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
+  server.databaseProxy.cutLink();
+
+  await expect(gateway.sendReadings([HIGH_PRESSURE])).rejects.toThrow('503');
+
+  expect(server.services.telemetry.getLatestReading(tag)?.value).toBe(6.3);
+});
+
+it('does not let a batch that is resent after an outage replace a newer live value', async () => {
+  const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
+  server.databaseProxy.cutLink();
+  await expect(gateway.sendReadings([HIGH_PRESSURE], 'batch-1')).rejects.toThrow('503');
+  server.databaseProxy.restoreLink();
+  await gateway.sendReadings([{ address: 'pressure', value: 5 }], 'batch-2');
+
+  await gateway.sendReadings([HIGH_PRESSURE], 'batch-1');
+
+  expect(server.services.telemetry.getLatestReading(tag)?.value).toBe(5);
+});
+
+it('applies a scale that was edited while the batch was being stored', async () => {
+  const { server, gateway, tag } = await startGatewayPlant();
+
+  await runWhileStoring(
+    server,
+    () => gateway.sendReadings([HIGH_PRESSURE]),
+    () => editTag(server, tag, { options: { scale: 10 } }),
+  );
+
+  expect(server.services.telemetry.getLatestReading(tag)?.value).toBe(63);
+});
+
+it('raises the alarm of a batch that was being stored at shutdown', async () => {
+  const { server, gateway, site } = await startGatewayPlant({ thresholds: [HIGH_THRESHOLD] });
+  let shutdown: Promise<void> | undefined;
+
+  await runWhileStoring(
+    server,
+    () => Promise.allSettled([gateway.sendReadings([HIGH_PRESSURE])]),
+    () => void (shutdown = server.suspend()),
+  );
+  await shutdown;
+
+  await server.resume();
+  expect(server.services.alarms.listOpenAlarms(site.id)).toMatchObject([{ level: 'H', value: 6.3 }]);
+});
