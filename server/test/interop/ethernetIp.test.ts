@@ -7,7 +7,16 @@ import { startTestServer } from '../support/startTestServer.js';
 import { findFreePort, getInteropPath, getPeerProgram, PeerProcess } from './support/PeerProcess.js';
 import { startOutageProxy } from './support/startOutageProxy.js';
 
-const TAG_DECLARATIONS = ['Pressure=REAL', 'Setpoint=REAL', 'Run=BOOL', 'Small=SINT', 'Word=INT', 'Count=DINT', 'Total=LREAL', 'Levels=DINT[300]'];
+const TAG_DECLARATIONS = [
+  'Pressure=REAL',
+  'Setpoint=REAL',
+  'Run=BOOL',
+  'Small=SINT',
+  'Word=INT',
+  'Count=DINT',
+  'Total=LREAL',
+  'Levels=DINT[300]',
+];
 
 async function startCpppo() {
   const port = await findFreePort();
@@ -16,7 +25,11 @@ async function startCpppo() {
   onTestFinished(() => peer.stop());
   return {
     port,
-    device: { protocol: 'proprietary', address: `127.0.0.1:${port}`, options: { driver: 'ethernetIp' } } as const,
+    device: {
+      protocol: 'proprietary',
+      address: `127.0.0.1:${port}`,
+      options: { driver: 'ethernetIp' },
+    } as const,
     runOperation: (operation: string) => peer.sendCommand<number | boolean>({ operation }),
   };
 }
@@ -36,26 +49,33 @@ describeDriverContract('EtherNet/IP against cpppo', async () => {
       switch: { address: 'Run' },
     },
     setValue: async (_name, value) => void (await peer.runOperation(`Pressure=(REAL)${value}`)),
-    getValue: async (name) => (name === 'switch' ? Boolean(await peer.runOperation('Run')) : peer.runOperation('Setpoint')),
+    getValue: async (name) =>
+      name === 'switch' ? Boolean(await peer.runOperation('Run')) : peer.runOperation('Setpoint'),
     ...outages,
   };
 });
 
-it.each(['Small', 'Word', 'Count', 'Total', 'Levels[299]'])('writes %s in the type that the controller declares', async (address) => {
-  const peer = await startCpppo();
-  const { server, tags } = await startDeviceWithTags(peer.device, [{ ...SETPOINT, address }]);
+it.each(['Small', 'Word', 'Count', 'Total', 'Levels[299]'])(
+  'writes %s in the type that the controller declares',
+  async (address) => {
+    const peer = await startCpppo();
+    const { server, tags } = await startDeviceWithTags(peer.device, [{ ...SETPOINT, address }]);
 
-  await writeTag(server, tags[0], -12);
+    await writeTag(server, tags[0], -12);
 
-  expect(await peer.runOperation(address)).toBe(-12);
-});
+    expect(await peer.runOperation(address)).toBe(-12);
+  },
+);
 
 it('reads more tags than one request holds', async () => {
   const peer = await startCpppo();
   const expectedValues = Array.from({ length: 60 }, (_, index) => 1000 - index);
   await peer.runOperation(`Levels[0-59]=(DINT)${expectedValues.join(',')}`);
 
-  const { values } = await startDeviceWithTags(peer.device, expectedValues.map((_, index) => ({ address: `Levels[${index}]` })));
+  const { values } = await startDeviceWithTags(
+    peer.device,
+    expectedValues.map((_, index) => ({ address: `Levels[${index}]` })),
+  );
 
   expect(values).toEqual(expectedValues);
 });
@@ -76,7 +96,9 @@ it('passes a connection test without tags', async () => {
   const { address } = (await startCpppo()).device;
   const server = await startTestServer();
 
-  const result = await server.services.supervisor.testConnection(createUnsavedDevice({ driver: 'ethernetIp', address }));
+  const result = await server.services.supervisor.testConnection(
+    createUnsavedDevice({ driver: 'ethernetIp', address }),
+  );
 
   expect(result).toEqual({ isConnected: true });
 });

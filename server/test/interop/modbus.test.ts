@@ -20,7 +20,8 @@ async function startPeer() {
 
 describeDriverContract('Modbus against pymodbus', async () => {
   const peer = await startPeer();
-  for (const name of ['measure', 'setpoint', 'switch'] as const) await peer.setValue(LOCATIONS[name], INITIAL_PEER_VALUES[name]);
+  for (const name of ['measure', 'setpoint', 'switch'] as const)
+    await peer.setValue(LOCATIONS[name], INITIAL_PEER_VALUES[name]);
   const { address, outages } = await startOutageProxy(peer.port);
   return {
     device: { protocol: 'modbus', address },
@@ -41,7 +42,10 @@ it('reads discrete inputs across a byte boundary', async () => {
   await peer.setValue({ area: 'discrete', offset: 9, format: 'bit' }, true);
   const offsets = Array.from({ length: 12 }, (_, offset) => offset);
 
-  const { values } = await startDeviceWithTags(peer.device, offsets.map((offset) => ({ address: `discrete:${offset}`, dataType: 'bool' })));
+  const { values } = await startDeviceWithTags(
+    peer.device,
+    offsets.map((offset) => ({ address: `discrete:${offset}`, dataType: 'bool' })),
+  );
 
   expect(values).toEqual(offsets.map((offset) => offset === 9));
 });
@@ -51,20 +55,27 @@ it.each([
   { rawType: 'int32', byteOrder: 'ABCD', format: '>i' },
   { rawType: 'float32', byteOrder: 'DCBA', format: '<f' },
   { rawType: 'float64', byteOrder: 'ABCD', format: '>d' },
-] as const)('writes a $rawType in $byteOrder that Python unpacks as $format', async ({ format, ...options }) => {
-  const peer = await startPeer();
-  const { server, tags } = await startDeviceWithTags(peer.device, [{ ...SETPOINT, address: '40011', options }]);
+] as const)(
+  'writes a $rawType in $byteOrder that Python unpacks as $format',
+  async ({ format, ...options }) => {
+    const peer = await startPeer();
+    const { server, tags } = await startDeviceWithTags(peer.device, [
+      { ...SETPOINT, address: '40011', options },
+    ]);
 
-  await writeTag(server, tags[0], -123);
+    await writeTag(server, tags[0], -123);
 
-  expect(await peer.getValue({ area: 'holding', offset: 10, format })).toBe(-123);
-});
+    expect(await peer.getValue({ area: 'holding', offset: 10, format })).toBe(-123);
+  },
+);
 
 it('sets one bit of a register by function 22', async () => {
   const peer = await startPeer();
   const register = { area: 'holding', offset: 0, format: '>H' } as const;
   await peer.setValue(register, 0x0300);
-  const { server, tags } = await startDeviceWithTags(peer.device, [{ ...SWITCH, address: '40001', options: { bitIndex: 0 } }]);
+  const { server, tags } = await startDeviceWithTags(peer.device, [
+    { ...SWITCH, address: '40001', options: { bitIndex: 0 } },
+  ]);
 
   await writeTag(server, tags[0], true);
 

@@ -16,19 +16,29 @@ function encodeReal(value: number) {
 
 async function startSnap7() {
   const port = await findFreePort();
-  const peer = await PeerProcess.start(process.execPath, [getInteropPath('snap7/server.js'), String(port)], port);
+  const peer = await PeerProcess.start(
+    process.execPath,
+    [getInteropPath('snap7/server.js'), String(port)],
+    port,
+  );
   onTestFinished(() => peer.stop());
   return {
     port,
     device: { protocol: 'proprietary', address: `127.0.0.1:${port}`, options: { driver: 's7' } } as const,
-    getHex: (area: string, offset: number, length: number) => peer.sendCommand<string>({ area, offset, length }),
-    setHex: async (area: string, offset: number, hex: string) => void (await peer.sendCommand({ area, offset, length: 0, hex })),
+    getHex: (area: string, offset: number, length: number) =>
+      peer.sendCommand<string>({ area, offset, length }),
+    setHex: async (area: string, offset: number, hex: string) =>
+      void (await peer.sendCommand({ area, offset, length: 0, hex })),
   };
 }
 
 describeDriverContract('S7 against snap7', async () => {
   const peer = await startSnap7();
-  await peer.setHex('DB1', 992, encodeReal(INITIAL_PEER_VALUES.setpoint) + encodeReal(INITIAL_PEER_VALUES.measure));
+  await peer.setHex(
+    'DB1',
+    992,
+    encodeReal(INITIAL_PEER_VALUES.setpoint) + encodeReal(INITIAL_PEER_VALUES.measure),
+  );
   await peer.setHex('M', 0, '08');
   const { address, outages } = await startOutageProxy(peer.port);
   return {
@@ -41,7 +51,9 @@ describeDriverContract('S7 against snap7', async () => {
     },
     setValue: (_name, value) => peer.setHex('DB1', 996, encodeReal(value)),
     getValue: async (name) =>
-      name === 'switch' ? (await peer.getHex('M', 0, 1)) === '08' : Buffer.from(await peer.getHex('DB1', 992, 4), 'hex').readFloatBE(),
+      name === 'switch'
+        ? (await peer.getHex('M', 0, 1)) === '08'
+        : Buffer.from(await peer.getHex('DB1', 992, 4), 'hex').readFloatBE(),
     ...outages,
   };
 });
@@ -70,25 +82,39 @@ it('reads a data block that needs several requests', async () => {
   const expectedValues = Array.from({ length: 250 }, (_, index) => index + 0.5);
   await peer.setHex('DB1', 0, expectedValues.map(encodeReal).join(''));
 
-  const { values } = await startDeviceWithTags(peer.device, expectedValues.map((_, index) => ({ address: `DB1.DBD${4 * index}`, options: FLOAT32 })));
+  const { values } = await startDeviceWithTags(
+    peer.device,
+    expectedValues.map((_, index) => ({ address: `DB1.DBD${4 * index}`, options: FLOAT32 })),
+  );
 
   expect(values).toEqual(expectedValues);
 });
 
 it.each([
   { tag: { ...SETPOINT, address: 'DB1.DBB1' }, value: 7, expectedHex: 'aa07aaaa' },
-  { tag: { ...SETPOINT, address: 'DB1.DBW1', options: { rawType: 'int16' } }, value: -12, expectedHex: 'aafff4aa' },
+  {
+    tag: { ...SETPOINT, address: 'DB1.DBW1', options: { rawType: 'int16' } },
+    value: -12,
+    expectedHex: 'aafff4aa',
+  },
   { tag: { ...SWITCH, address: 'DB1.DBX1.0' }, value: true, expectedHex: 'aaabaaaa' },
-  { tag: { ...SWITCH, address: 'DB1.DBW0', options: { bitIndex: 9 } }, value: false, expectedHex: 'a8aaaaaa' },
-] as const)('writes $value to $tag.address and changes nothing beside it', async ({ tag, value, expectedHex }) => {
-  const peer = await startSnap7();
-  await peer.setHex('DB1', 0, 'aaaaaaaa');
-  const { server, tags } = await startDeviceWithTags(peer.device, [tag]);
+  {
+    tag: { ...SWITCH, address: 'DB1.DBW0', options: { bitIndex: 9 } },
+    value: false,
+    expectedHex: 'a8aaaaaa',
+  },
+] as const)(
+  'writes $value to $tag.address and changes nothing beside it',
+  async ({ tag, value, expectedHex }) => {
+    const peer = await startSnap7();
+    await peer.setHex('DB1', 0, 'aaaaaaaa');
+    const { server, tags } = await startDeviceWithTags(peer.device, [tag]);
 
-  await writeTag(server, tags[0], value);
+    await writeTag(server, tags[0], value);
 
-  expect(await peer.getHex('DB1', 0, 4)).toBe(expectedHex);
-});
+    expect(await peer.getHex('DB1', 0, 4)).toBe(expectedHex);
+  },
+);
 
 it('refuses a write to a data block that does not exist', async () => {
   const peer = await startSnap7();
