@@ -1,22 +1,22 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readSettings } from '../src/settings.js';
 import { createTestEnvironment } from './support/createTestEnvironment.js';
 
 const { DATABASE_URL, SECRET_KEY } = createTestEnvironment('postgresql://localhost/gaugehouse');
 
 describe('readSettings', () => {
-  it('binds to loopback port 4000 by default', () => {
+  test('binds to loopback port 4000 by default', () => {
     expect(readSettings({ DATABASE_URL, SECRET_KEY, PORT: '' })).toMatchObject({
       HOST: '127.0.0.1',
       PORT: 4000,
     });
   });
 
-  it('names every missing setting', () => {
+  test('names every missing setting', () => {
     expect(() => readSettings({})).toThrow(/DATABASE_URL is required.*SECRET_KEY is required/);
   });
 
-  it.each([
+  test.each([
     ['SECRET_KEY', 'c2hvcnQ='],
     ['PORT', 'http'],
     ['DEVICE_NETWORK_ALLOWLIST', '192.0.2.0/24,plant'],

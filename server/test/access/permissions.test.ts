@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   canViewScope,
   canViewSite,
@@ -22,7 +22,7 @@ const grantArbitrary = fc.tuple(
 );
 
 describe('resolvePermissions', () => {
-  it.each([
+  test.each([
     ['operator', { canOperate: true, canConfigure: false, canReport: false, canManageUsers: false }],
     ['engineer', { canOperate: true, canConfigure: true, canReport: true, canManageUsers: false }],
     ['manager', { canOperate: false, canConfigure: false, canReport: true, canManageUsers: true }],
@@ -30,7 +30,7 @@ describe('resolvePermissions', () => {
     expect(resolvePermissions(createPrincipal([[WHOLE_SITE, role]]), SECTION_A)).toEqual(expected);
   });
 
-  it('adds up the roles on one scope', () => {
+  test('adds up the roles on one scope', () => {
     const principal = createPrincipal([
       [WHOLE_SITE, 'manager'],
       [WHOLE_SITE, 'operator'],
@@ -42,7 +42,7 @@ describe('resolvePermissions', () => {
     });
   });
 
-  it('replaces a site’s engineer grant with the section’s own grant', () => {
+  test('replaces a site’s engineer grant with the section’s own grant', () => {
     const principal = createPrincipal([
       [WHOLE_SITE, 'engineer'],
       [SECTION_A, 'operator'],
@@ -51,11 +51,11 @@ describe('resolvePermissions', () => {
     expect(resolveRoles(principal, SECTION_A)).toEqual(['operator']);
   });
 
-  it('makes an administrator a manager without control', () => {
+  test('makes an administrator a manager without control', () => {
     expect(resolveRoles(createPrincipal([], 'administrator'), SECTION_A)).toEqual(['manager']);
   });
 
-  it('keeps user management for a site manager, whatever other grants they hold', () => {
+  test('keeps user management for a site manager, whatever other grants they hold', () => {
     fc.assert(
       fc.property(fc.array(grantArbitrary), (grants) => {
         const principal = createPrincipal([...grants, [WHOLE_SITE, 'manager']]);
@@ -64,7 +64,7 @@ describe('resolvePermissions', () => {
     );
   });
 
-  it('gives nothing on another site', () => {
+  test('gives nothing on another site', () => {
     fc.assert(
       fc.property(fc.array(grantArbitrary), (grants) => {
         expect(resolveRoles(createPrincipal(grants), { siteId: 'south', sectionId: 'a' })).toEqual([]);
@@ -76,17 +76,17 @@ describe('resolvePermissions', () => {
 describe('visibility', () => {
   const sectionOperator = createPrincipal([[SECTION_A, 'operator']]);
 
-  it('shows the site to a user with a grant on one section', () => {
+  test('shows the site to a user with a grant on one section', () => {
     expect(canViewSite(sectionOperator, 'north')).toBe(true);
   });
 
-  it('hides the other sections from them', () => {
+  test('hides the other sections from them', () => {
     expect(canViewScope(sectionOperator, SECTION_B)).toBe(false);
   });
 });
 
 describe('listSiteCreatorRoles', () => {
-  it.each([
+  test.each([
     ['an organisation engineer', createPrincipal([], 'engineer'), ['engineer']],
     ['an administrator', createPrincipal([], 'administrator'), ['manager']],
     ['a whole-site manager', createPrincipal([[WHOLE_SITE, 'manager']]), ['manager']],

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { arrangeSamplePlant } from '../support/samples/arrangeSamplePlant.js';
 import { createSampleRequest, OPERATIONS, sendOperation } from '../support/samples/operations.js';
 import { ACCESS_RULES, CALLER_NAMES, OK } from './routeAccessTable.js';
@@ -35,13 +35,13 @@ async function arrangeCallers() {
 }
 
 describe('the access table', () => {
-  it('lists every route of openapi.json once', () => {
+  test('lists every route of openapi.json once', () => {
     const listedIds = ACCESS_RULES.flatMap(({ operationIds }) => operationIds);
 
     expect(listedIds.sort()).toEqual(OPERATIONS.map(({ operationId }) => operationId).sort());
   });
 
-  it.each(OPERATIONS)('holds for $method $path', async (operation) => {
+  test.each(OPERATIONS)('holds for $method $path', async (operation) => {
     const { callOperation } = await arrangeCallers();
     const rule = ACCESS_RULES.find(({ operationIds }) => operationIds.includes(operation.operationId));
 
@@ -58,7 +58,7 @@ describe('the access table', () => {
 });
 
 describe('a caller outside the section', () => {
-  it.each(['otherSection', 'otherSite'])(
+  test.each(['otherSection', 'otherSite'])(
     'finds no trace of it in any GET response as %s',
     async (callerName) => {
       const { callOperation, sectionMarkers } = await arrangeCallers();

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   arrangeAlarmPlant,
   HIGH_THRESHOLD,
@@ -7,7 +7,7 @@ import {
 } from '../support/alarmFixtures.js';
 
 describe('acknowledging', () => {
-  it('records the user and the note, with an audit entry', async () => {
+  test('records the user and the note, with an audit entry', async () => {
     const { server, operator, publishValues } = await arrangeAlarmPlant();
     const [alarm] = await publishValues(6.3);
 
@@ -27,7 +27,7 @@ describe('acknowledging', () => {
     ]);
   });
 
-  it('keeps one acknowledgement when two arrive together', async () => {
+  test('keeps one acknowledgement when two arrive together', async () => {
     const { server, operator, publishValues } = await arrangeAlarmPlant();
     const [alarm] = await publishValues(6.3);
 
@@ -36,7 +36,7 @@ describe('acknowledging', () => {
     expect(await listAuditEntries(server, 'alarm.acknowledged')).toHaveLength(1);
   });
 
-  it('raises no second alarm while the acknowledged one is uncleared', async () => {
+  test('raises no second alarm while the acknowledged one is uncleared', async () => {
     const { operator, publishValues } = await arrangeAlarmPlant();
     const [alarm] = await publishValues(6.3);
     await operator.api.post(`/alarms/${alarm.id}/acknowledge`).expect(200);
@@ -44,7 +44,7 @@ describe('acknowledging', () => {
     expect(await publishValues(6.5)).toMatchObject([{ state: 'acknowledged' }]);
   });
 
-  it('keeps an alarm that cleared after a minute waiting four hours later', async () => {
+  test('keeps an alarm that cleared after a minute waiting four hours later', async () => {
     const { server, site, publishValues } = await arrangeAlarmPlant();
     await publishValues(6.3);
     server.clock.advanceTime(60_000);
@@ -56,7 +56,7 @@ describe('acknowledging', () => {
     expect(server.services.alarms.listOpenAlarms(site.id)).toMatchObject([{ state: 'cleared', ackAt: null }]);
   });
 
-  it('closes a cleared alarm', async () => {
+  test('closes a cleared alarm', async () => {
     const { server, site, operator, publishValues } = await arrangeAlarmPlant();
     const [alarm] = await publishValues(6.3, 5);
 
@@ -65,7 +65,7 @@ describe('acknowledging', () => {
     expect(server.services.alarms.listOpenAlarms(site.id)).toEqual([]);
   });
 
-  it('refuses a manager', async () => {
+  test('refuses a manager', async () => {
     const { server, site, publishValues } = await arrangeAlarmPlant();
     const manager = await server.createUserWithRole('manager', site);
     const [alarm] = await publishValues(6.3);
@@ -73,7 +73,7 @@ describe('acknowledging', () => {
     await manager.api.post(`/alarms/${alarm.id}/acknowledge`).expect(403);
   });
 
-  it('acknowledges only the listed alarms', async () => {
+  test('acknowledges only the listed alarms', async () => {
     const { operator, publishValues, listStoredAlarms } = await arrangeAlarmPlant();
     const [shownAlarm] = await publishValues(6.3, 7.5);
 
@@ -85,7 +85,7 @@ describe('acknowledging', () => {
     expect(await listStoredAlarms()).toMatchObject([{ state: 'acknowledged' }, { state: 'active' }]);
   });
 
-  it('acknowledges none of a list that names another section’s alarm', async () => {
+  test('acknowledges none of a list that names another section’s alarm', async () => {
     const { server, site, section, publishValues, listStoredAlarms } = await arrangeAlarmPlant();
     const otherDevice = await server.createDevice(await server.createSection(site, 'Dosing room'));
     server.publishValue(await server.createTag(otherDevice, { thresholds: [HIGH_THRESHOLD] }), 6.3);
@@ -101,7 +101,7 @@ describe('acknowledging', () => {
 describe('a chattering alarm', () => {
   const fiftyCycles = Array.from({ length: 50 }, () => [6.3, 5]).flat();
 
-  it('stores every occurrence, and keeps one cleared alarm open with their count', async () => {
+  test('stores every occurrence, and keeps one cleared alarm open with their count', async () => {
     const { server, site, publishValues } = await arrangeAlarmPlant();
 
     const alarms = await publishValues(...fiftyCycles, 6.3);
@@ -113,7 +113,7 @@ describe('a chattering alarm', () => {
     ]);
   });
 
-  it('acknowledges the earlier occurrences with the cleared one, and not the new one', async () => {
+  test('acknowledges the earlier occurrences with the cleared one, and not the new one', async () => {
     const { operator, publishValues, listStoredAlarms } = await arrangeAlarmPlant();
     const alarms = await publishValues(...fiftyCycles, 6.3);
 
@@ -135,7 +135,7 @@ describe('shelving', () => {
     return { ...plant, alarm };
   }
 
-  it('lists and audits the shelved alarm, and leaves it out of the counts', async () => {
+  test('lists and audits the shelved alarm, and leaves it out of the counts', async () => {
     const { server, site, operator } = await arrangeShelvedAlarm();
 
     const response = await operator.api.get(`/sites/${site.id}`);
@@ -147,7 +147,7 @@ describe('shelving', () => {
     ]);
   });
 
-  it('also silences the next alarm of the same rule, after the first was acknowledged and cleared', async () => {
+  test('also silences the next alarm of the same rule, after the first was acknowledged and cleared', async () => {
     const { server, site, operator, alarm, publishValues } = await arrangeShelvedAlarm();
     await operator.api.post(`/alarms/${alarm.id}/acknowledge`).expect(200);
 
@@ -160,7 +160,7 @@ describe('shelving', () => {
     expect(server.pushSender.sentPushes).toEqual([]);
   });
 
-  it('does not silence the tag’s other levels', async () => {
+  test('does not silence the tag’s other levels', async () => {
     const { server, publishValues } = await arrangeShelvedAlarm();
 
     await publishValues(7.5);
@@ -169,7 +169,7 @@ describe('shelving', () => {
     expect(server.pushSender.sentPushes).toMatchObject([{ critical: true }]);
   });
 
-  it('returns by itself after a restart, and notifies', async () => {
+  test('returns by itself after a restart, and notifies', async () => {
     const { server, site } = await arrangeShelvedAlarm();
     await server.restart();
 
@@ -182,7 +182,7 @@ describe('shelving', () => {
     expect(await listAuditEntries(server, 'alarm.unshelved')).toMatchObject([{ userId: null }]);
   });
 
-  it('can be unshelved early', async () => {
+  test('can be unshelved early', async () => {
     const { operator, alarm } = await arrangeShelvedAlarm();
 
     const response = await operator.api.post(`/alarms/${alarm.id}/unshelve`).expect(200);
@@ -190,7 +190,7 @@ describe('shelving', () => {
     expect(response.body).toMatchObject({ shelvedUntil: null, shelveReason: null });
   });
 
-  it.each([{ durationMinutes: 1441 }, { reason: ' ' }])('refuses %j', async (override) => {
+  test.each([{ durationMinutes: 1441 }, { reason: ' ' }])('refuses %j', async (override) => {
     const { operator, alarm } = await arrangeShelvedAlarm();
 
     await operator.api

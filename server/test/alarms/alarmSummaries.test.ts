@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { summarizeLimit } from '../../src/alarms/alarmSummaries.js';
 
 describe('summarizeLimit', () => {
-  it.each([
+  test.each([
     { value: 6.283741, limit: 6, decimals: undefined, expected: 'High · 6.28 bar, limit 6' },
     { value: 6.283741, limit: 6, decimals: 1, expected: 'High · 6.3 bar, limit 6.0' },
     { value: 6.004, limit: 6, decimals: 1, expected: 'High · 6.004 bar, limit 6.0' },

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { arrangeAlarmPlant, HIGH_HIGH_THRESHOLD, HIGH_THRESHOLD } from '../support/alarmFixtures.js';
 
 describe('limit alarms', () => {
-  it('raises one alarm while the value stays above the limit', async () => {
+  test('raises one alarm while the value stays above the limit', async () => {
     const { publishValues, tag } = await arrangeAlarmPlant();
 
     const alarms = await publishValues(6, 6.3, 6.4, 6.5);
@@ -19,32 +19,32 @@ describe('limit alarms', () => {
     ]);
   });
 
-  it('keeps the alarm active inside the deadband', async () => {
+  test('keeps the alarm active inside the deadband', async () => {
     const { publishValues } = await arrangeAlarmPlant();
 
     expect(await publishValues(6.3, 5.9)).toMatchObject([{ state: 'active' }]);
   });
 
-  it('clears the alarm at limit − deadband', async () => {
+  test('clears the alarm at limit − deadband', async () => {
     const { publishValues } = await arrangeAlarmPlant();
     await publishValues(6.3);
 
     expect(await publishValues(5.8)).toMatchObject([{ state: 'cleared', clearReason: null, isOpen: true }]);
   });
 
-  it('raises H and HH for a jump past both', async () => {
+  test('raises H and HH for a jump past both', async () => {
     const { publishValues } = await arrangeAlarmPlant();
 
     expect(await publishValues(7.5)).toMatchObject([{ level: 'H' }, { level: 'HH' }]);
   });
 
-  it('raises a low alarm below the limit', async () => {
+  test('raises a low alarm below the limit', async () => {
     const { publishValues } = await arrangeAlarmPlant({ thresholds: [{ level: 'L', limit: 1 }] });
 
     expect(await publishValues(1, 0)).toMatchObject([{ level: 'L', value: 0 }]);
   });
 
-  it('raises nothing for a bad value', async () => {
+  test('raises nothing for a bad value', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant({
       thresholds: [{ level: 'L', limit: 1 }],
     });
@@ -54,7 +54,7 @@ describe('limit alarms', () => {
     expect(await listStoredAlarms()).toEqual([]);
   });
 
-  it('clears nothing for a bad value', async () => {
+  test('clears nothing for a bad value', async () => {
     const { server, tag, publishValues, listStoredAlarms } = await arrangeAlarmPlant();
     await publishValues(6.3);
 
@@ -63,7 +63,7 @@ describe('limit alarms', () => {
     expect(await listStoredAlarms()).toMatchObject([{ state: 'active' }]);
   });
 
-  it('raises nothing for a reading that is older than the latest', async () => {
+  test('raises nothing for a reading that is older than the latest', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
 
     server.publishValue(tag, 5, { deviceTimeMs: Date.now() - 1000 });
@@ -72,7 +72,7 @@ describe('limit alarms', () => {
     expect(await listStoredAlarms()).toEqual([]);
   });
 
-  it('raises an alarm for an excursion inside one batch of readings', async () => {
+  test('raises an alarm for an excursion inside one batch of readings', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
 
     server.services.telemetry.ingestReadings(
@@ -82,7 +82,7 @@ describe('limit alarms', () => {
     expect(await listStoredAlarms()).toMatchObject([{ value: 6.3, state: 'cleared' }]);
   });
 
-  it('sends the raise and the clearance to the socket, in order', async () => {
+  test('sends the raise and the clearance to the socket, in order', async () => {
     const { site, operator, publishValues } = await arrangeAlarmPlant();
     const socket = await operator.connectSocket();
     await socket.subscribeToSite(site.id);
@@ -100,13 +100,13 @@ describe('limit alarms', () => {
 describe('delay', () => {
   const delayedTag = { thresholds: [{ ...HIGH_THRESHOLD, delaySeconds: 50 }] };
 
-  it('raises nothing before the delay has passed', async () => {
+  test('raises nothing before the delay has passed', async () => {
     const { publishValues } = await arrangeAlarmPlant(delayedTag);
 
     expect(await publishValues(6.3, 6.4)).toEqual([]);
   });
 
-  it('raises after the delay without a further reading', async () => {
+  test('raises after the delay without a further reading', async () => {
     const { server, publishValues, listStoredAlarms } = await arrangeAlarmPlant(delayedTag);
     await publishValues(6.3);
 
@@ -115,7 +115,7 @@ describe('delay', () => {
     expect(await listStoredAlarms()).toMatchObject([{ value: 6.3 }]);
   });
 
-  it('starts the delay again after a normal value', async () => {
+  test('starts the delay again after a normal value', async () => {
     const { server, publishValues, listStoredAlarms } = await arrangeAlarmPlant(delayedTag);
     await publishValues(6.3);
     server.clock.advanceTime(25_000);
@@ -126,7 +126,7 @@ describe('delay', () => {
     expect(await listStoredAlarms()).toEqual([]);
   });
 
-  it('raises nothing from a value that went stale during the delay', async () => {
+  test('raises nothing from a value that went stale during the delay', async () => {
     const thresholds = [{ ...HIGH_HIGH_THRESHOLD, delaySeconds: 120 }];
     const { server, publishValues, listStoredAlarms } = await arrangeAlarmPlant({ thresholds });
     await publishValues(7.5);
@@ -138,7 +138,7 @@ describe('delay', () => {
 });
 
 describe('communication alarms', () => {
-  it('raises one critical alarm for an offline device, whatever its causes', async () => {
+  test('raises one critical alarm for an offline device, whatever its causes', async () => {
     const { server, section, listStoredAlarms } = await arrangeAlarmPlant();
     const device = await server.createDevice(section, { name: 'Dosing PLC' });
 
@@ -157,7 +157,7 @@ describe('communication alarms', () => {
     ]);
   });
 
-  it('clears the alarm when the device is online again', async () => {
+  test('clears the alarm when the device is online again', async () => {
     const { server, section, listStoredAlarms } = await arrangeAlarmPlant();
     const device = await server.createDevice(section, { name: 'Dosing PLC' });
     server.services.deviceStatuses.markOffline(device.id, 'No answer.');
@@ -169,7 +169,7 @@ describe('communication alarms', () => {
 });
 
 describe('pulse reset alarms', () => {
-  it('keeps one alarm across repeated raises and a restart', async () => {
+  test('keeps one alarm across repeated raises and a restart', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
     server.services.alarms.raisePulseResetAlarm(tag);
     await server.restart();
@@ -181,7 +181,7 @@ describe('pulse reset alarms', () => {
     ]);
   });
 
-  it('clears an alarm that was raised before a restart', async () => {
+  test('clears an alarm that was raised before a restart', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
     server.services.alarms.raisePulseResetAlarm(tag);
     await server.restart();

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import supertest from 'supertest';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_QUEUED_GROUP_COUNT } from '../../src/alarms/AlarmStore.js';
 import {
   arrangeAlarmPlant,
@@ -32,7 +32,7 @@ async function countRows(server: TestServer, expression = 'id') {
 }
 
 describe('a restart', () => {
-  it('neither duplicates nor loses an uncleared alarm', async () => {
+  test('neither duplicates nor loses an uncleared alarm', async () => {
     const { server, publishValues } = await arrangeAlarmPlant();
     const [alarm] = await publishValues(6.3);
 
@@ -41,7 +41,7 @@ describe('a restart', () => {
     expect(await publishValues(6.3, 5.9)).toMatchObject([{ id: alarm.id, state: 'active' }]);
   });
 
-  it('clears an alarm that was raised before it', async () => {
+  test('clears an alarm that was raised before it', async () => {
     const { server, publishValues } = await arrangeAlarmPlant();
     await publishValues(6.3);
 
@@ -50,7 +50,7 @@ describe('a restart', () => {
     expect(await publishValues(5.8)).toMatchObject([{ state: 'cleared' }]);
   });
 
-  it('stores and notifies an alarm that was raised just before the stop', async () => {
+  test('stores and notifies an alarm that was raised just before the stop', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
 
     server.publishValue(tag, 6.3);
@@ -63,7 +63,7 @@ describe('a restart', () => {
 });
 
 describe('another instance', () => {
-  it('delivers a job that a killed instance left locked', async () => {
+  test('delivers a job that a killed instance left locked', async () => {
     const { server, publishValues } = await arrangeAlarmPlant();
     server.pushSender.failure = new Error('Relay down');
     await publishValues(6.3);
@@ -81,7 +81,7 @@ describe('another instance', () => {
     expect(server.pushSender.sentPushes).toHaveLength(1);
   });
 
-  it('finds the alarm that its predecessor raised during an outage in history, cleared', async () => {
+  test('finds the alarm that its predecessor raised during an outage in history, cleared', async () => {
     const { server, tag, operator } = await arrangeProxiedPlant();
     const standby = await ServerProcess.start({
       ...server.environment,
@@ -104,7 +104,7 @@ describe('another instance', () => {
 });
 
 describe('a database outage', () => {
-  it('emits nothing until the alarms are stored, then each once and in order', async () => {
+  test('emits nothing until the alarms are stored, then each once and in order', async () => {
     const { server, site, tag, operator } = await arrangeProxiedPlant();
     const socket = await operator.connectSocket();
     await socket.subscribeToSite(site.id);
@@ -123,7 +123,7 @@ describe('a database outage', () => {
     expect([await countRows(server), server.pushSender.sentPushes.length]).toEqual([2, 2]);
   });
 
-  it('stores and notifies an alarm once when the commit’s answer is lost', async () => {
+  test('stores and notifies an alarm once when the commit’s answer is lost', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
     loseNextCommitAnswer(server.services.database);
     server.publishValue(tag, 6.3);
@@ -136,7 +136,7 @@ describe('a database outage', () => {
     expect(server.pushSender.sentPushes).toHaveLength(1);
   });
 
-  it('shows an acknowledgement whose commit’s answer was lost', async () => {
+  test('shows an acknowledgement whose commit’s answer was lost', async () => {
     const { server, site, operator, publishValues } = await arrangeAlarmPlant();
     const [alarm] = await publishValues(6.3);
     await waitForNotifications(server);
@@ -149,7 +149,7 @@ describe('a database outage', () => {
       .toMatchObject([{ state: 'acknowledged' }]);
   });
 
-  it('sends a push once when the outage begins before its job is completed', async () => {
+  test('sends a push once when the outage begins before its job is completed', async () => {
     const { server, tag } = await arrangeProxiedPlant();
     const sendPush = server.pushSender.send.bind(server.pushSender);
     vi.spyOn(server.pushSender, 'send').mockImplementationOnce(async (...parameters) => {
@@ -165,7 +165,7 @@ describe('a database outage', () => {
     expect(server.pushSender.sentPushes).toHaveLength(1);
   });
 
-  it('bounds the queue by holding an alarm raised, and clears it with the first reading afterwards', async () => {
+  test('bounds the queue by holding an alarm raised, and clears it with the first reading afterwards', async () => {
     const { server, site, tag } = await arrangeProxiedPlant();
     await server.services.database.deleteFrom('roleGrants').execute();
     await cutDatabase(server);
@@ -198,14 +198,14 @@ describe('1,000 alarms at once', () => {
     return { server, socket };
   }
 
-  it('stores them in one transaction, and emits each once', async () => {
+  test('stores them in one transaction, and emits each once', async () => {
     const { server, socket } = await raiseThousandAlarms('warning');
 
     expect([await countRows(server), await countRows(server, 'xmin::text')]).toEqual([1000, 1]);
     expect(socket.listMessages('alarm.raised')).toHaveLength(1000);
   });
 
-  it('sends ten warnings and one summary', async () => {
+  test('sends ten warnings and one summary', async () => {
     const { server, socket } = await raiseThousandAlarms('warning');
 
     const summaries = server.pushSender.sentPushes.filter(({ alarmId }) => !alarmId);
@@ -215,7 +215,7 @@ describe('1,000 alarms at once', () => {
     ]);
   });
 
-  it('sends every critical alarm once', async () => {
+  test('sends every critical alarm once', async () => {
     const { server } = await raiseThousandAlarms('critical');
 
     const alarmIds = server.pushSender.sentPushes.map(({ alarmId }) => alarmId);

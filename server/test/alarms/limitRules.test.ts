@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { compileLimit, isLimitViolated } from '../../src/alarms/limitRules.js';
 
 describe('isLimitViolated', () => {
-  it.each([
+  test.each([
     { level: 'H', limit: 6, deadband: 0.2, value: 6, isRaised: false, expected: false },
     { level: 'H', limit: 6, deadband: 0.2, value: 6.3, isRaised: false, expected: true },
     { level: 'H', limit: 6, deadband: 0.2, value: 5.9, isRaised: true, expected: true },
@@ -19,7 +19,7 @@ describe('isLimitViolated', () => {
     },
   );
 
-  it('clears a high alarm at exactly limit − deadband, and not one step above', () => {
+  test('clears a high alarm at exactly limit − deadband, and not one step above', () => {
     const thousandths = fc.integer({ min: -1e9, max: 1e9 });
     fc.assert(
       fc.property(thousandths, fc.nat(1e6), (limit, deadband) => {

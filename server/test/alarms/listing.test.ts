@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { Alarm } from '../../src/alarms/alarmSchemas.js';
 import { arrangeAlarmPlant, flushAlarms } from '../support/alarmFixtures.js';
 
@@ -26,7 +26,7 @@ async function arrangeTwoSections() {
 }
 
 describe('GET /alarms', () => {
-  it.each([
+  test.each([
     { query: {}, expected: [-5, 6.4, 6.3] },
     { query: { state: 'active' }, expected: [-5, 6.4] },
     { query: { state: ['cleared', 'acknowledged', 'cleared'] }, expected: [6.3] },
@@ -37,13 +37,13 @@ describe('GET /alarms', () => {
     expect(await listValues(query)).toEqual(expected);
   });
 
-  it.each(['Section', 'Device', 'Tag'] as const)('filters by %s', async (name) => {
+  test.each(['Section', 'Device', 'Tag'] as const)('filters by %s', async (name) => {
     const plant = await arrangeTwoSections();
 
     expect(await plant.listValues({ [`${name.toLowerCase()}Id`]: plant[`other${name}`].id })).toEqual([-5]);
   });
 
-  it('includes `from` and excludes `to`', async () => {
+  test('includes `from` and excludes `to`', async () => {
     const { listStoredAlarms, listValues } = await arrangeTwoSections();
     const { raisedAt } = (await listStoredAlarms())[2];
 
@@ -53,7 +53,7 @@ describe('GET /alarms', () => {
     ]);
   });
 
-  it('shows nothing of another section, whatever the filter names', async () => {
+  test('shows nothing of another section, whatever the filter names', async () => {
     const { server, section, otherSection, otherDevice, otherTag, listValues } = await arrangeTwoSections();
     const user = await server.createUserWithRole('operator', section);
     const queries = [
@@ -66,7 +66,7 @@ describe('GET /alarms', () => {
     expect(await Promise.all(queries.map((query) => listValues(query, user)))).toEqual([[], [], [], []]);
   });
 
-  it('pages through alarms of one millisecond without a gap or a repeat', async () => {
+  test('pages through alarms of one millisecond without a gap or a repeat', async () => {
     const { operator, publishValues } = await arrangeAlarmPlant();
     const alarms = await publishValues(...Array.from({ length: 10 }, () => [7.5, 5]).flat());
 
@@ -81,7 +81,7 @@ describe('GET /alarms', () => {
     expect(pagedIds.reverse()).toEqual(alarms.map(({ id }) => id));
   });
 
-  it('refuses a malformed cursor', async () => {
+  test('refuses a malformed cursor', async () => {
     const { operator } = await arrangeAlarmPlant();
 
     await operator.api.get('/alarms?cursor=abc').expect(400);
@@ -89,7 +89,7 @@ describe('GET /alarms', () => {
 });
 
 describe('GET /exports/alarms', () => {
-  it('exports oldest first, with text escaped and numbers kept', async () => {
+  test('exports oldest first, with text escaped and numbers kept', async () => {
     const { server, site } = await arrangeTwoSections();
     const manager = await server.createUserWithRole('manager', site);
 
@@ -103,7 +103,7 @@ describe('GET /exports/alarms', () => {
     ]);
   });
 
-  it('leaves out the sections in which the user only operates', async () => {
+  test('leaves out the sections in which the user only operates', async () => {
     const { server, site, otherSection } = await arrangeTwoSections();
     const user = await server.createUser({
       grants: [
@@ -117,7 +117,7 @@ describe('GET /exports/alarms', () => {
     expect(parse(response.text, { columns: true })).toMatchObject([{ section: 'Dosing room' }]);
   });
 
-  it('refuses an operator', async () => {
+  test('refuses an operator', async () => {
     const { site, operator } = await arrangeAlarmPlant();
 
     await operator.api.get('/exports/alarms').query({ siteId: site.id }).expect(403);

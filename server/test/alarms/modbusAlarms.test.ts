@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import type { TagSeed } from '../../dev/insertPlant.js';
 import { flushAlarms } from '../support/alarmFixtures.js';
 import { createModbusPlant } from '../support/modbusPlant.js';
@@ -19,7 +19,7 @@ async function arrangeModbusPlant() {
 }
 
 describe('alarms from a Modbus device', () => {
-  it.each([
+  test.each([
     { options: { rawType: 'float32' }, raisingRaw: 6.3, clearingRaw: 5.8 },
     { options: { rawType: 'int16', scale: 0.1 }, raisingRaw: 63, clearingRaw: 58 },
   ] as const)(
@@ -37,7 +37,7 @@ describe('alarms from a Modbus device', () => {
     },
   );
 
-  it('raises nothing for a float32 0.3 at H = 0.3', async () => {
+  test('raises nothing for a float32 0.3 at H = 0.3', async () => {
     const { server, unit, createTag, listAlarms } = await arrangeModbusPlant();
     unit.setNumber('40011', 0.3, { rawType: 'float32' });
 
@@ -50,7 +50,7 @@ describe('alarms from a Modbus device', () => {
     expect(await listAlarms()).toEqual([]);
   });
 
-  it('raises nothing for an int32 that is listed as invalid', async () => {
+  test('raises nothing for an int32 that is listed as invalid', async () => {
     const { server, unit, createTag, listAlarms } = await arrangeModbusPlant();
     unit.setNumber('40011', -0x80000000, { rawType: 'int32' });
 
@@ -63,7 +63,7 @@ describe('alarms from a Modbus device', () => {
     expect(await listAlarms()).toEqual([]);
   });
 
-  it('raises one alarm when the PLC stops answering, and clears it on recovery', async () => {
+  test('raises one alarm when the PLC stops answering, and clears it on recovery', async () => {
     const { server, device, simulator, listAlarms } = await arrangeModbusPlant();
     simulator.isFrozen = true;
     await waitForDeviceState(server, device, 'offline');

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { TagSeed } from '../../dev/insertPlant.js';
 import { arrangeAlarmPlant, HIGH_THRESHOLD, listAuditEntries } from '../support/alarmFixtures.js';
 
@@ -20,7 +20,7 @@ async function arrangeEngineer(tagSeed?: Partial<TagSeed>) {
 }
 
 describe('PUT /tags/:id/thresholds', () => {
-  it('stores the thresholds, and audits the values before and after', async () => {
+  test('stores the thresholds, and audits the values before and after', async () => {
     const { server, putRules } = await arrangeEngineer({ thresholds: [HIGH_THRESHOLD] });
 
     const response = await putRules({ thresholds: [{ ...HIGH_THRESHOLD, limit: 8 }] }).expect(200);
@@ -31,7 +31,7 @@ describe('PUT /tags/:id/thresholds', () => {
     ]);
   });
 
-  it('refuses H = 6 with HH = 5, on the field', async () => {
+  test('refuses H = 6 with HH = 5, on the field', async () => {
     const { putRules } = await arrangeEngineer();
 
     const response = await putRules({
@@ -43,13 +43,13 @@ describe('PUT /tags/:id/thresholds', () => {
     });
   });
 
-  it('refuses an operator', async () => {
+  test('refuses an operator', async () => {
     const { tag, operator } = await arrangeEngineer();
 
     await operator.api.put(`/tags/${tag.id}/thresholds`).send({ thresholds: [] }).expect(403);
   });
 
-  it('accepts one of two concurrent edits of the same version', async () => {
+  test('accepts one of two concurrent edits of the same version', async () => {
     const { tag, putRules } = await arrangeEngineer();
 
     const responses = await Promise.all([
@@ -60,7 +60,7 @@ describe('PUT /tags/:id/thresholds', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
-  it('refuses limits on a bool tag', async () => {
+  test('refuses limits on a bool tag', async () => {
     const { putRules } = await arrangeEngineer({ dataType: 'bool', thresholds: [] });
 
     await putRules({ thresholds: [HIGH_THRESHOLD] }).expect(400);
@@ -68,7 +68,7 @@ describe('PUT /tags/:id/thresholds', () => {
 });
 
 describe('re-evaluation', () => {
-  it('raises an alarm when the limit is lowered below the latest value', async () => {
+  test('raises an alarm when the limit is lowered below the latest value', async () => {
     const { putRules, publishValues, listStoredAlarms } = await arrangeEngineer();
     await publishValues(5);
 
@@ -77,7 +77,7 @@ describe('re-evaluation', () => {
     expect(await listStoredAlarms()).toMatchObject([{ value: 5, limit: 4, state: 'active' }]);
   });
 
-  it('clears an alarm, with the reason, when the limit is moved above the value', async () => {
+  test('clears an alarm, with the reason, when the limit is moved above the value', async () => {
     const { putRules, publishValues, listStoredAlarms } = await arrangeEngineer();
     await publishValues(6.3);
 
@@ -88,7 +88,7 @@ describe('re-evaluation', () => {
     ]);
   });
 
-  it('keeps the severity and the limit that an alarm was raised with', async () => {
+  test('keeps the severity and the limit that an alarm was raised with', async () => {
     const { putRules, publishValues, listStoredAlarms } = await arrangeEngineer();
     await publishValues(6.3);
 
@@ -97,7 +97,7 @@ describe('re-evaluation', () => {
     expect(await listStoredAlarms()).toMatchObject([{ state: 'active', limit: 6, severity: 'warning' }]);
   });
 
-  it('clears the alarm of a removed threshold', async () => {
+  test('clears the alarm of a removed threshold', async () => {
     const { putRules, publishValues, listStoredAlarms } = await arrangeEngineer();
     await publishValues(6.3);
 
@@ -108,7 +108,7 @@ describe('re-evaluation', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     { target: 'tag', clearReason: 'The tag was deleted' },
     { target: 'device', clearReason: 'The device was deleted' },
     { target: 'section', clearReason: 'The device was deleted' },
@@ -126,7 +126,7 @@ describe('re-evaluation', () => {
 });
 
 describe('state rules', () => {
-  it('raises while the tag has the given value, and clears on the other', async () => {
+  test('raises while the tag has the given value, and clears on the other', async () => {
     const options = { trueLabel: 'Tripped' };
     const { putRules, publishValues } = await arrangeEngineer({ dataType: 'bool', thresholds: [], options });
     await putRules({ alarmRule: STATE_RULE }).expect(200);
@@ -138,7 +138,7 @@ describe('state rules', () => {
     ]);
   });
 
-  it('keeps the rule when a request omits it', async () => {
+  test('keeps the rule when a request omits it', async () => {
     const { putRules } = await arrangeEngineer({ dataType: 'bool', thresholds: [] });
     await putRules({ alarmRule: STATE_RULE }).expect(200);
 
@@ -158,13 +158,13 @@ describe('deviation rules', () => {
     return { ...plant, setpointTag };
   }
 
-  it('raises nothing at exactly the allowed difference', async () => {
+  test('raises nothing at exactly the allowed difference', async () => {
     const { publishValues } = await arrangeDeviation();
 
     expect(await publishValues(6.2, 5.8)).toEqual([]);
   });
 
-  it('raises when the setpoint moves away from the measure', async () => {
+  test('raises when the setpoint moves away from the measure', async () => {
     const { server, setpointTag, publishValues, listStoredAlarms } = await arrangeDeviation();
     await publishValues(6);
 
@@ -175,13 +175,13 @@ describe('deviation rules', () => {
     ]);
   });
 
-  it('clears only past the deadband', async () => {
+  test('clears only past the deadband', async () => {
     const { publishValues } = await arrangeDeviation();
 
     expect(await publishValues(6.3, 6.15, 6.3, 6.1)).toMatchObject([{ state: 'cleared' }]);
   });
 
-  it('clears when the setpoint tag on another device is deleted', async () => {
+  test('clears when the setpoint tag on another device is deleted', async () => {
     const { engineer, setpointTag, publishValues, listStoredAlarms } = await arrangeDeviation();
     await publishValues(9);
 
@@ -192,7 +192,7 @@ describe('deviation rules', () => {
     ]);
   });
 
-  it('refuses a setpoint tag in another section', async () => {
+  test('refuses a setpoint tag in another section', async () => {
     const { server, site, putRules } = await arrangeEngineer();
     const otherTag = await server.createTag(
       await server.createDevice(await server.createSection(site, 'Dosing room')),
@@ -207,7 +207,7 @@ describe('deviation rules', () => {
 });
 
 describe('communication rules', () => {
-  it('clears the alarm of an offline device when its rule is switched off', async () => {
+  test('clears the alarm of an offline device when its rule is switched off', async () => {
     const { server, section, engineer, listStoredAlarms } = await arrangeEngineer();
     const device = await server.createDevice(section, { name: 'Dosing PLC' });
     server.services.deviceStatuses.markOffline(device.id, 'No answer.');
@@ -224,7 +224,7 @@ describe('communication rules', () => {
     ]);
   });
 
-  it('gives 409 for an outdated version', async () => {
+  test('gives 409 for an outdated version', async () => {
     const { device, engineer } = await arrangeEngineer();
     const rule = { isEnabled: true, severity: 'warning', delaySeconds: 30, version: device.version };
     await engineer.api.put(`/devices/${device.id}/communication-rule`).send(rule).expect(200);

@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { validateThresholds } from '../../src/alarms/thresholdRules.js';
 import { levelSchema } from '../../src/alarms/thresholdSchemas.js';
 import thresholdCases from './thresholdCases.json' with { type: 'json' };
 
 describe('validateThresholds', () => {
-  it.each(thresholdCases)('$title', ({ thresholds, expectedErrors }) => {
+  test.each(thresholdCases)('$title', ({ thresholds, expectedErrors }) => {
     const input = thresholds.map((threshold) => ({
       ...threshold,
       level: levelSchema.parse(threshold.level),
@@ -18,7 +18,7 @@ describe('validateThresholds', () => {
     expect(Object.fromEntries(errors)).toEqual(expectedErrors);
   });
 
-  it('rejects a level that is given twice', () => {
+  test('rejects a level that is given twice', () => {
     const high = { level: 'H', limit: 6, deadband: 0 } as const;
 
     expect(validateThresholds([high, { ...high, limit: 7 }], '')).toEqual({

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { writeAuditEntry } from '../../src/audit/writeAuditEntries.js';
 import { startTestServer } from '../support/startTestServer.js';
 
-it.each([
+test.each([
   ['updated', (database) => database.updateTable('auditEntries').set({ targetName: 'Other' })],
   ['deleted', (database) => database.deleteFrom('auditEntries')],
 ])('stores entries that cannot be %s', async (_verb, createQuery) => {

@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/startTestServer.js';
 import { runCreateAdmin } from '../support/runCreateAdmin.js';
 
 const ACCOUNT = { email: 'admin@example.com', name: 'Administrator', password: 'a long enough password' };
 
 describe('create-admin', () => {
-  it('creates an administrator who can sign in', async () => {
+  test('creates an administrator who can sign in', async () => {
     const server = await startTestServer();
 
     await runCreateAdmin(server.database.url, ACCOUNT);
@@ -14,7 +14,7 @@ describe('create-admin', () => {
     expect(body.user).toMatchObject({ organizationRole: 'administrator', canCreateSite: true });
   });
 
-  it('refuses a short password', async () => {
+  test('refuses a short password', async () => {
     const server = await startTestServer();
 
     const result = runCreateAdmin(server.database.url, { ...ACCOUNT, password: 'short' });
@@ -25,7 +25,7 @@ describe('create-admin', () => {
     });
   });
 
-  it('refuses an email that has an account', async () => {
+  test('refuses an email that has an account', async () => {
     const server = await startTestServer();
     await server.createUser({ email: ACCOUNT.email });
 

@@ -1,9 +1,9 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { ServerProcess } from '../support/ServerProcess.js';
 import { waitForValue } from '../support/waitForDevice.js';
 import { createOperator, startCommandPlant } from './commandPlant.js';
 
-it('makes one write for fifty simultaneous commands by five users', async () => {
+test('makes one write for fifty simultaneous commands by five users', async () => {
   const { server, site, simulator, setpointTag, waitForState } = await startCommandPlant();
   const users = await Promise.all(Array.from({ length: 5 }, () => createOperator(server, site)));
 
@@ -20,7 +20,7 @@ it('makes one write for fifty simultaneous commands by five users', async () => 
   expect(simulator.writes).toHaveLength(1);
 });
 
-it('refuses a second command while the first is acknowledged', async () => {
+test('refuses a second command while the first is acknowledged', async () => {
   const { simulator, pumpTag, sendCommand, waitForState, postRequest, createRequest } =
     await startCommandPlant();
   simulator.isIgnoringWrites = true;
@@ -32,7 +32,7 @@ it('refuses a second command while the first is acknowledged', async () => {
   expect(simulator.writes).toHaveLength(1);
 });
 
-it('lets the database hold only one open command per tag', async () => {
+test('lets the database hold only one open command per tag', async () => {
   const { server, simulator, pumpTag, sendCommand } = await startCommandPlant();
   simulator.isIgnoringWrites = true;
   const command = await sendCommand(pumpTag, true);
@@ -45,7 +45,7 @@ it('lets the database hold only one open command per tag', async () => {
   await expect(insertion).rejects.toThrow('commands_one_open_per_tag');
 });
 
-it('releases a tag that is locked by a row which no instance tracks', async () => {
+test('releases a tag that is locked by a row which no instance tracks', async () => {
   const { server, pumpTag, sendCommand, postRequest, createRequest, waitForState } =
     await startCommandPlant();
   const first = await waitForState(await sendCommand(pumpTag, true), 'applied');
@@ -57,7 +57,7 @@ it('releases a tag that is locked by a row which no instance tracks', async () =
   await waitForState(await sendCommand(pumpTag, false), 'applied');
 });
 
-it('makes one write for a request that arrives twice at once', async () => {
+test('makes one write for a request that arrives twice at once', async () => {
   const { simulator, pumpTag, createRequest, postRequest, waitForState, listAuditActions } =
     await startCommandPlant();
   const request = createRequest(pumpTag, true);
@@ -70,7 +70,7 @@ it('makes one write for a request that arrives twice at once', async () => {
   expect(await listAuditActions()).toEqual(['command.sent', 'command.applied']);
 });
 
-it('returns the first command for an id that is repeated after a restart', async () => {
+test('returns the first command for an id that is repeated after a restart', async () => {
   const { server, simulator, pumpTag, createRequest, postRequest, sendCommand, waitForState } =
     await startCommandPlant();
   const first = await waitForState(await sendCommand(pumpTag, true), 'applied');
@@ -83,7 +83,7 @@ it('returns the first command for an id that is repeated after a restart', async
   expect(simulator.writes).toHaveLength(1);
 });
 
-it('refuses the duplicate of a refused request after its cause has gone', async () => {
+test('refuses the duplicate of a refused request after its cause has gone', async () => {
   const { server, simulator, setpointTag, setSetpoint, createRequest, postRequest } =
     await startCommandPlant();
   const request = createRequest(setpointTag, 40, 35);
@@ -96,7 +96,7 @@ it('refuses the duplicate of a refused request after its cause has gone', async 
   expect(simulator.writes).toEqual([]);
 });
 
-it.each([false, true])(
+test.each([false, true])(
   'reveals nothing to another user who repeats the id (restart: %s)',
   async (isRestarted) => {
     const { server, site, simulator, pumpTag, sendCommand, waitForState } = await startCommandPlant();
@@ -112,7 +112,7 @@ it.each([false, true])(
   },
 );
 
-it('repeats no command and leaves no tag locked after SIGKILL', async () => {
+test('repeats no command and leaves no tag locked after SIGKILL', async () => {
   const plant = await startCommandPlant();
   const { server, simulator, setpointTag, operator } = plant;
   await server.suspend();

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { findRangeProblem, isMatchingValue } from '../../src/commands/commandRules.js';
 import type { Command } from '../../src/commands/commandSchemas.js';
 import {
@@ -21,11 +21,11 @@ const rangeCases: RangeCase[] = JSON.parse(
   readFileSync(new URL('setpointRangeCases.json', import.meta.url), 'utf8'),
 );
 
-it.each(rangeCases)('checks $value against $minWrite to $maxWrite', ({ value, expected, ...limits }) => {
+test.each(rangeCases)('checks $value against $minWrite to $maxWrite', ({ value, expected, ...limits }) => {
   expect(findRangeProblem(value, limits) ?? null).toBe(expected);
 });
 
-it.each([
+test.each([
   [40.2, 40, true],
   [39.8, 40, true],
   [40.21, 40, false],
@@ -38,7 +38,7 @@ it.each([
   expect(isMatchingValue(value, requested)).toBe(expected);
 });
 
-it('never changes a final state, whatever signals follow', () => {
+test('never changes a final state, whatever signals follow', () => {
   const signalArbitrary = fc.constantFrom<CommandSignal>(
     { type: 'accepted' },
     { type: 'confirmed' },

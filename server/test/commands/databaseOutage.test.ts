@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { startCommandPlant } from './commandPlant.js';
 
 async function startProxiedPlant() {
@@ -13,7 +13,7 @@ async function startProxiedPlant() {
   return { ...plant, setLinkState };
 }
 
-it('refuses a command during an outage, and does not write it afterwards', async () => {
+test('refuses a command during an outage, and does not write it afterwards', async () => {
   const { operator, simulator, pumpTag, createRequest, postRequest, setLinkState } =
     await startProxiedPlant();
   await setLinkState(false);
@@ -26,7 +26,7 @@ it('refuses a command during an outage, and does not write it afterwards', async
   expect(simulator.writes).toEqual([]);
 });
 
-it('reports an outcome during an outage, stores it afterwards and leaves the tag unlocked', async () => {
+test('reports an outcome during an outage, stores it afterwards and leaves the tag unlocked', async () => {
   const plant = await startProxiedPlant();
   const socket = await plant.operator.connectSocket();
   await socket.subscribeToSite(plant.site.id);
@@ -46,7 +46,7 @@ it('reports an outcome during an outage, stores it afterwards and leaves the tag
   expect(await plant.sendCommand(plant.setpointTag, 50, 40)).toMatchObject({ state: 'pending' });
 });
 
-it('fails a command whose commit succeeded unanswered, and leaves the tag unlocked', async () => {
+test('fails a command whose commit succeeded unanswered, and leaves the tag unlocked', async () => {
   const plant = await startProxiedPlant();
   const { database } = plant.server.services;
   // Holds the first commit open, so that the link can be cut between the request and its answer.

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { startGateway } from '../support/startGateway.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { createOperator, RUN_COMMAND } from './commandPlant.js';
@@ -11,7 +11,7 @@ async function startGatewayPlant() {
   return { server, ...plant, gateway, ...(await createOperator(server, plant.site)) };
 }
 
-it('is applied when the gateway confirms, without a reading', async () => {
+test('is applied when the gateway confirms, without a reading', async () => {
   const { tag, gateway, sendCommand, getCommand } = await startGatewayPlant();
   const command = await sendCommand(tag, true);
   await gateway.pollCommands();
@@ -21,7 +21,7 @@ it('is applied when the gateway confirms, without a reading', async () => {
   expect(await getCommand(command)).toMatchObject({ state: 'applied' });
 });
 
-it('fails with the gateway’s reason', async () => {
+test('fails with the gateway’s reason', async () => {
   const { tag, gateway, sendCommand, getCommand } = await startGatewayPlant();
   const command = await sendCommand(tag, true);
   await gateway.pollCommands();
@@ -31,7 +31,7 @@ it('fails with the gateway’s reason', async () => {
   expect(await getCommand(command)).toMatchObject({ state: 'failed', reason: 'The pump is in local mode.' });
 });
 
-it('ignores a report from another device’s gateway', async () => {
+test('ignores a report from another device’s gateway', async () => {
   const { server, section, tag, gateway, sendCommand, getCommand } = await startGatewayPlant();
   const otherGateway = await startGateway(server, await server.createDevice(section, { name: 'Other' }));
   const command = await sendCommand(tag, true);
@@ -42,7 +42,7 @@ it('ignores a report from another device’s gateway', async () => {
   expect(await getCommand(command)).toMatchObject({ state: 'acknowledged' });
 });
 
-it('times out, and is never delivered, when the gateway does not poll', async () => {
+test('times out, and is never delivered, when the gateway does not poll', async () => {
   const { server, tag, gateway, sendCommand, getCommand } = await startGatewayPlant();
   const command = await sendCommand(tag, true);
 
@@ -52,7 +52,7 @@ it('times out, and is never delivered, when the gateway does not poll', async ()
   expect(await gateway.pollCommands(0)).toEqual([]);
 });
 
-it('records a confirmation that arrives after a restart as late', async () => {
+test('records a confirmation that arrives after a restart as late', async () => {
   const { server, tag, gateway, sendCommand, getCommand } = await startGatewayPlant();
   const command = await sendCommand(tag, true);
   await gateway.pollCommands();
@@ -63,7 +63,7 @@ it('records a confirmation that arrives after a restart as late', async () => {
   expect(await getCommand(command)).toMatchObject({ state: 'timedOut', confirmedLateAt: expect.any(String) });
 });
 
-it('still waits for the feedback tag after the gateway confirms', async () => {
+test('still waits for the feedback tag after the gateway confirms', async () => {
   const { server, device, tag: feedbackTag, gateway, sendCommand, getCommand } = await startGatewayPlant();
   const options = { feedbackTagId: feedbackTag.id };
   const tag = await server.createTag(device, { ...RUN_COMMAND, name: 'Run', address: 'run', options });

@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { ModbusSimulator } from '../../dev/plant/ModbusSimulator.js';
 import type { TagOptions } from '../../src/drivers/driverOptions.js';
 import { editDevice, editTag } from '../support/deviceActions.js';
@@ -29,7 +29,7 @@ async function startPulsePlant(options: TagOptions = {}) {
   };
 }
 
-it('writes true and then false, and is applied by the feedback tag', async () => {
+test('writes true and then false, and is applied by the feedback tag', async () => {
   const { unit, beginPulse, waitForState, listWrittenBits, listAlarms } = await startPulsePlant({
     pulseDurationMs: 50,
   });
@@ -42,7 +42,7 @@ it('writes true and then false, and is applied by the feedback tag', async () =>
   expect(await listAlarms()).toEqual([]);
 });
 
-it('answers Stop on a stop button with the same pulse', async () => {
+test('answers Stop on a stop button with the same pulse', async () => {
   const { buttonTag, sendCommand, waitForState, listWrittenBits } = await startPulsePlant({
     pulseDurationMs: 50,
     pulseAction: 'stop',
@@ -53,7 +53,7 @@ it('answers Stop on a stop button with the same pulse', async () => {
   await expect.poll(listWrittenBits).toEqual([1, 0]);
 });
 
-it('refuses another command until the pulse is reset', async () => {
+test('refuses another command until the pulse is reset', async () => {
   const { unit, buttonTag, beginPulse, waitForState, postRequest, createRequest } = await startPulsePlant();
   const command = await beginPulse();
   unit.setBit('00001', true);
@@ -64,7 +64,7 @@ it('refuses another command until the pulse is reset', async () => {
   expect(response.body).toMatchObject({ code: 'commandInProgress' });
 });
 
-it('writes no reset after the device refused true', async () => {
+test('writes no reset after the device refused true', async () => {
   const { server, simulator, buttonTag, sendCommand, waitForState } = await startPulsePlant();
   simulator.refusedFunctionCodes.add(5);
   await waitForState(await sendCommand(buttonTag, true), 'failed');
@@ -75,7 +75,7 @@ it('writes no reset after the device refused true', async () => {
   expect(simulator.requests.filter((request) => request.words)).toHaveLength(1);
 });
 
-it('raises a critical alarm while the device is away, and resets the bit when it returns', async () => {
+test('raises a critical alarm while the device is away, and resets the bit when it returns', async () => {
   const { server, simulator, device, beginPulse, listWrittenBits, listAlarms } = await startPulsePlant();
   await beginPulse();
   await simulator.stop();
@@ -91,7 +91,7 @@ it('raises a critical alarm while the device is away, and resets the bit when it
   expect(listWrittenBits()).toEqual([1, 0]);
 });
 
-it('raises the alarm when the device accepts the reset and the bit stays set', async () => {
+test('raises the alarm when the device accepts the reset and the bit stays set', async () => {
   const { server, simulator, beginPulse, listAlarms } = await startPulsePlant();
   await beginPulse();
   simulator.isIgnoringWrites = true;
@@ -101,7 +101,7 @@ it('raises the alarm when the device accepts the reset and the bit stays set', a
   await expect.poll(listAlarms).toMatchObject([{ kind: 'pulseReset', state: 'active' }]);
 });
 
-it('resets the bit at a clean shutdown', async () => {
+test('resets the bit at a clean shutdown', async () => {
   const { server, beginPulse, listWrittenBits } = await startPulsePlant();
   await beginPulse();
 
@@ -110,7 +110,7 @@ it('resets the bit at a clean shutdown', async () => {
   expect(listWrittenBits()).toEqual([1, 0]);
 });
 
-it('writes only the reset after SIGKILL during the pulse', async () => {
+test('writes only the reset after SIGKILL during the pulse', async () => {
   const { server, operator, buttonTag, beginPulse, listWrittenBits } = await startPulsePlant();
   await server.suspend();
   const child = await ServerProcess.start(server.environment);
@@ -126,7 +126,7 @@ it('writes only the reset after SIGKILL during the pulse', async () => {
   await expect.poll(listWrittenBits).toEqual([1, 0]);
 });
 
-it('resets the original address of a tag that was edited during the pulse', async () => {
+test('resets the original address of a tag that was edited during the pulse', async () => {
   const { server, unit, buttonTag, beginPulse } = await startPulsePlant();
   await beginPulse();
   await editTag(server, buttonTag, { address: '00003' });
@@ -136,7 +136,7 @@ it('resets the original address of a tag that was edited during the pulse', asyn
   await expect.poll(() => unit.getBit(BUTTON_ADDRESS)).toBe(false);
 });
 
-it('never writes the reset to the new address of a device that was edited during the pulse', async () => {
+test('never writes the reset to the new address of a device that was edited during the pulse', async () => {
   const { server, device, beginPulse, listAlarms } = await startPulsePlant();
   const otherSimulator = await new ModbusSimulator().start();
   onTestFinished(() => otherSimulator.stop());

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { TagSeed } from '../../dev/insertPlant.js';
 import { waitForDeviceState, waitForValue } from '../support/waitForDevice.js';
 import { RUN_COMMAND, startCommandPlant } from './commandPlant.js';
@@ -157,7 +157,7 @@ const REFUSAL_CASES: RefusalCase[] = [
 ];
 
 describe('is audited and writes nothing', () => {
-  it.each(REFUSAL_CASES)('the refusal of $title', async ({ send, status, reason }) => {
+  test.each(REFUSAL_CASES)('the refusal of $title', async ({ send, status, reason }) => {
     const plant = await startCommandPlant(SINGLE_POLL);
 
     const response = await send(plant);
@@ -170,7 +170,7 @@ describe('is audited and writes nothing', () => {
   });
 });
 
-it('allows Stop while the value is stale', async () => {
+test('allows Stop while the value is stale', async () => {
   const { server, simulator, pumpTag, sendCommand, waitForState } = await startCommandPlant(SINGLE_POLL);
   server.clock.advanceTime(61_000);
 
@@ -179,7 +179,7 @@ it('allows Stop while the value is stale', async () => {
   expect(simulator.writes).toHaveLength(1);
 });
 
-it('hides a command from a user who cannot see its section', async () => {
+test('hides a command from a user who cannot see its section', async () => {
   const { server, site, setpointTag, sendCommand } = await startCommandPlant();
   const outsider = await server.createUserWithRole('engineer', await server.createSection(site, 'Dosing'));
 

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { arrangeDashboard } from './arrangeDashboard.js';
 
 describe('watchlist', () => {
-  it('lists a tag once after it is added twice', async () => {
+  test('lists a tag once after it is added twice', async () => {
     const { engineer, tag, getDashboard } = await arrangeDashboard();
     await engineer.api.put(`/me/watchlist/${tag.id}`).expect(204);
 
@@ -11,7 +11,7 @@ describe('watchlist', () => {
     expect((await getDashboard()).watchlistTagIds).toEqual([tag.id]);
   });
 
-  it('removes a tag for the requesting user only', async () => {
+  test('removes a tag for the requesting user only', async () => {
     const { server, site, engineer, tag, getDashboard } = await arrangeDashboard();
     const manager = await server.createUserWithRole('manager', site);
     for (const user of [engineer, manager]) await user.api.put(`/me/watchlist/${tag.id}`).expect(204);
@@ -22,7 +22,7 @@ describe('watchlist', () => {
     expect((await getDashboard(manager)).watchlistTagIds).toEqual([tag.id]);
   });
 
-  it('refuses a tag of a hidden section', async () => {
+  test('refuses a tag of a hidden section', async () => {
     const { server, section, createTagInOtherSection } = await arrangeDashboard();
     const hiddenTag = await createTagInOtherSection();
     const operator = await server.createUserWithRole('operator', section);
@@ -32,7 +32,7 @@ describe('watchlist', () => {
     expect(response.status).toBe(404);
   });
 
-  it('omits an archived tag', async () => {
+  test('omits an archived tag', async () => {
     const { engineer, tag, getDashboard, archiveTag } = await arrangeDashboard();
     await engineer.api.put(`/me/watchlist/${tag.id}`).expect(204);
 
@@ -41,7 +41,7 @@ describe('watchlist', () => {
     expect((await getDashboard()).watchlistTagIds).toEqual([]);
   });
 
-  it('refuses the 201st tag of a site', async () => {
+  test('refuses the 201st tag of a site', async () => {
     const { server, device, engineer, tag } = await arrangeDashboard();
     const tags = await server.createTags(
       device,

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { arrangeDashboard, createFlowInput, createKpiInput } from './arrangeDashboard.js';
 
 describe('creating a widget', () => {
-  it('appends it to the dashboard', async () => {
+  test('appends it to the dashboard', async () => {
     const { tag, createWidget, getDashboard } = await arrangeDashboard();
     await createWidget(createKpiInput(tag, 'First'));
 
@@ -11,7 +11,7 @@ describe('creating a widget', () => {
     expect((await getDashboard()).widgets).toMatchObject([{ title: 'First' }, { title: 'Second' }]);
   });
 
-  it('derives the tags of a flow from its stages', async () => {
+  test('derives the tags of a flow from its stages', async () => {
     const { tag, createWidget } = await arrangeDashboard();
 
     const widget = await createWidget({ ...createFlowInput(tag, tag), tagIds: [] });
@@ -19,7 +19,7 @@ describe('creating a widget', () => {
     expect(widget.tagIds).toEqual([tag.id]);
   });
 
-  it('notifies the phones on the site', async () => {
+  test('notifies the phones on the site', async () => {
     const { site, engineer, createWidget } = await arrangeDashboard();
     const socket = await engineer.connectSocket();
     await socket.subscribeToSite(site.id);
@@ -29,7 +29,7 @@ describe('creating a widget', () => {
     expect(await socket.waitForMessage('configuration.changed')).toMatchObject({ siteId: site.id });
   });
 
-  it('refuses a tag of another site', async () => {
+  test('refuses a tag of another site', async () => {
     const { server, postWidget } = await arrangeDashboard();
     const otherPlant = await server.createPlant();
 
@@ -38,7 +38,7 @@ describe('creating a widget', () => {
     expect(response.body.fieldErrors).toEqual({ tagIds: 'Choose a tag of this site.' });
   });
 
-  it('refuses a lamp on a number', async () => {
+  test('refuses a lamp on a number', async () => {
     const { tag, postWidget } = await arrangeDashboard();
 
     const response = await postWidget({ ...createKpiInput(tag), type: 'lamp' });
@@ -46,7 +46,7 @@ describe('creating a widget', () => {
     expect(response.body.fieldErrors).toEqual({ tagIds: 'Choose an on/off tag.' });
   });
 
-  it('names the flow symbol whose tag has the wrong data type', async () => {
+  test('names the flow symbol whose tag has the wrong data type', async () => {
     const { server, device, tag, postWidget } = await arrangeDashboard();
     const boolTag = await server.createTag(device, { name: 'Pump', dataType: 'bool' });
 
@@ -57,7 +57,7 @@ describe('creating a widget', () => {
     });
   });
 
-  it('refuses a flow without stages', async () => {
+  test('refuses a flow without stages', async () => {
     const { postWidget } = await arrangeDashboard();
 
     const response = await postWidget(createFlowInput());
@@ -65,7 +65,7 @@ describe('creating a widget', () => {
     expect(response.body.fieldErrors).toEqual({ stages: 'Add at least one stage.' });
   });
 
-  it('refuses an engineer of one section', async () => {
+  test('refuses an engineer of one section', async () => {
     const { server, site, section, tag } = await arrangeDashboard();
     const sectionEngineer = await server.createUserWithRole('engineer', section);
 
@@ -74,7 +74,7 @@ describe('creating a widget', () => {
     expect(response.status).toBe(403);
   });
 
-  it('accepts one of three concurrent requests for the 200th widget', async () => {
+  test('accepts one of three concurrent requests for the 200th widget', async () => {
     const { server, site, tag, postWidget } = await arrangeDashboard();
     const rows = Array.from({ length: 199 }, (_, position) => ({
       siteId: site.id,
@@ -92,7 +92,7 @@ describe('creating a widget', () => {
 });
 
 describe('editing a widget', () => {
-  it('audits the values before and after', async () => {
+  test('audits the values before and after', async () => {
     const { engineer, createWidget, listAuditEntries } = await arrangeDashboard();
     const widget = await createWidget();
 
@@ -107,7 +107,7 @@ describe('editing a widget', () => {
     ]);
   });
 
-  it('refuses the second of two edits of one version', async () => {
+  test('refuses the second of two edits of one version', async () => {
     const { engineer, createWidget } = await arrangeDashboard();
     const widget = await createWidget();
 
@@ -120,7 +120,7 @@ describe('editing a widget', () => {
 });
 
 describe('moving a widget', () => {
-  it('shifts the widgets between the two indexes', async () => {
+  test('shifts the widgets between the two indexes', async () => {
     const { engineer, tag, createWidget, getDashboard } = await arrangeDashboard();
     const widget = await createWidget(createKpiInput(tag, 'A'));
     await createWidget(createKpiInput(tag, 'B'));
@@ -131,7 +131,7 @@ describe('moving a widget', () => {
     expect((await getDashboard()).widgets).toMatchObject([{ title: 'B' }, { title: 'C' }, { title: 'A' }]);
   });
 
-  it('refuses an outdated fromIndex', async () => {
+  test('refuses an outdated fromIndex', async () => {
     const { engineer, createWidget } = await arrangeDashboard();
     const widget = await createWidget();
     await createWidget();
@@ -143,7 +143,7 @@ describe('moving a widget', () => {
 });
 
 describe('deleting a widget', () => {
-  it('removes it from the dashboard', async () => {
+  test('removes it from the dashboard', async () => {
     const { engineer, createWidget, getDashboard } = await arrangeDashboard();
     const widget = await createWidget();
 
@@ -152,7 +152,7 @@ describe('deleting a widget', () => {
     expect((await getDashboard()).widgets).toEqual([]);
   });
 
-  it('answers 404 for a widget of a hidden section', async () => {
+  test('answers 404 for a widget of a hidden section', async () => {
     const { server, section, createWidget, createTagInOtherSection } = await arrangeDashboard();
     const widget = await createWidget(createKpiInput(await createTagInOtherSection()));
     const operator = await server.createUserWithRole('operator', section);
@@ -164,7 +164,7 @@ describe('deleting a widget', () => {
 });
 
 describe('reading the dashboard', () => {
-  it('omits widgets that use a tag of a hidden section', async () => {
+  test('omits widgets that use a tag of a hidden section', async () => {
     const { server, section, tag, createWidget, getDashboard, createTagInOtherSection } =
       await arrangeDashboard();
     await createWidget(createFlowInput(tag, await createTagInOtherSection()));
@@ -176,7 +176,7 @@ describe('reading the dashboard', () => {
     expect(dashboard).toMatchObject({ widgets: [{ type: 'kpi' }], tags: [{ id: tag.id }] });
   });
 
-  it('omits the widget of an archived tag', async () => {
+  test('omits the widget of an archived tag', async () => {
     const { tag, createWidget, getDashboard, archiveTag } = await arrangeDashboard();
     await createWidget();
 
@@ -185,7 +185,7 @@ describe('reading the dashboard', () => {
     expect((await getDashboard()).widgets).toEqual([]);
   });
 
-  it('keeps the rest of a flow when one of its tags is archived', async () => {
+  test('keeps the rest of a flow when one of its tags is archived', async () => {
     const { server, device, tag, createWidget, getDashboard, archiveTag } = await arrangeDashboard();
     const levelTag = await server.createTag(device, { name: 'Level' });
     await createWidget(createFlowInput(tag, levelTag));
@@ -199,7 +199,7 @@ describe('reading the dashboard', () => {
 });
 
 describe('building a dashboard', () => {
-  it('adds a KPI for a number and a lamp for a bool', async () => {
+  test('adds a KPI for a number and a lamp for a bool', async () => {
     const { server, site, device, engineer } = await arrangeDashboard();
     await server.createTag(device, { name: 'Pump', dataType: 'bool' });
 
@@ -211,7 +211,7 @@ describe('building a dashboard', () => {
     ]);
   });
 
-  it('prefers a tag with limits when there are over 24', async () => {
+  test('prefers a tag with limits when there are over 24', async () => {
     const { server, site, device, engineer } = await arrangeDashboard();
     await server.createTags(
       device,
@@ -225,7 +225,7 @@ describe('building a dashboard', () => {
     expect(response.body.items.at(-1).title).toBe('Turbidity');
   });
 
-  it('qualifies duplicate tag names with their device', async () => {
+  test('qualifies duplicate tag names with their device', async () => {
     const { server, site, section, engineer } = await arrangeDashboard();
     await server.createTag(
       await server.createDevice(section, { name: 'Standby PLC', address: 'Standby gateway' }),
@@ -239,7 +239,7 @@ describe('building a dashboard', () => {
     ]);
   });
 
-  it('refuses a dashboard that has widgets', async () => {
+  test('refuses a dashboard that has widgets', async () => {
     const { site, engineer, createWidget } = await arrangeDashboard();
     await createWidget();
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { flushAlarms } from '../support/alarmFixtures.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -50,7 +50,7 @@ describe('a client that stops reading', () => {
     return { ...site, stalledClient };
   }
 
-  it('has no backlog of readings kept for it, and then gets each tag’s latest', async () => {
+  test('has no backlog of readings kept for it, and then gets each tag’s latest', async () => {
     const { stalledClient } = await arrangeStalledClient();
 
     stalledClient.webSocket.resume();
@@ -61,7 +61,7 @@ describe('a client that stops reading', () => {
     expect(stalledClient.listReadings().length).toBeLessThan((ROUND_COUNT * TAG_COUNT) / 2);
   });
 
-  it('still gets every alarm once it reads again', async () => {
+  test('still gets every alarm once it reads again', async () => {
     const { server, stalledClient, publishToAllTags } = await arrangeStalledClient();
     publishToAllTags(7);
     await flushAlarms(server);
@@ -71,7 +71,7 @@ describe('a client that stops reading', () => {
     await expect.poll(() => stalledClient.listMessages('alarm.raised').length).toBe(TAG_COUNT);
   });
 
-  it('is disconnected once its backlog of alarms passes the limit', async () => {
+  test('is disconnected once its backlog of alarms passes the limit', async () => {
     const { server, publishToAllTags } = await arrangeStalledClient();
 
     for (let round = 0; round < 12 && server.services.realtime.getClientCount() > 1; round++) {
@@ -85,7 +85,7 @@ describe('a client that stops reading', () => {
 });
 
 describe('500 clients that reconnect at once', () => {
-  it('are all live again, with their old connections released', async () => {
+  test('are all live again, with their old connections released', async () => {
     const { server, tags, subscribeClient, hasValue, liveClient } = await arrangeLargeSite();
     const subscribeAll = () => Promise.all(Array.from({ length: 500 }, () => subscribeClient([tags[0].id])));
     for (const client of await subscribeAll()) client.webSocket.terminate();
@@ -99,7 +99,7 @@ describe('500 clients that reconnect at once', () => {
 });
 
 describe('1,000 alarms at once', () => {
-  it('reach a client once each, while its values stay live', async () => {
+  test('reach a client once each, while its values stay live', async () => {
     const { server, tags, publishToAllTags, hasValue, liveClient } = await arrangeLargeSite();
 
     publishToAllTags(7);

@@ -1,10 +1,10 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { startLoadedPlant, TAG_COUNT } from './startLoadedPlant.js';
 
 const ROUNDS_IN_TEN_SECONDS = 100;
 const ALARM_COUNT = 20;
 
-it(
+test(
   'keeps values live through a 30 s database outage, then stores every reading and alarm',
   { timeout: 150_000 },
   async () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { arrangeSamplePlant } from '../support/samples/arrangeSamplePlant.js';
 import { createSchemaArbitrary, malformedValueArbitrary } from '../support/samples/createSchemaArbitrary.js';
 import {
@@ -90,7 +90,7 @@ function createRequestArbitrary(operation, sample, knownIds) {
 }
 
 describe('requests generated from openapi.json', () => {
-  it.each(OPERATIONS)('never make $method $path answer 500', async (operation) => {
+  test.each(OPERATIONS)('never make $method $path answer 500', async (operation) => {
     const { server, plant, createOwner } = await arrangeSamplePlant();
     const caller = await createOwner();
     const token = needsDeviceKey(operation) ? plant.gatewayKey : caller.accessToken;

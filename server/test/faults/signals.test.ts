@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startGateway } from '../support/startGateway.js';
 import { startLoadedPlant, TAG_COUNT } from './startLoadedPlant.js';
 
 describe('SIGTERM under load', () => {
-  it('stores every reading that had arrived', async () => {
+  test('stores every reading that had arrived', async () => {
     const { publishRounds, watchRounds, countStoredReadings, moveToChildProcess } = await startLoadedPlant();
     const serverProcess = await moveToChildProcess();
     const { waitForRound } = await watchRounds();
@@ -21,7 +21,7 @@ describe('SIGTERM under load', () => {
 });
 
 describe('SIGKILL under load', () => {
-  it('leaves every round up to the last flush, without a gap', async () => {
+  test('leaves every round up to the last flush, without a gap', async () => {
     const { tags, operator, publishRounds, countStoredReadings, moveToChildProcess, resumeInProcess } =
       await startLoadedPlant();
     const serverProcess = await moveToChildProcess();
@@ -43,7 +43,7 @@ describe('SIGKILL under load', () => {
     expect(await countStoredReadings()).toBe(items.length * TAG_COUNT);
   });
 
-  it('loses no gateway reading that was answered with 2xx, and stores each resent batch once', async () => {
+  test('loses no gateway reading that was answered with 2xx, and stores each resent batch once', async () => {
     const { server, device, countStoredReadings, moveToChildProcess, resumeInProcess } =
       await startLoadedPlant();
     const gatewayDevice = await server.createDevice(
@@ -70,7 +70,7 @@ describe('SIGKILL under load', () => {
     expect(await countStoredReadings()).toBe(batchIds.length);
   });
 
-  it(
+  test(
     'neither loses nor doubles a reading in the middle of the minute job',
     { timeout: 150_000 },
     async () => {

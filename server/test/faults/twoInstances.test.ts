@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { ServerProcess } from '../support/ServerProcess.js';
 import { startModbusPlant } from '../support/startModbusPlant.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -28,7 +28,7 @@ async function arrangeTwoInstances() {
 }
 
 describe('the standby', () => {
-  it('polls no device', async () => {
+  test('polls no device', async () => {
     const { simulator } = await arrangeTwoInstances();
     simulator.requests.length = 0;
 
@@ -37,7 +37,7 @@ describe('the standby', () => {
     expect(simulator.server.connectionCount).toBe(1);
   });
 
-  it('writes to no device', async () => {
+  test('writes to no device', async () => {
     const { simulator, sendCommandToStandby } = await arrangeTwoInstances();
 
     const { status } = await sendCommandToStandby();
@@ -45,7 +45,7 @@ describe('the standby', () => {
     expect({ status, writes: simulator.writes }).toEqual({ status: 503, writes: [] });
   });
 
-  it.each(['SIGKILL', 'SIGSTOP'] as const)(
+  test.each(['SIGKILL', 'SIGSTOP'] as const)(
     'reads and writes within 10 s of %s to the active instance',
     async (signal) => {
       const { simulator, active, sendCommandToStandby, getSetpointOnStandby } = await arrangeTwoInstances();

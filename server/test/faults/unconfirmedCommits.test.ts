@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { loseNextCommitAnswer } from '../support/loseNextCommitAnswer.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 describe('a commit whose response is lost', () => {
-  it('still applies a plant edit', async () => {
+  test('still applies a plant edit', async () => {
     const server = await startTestServer();
     const { site, tag } = await server.createPlant();
     const engineer = await server.createUserWithRole('engineer', site);
@@ -14,7 +14,7 @@ describe('a commit whose response is lost', () => {
     expect((await engineer.api.get(`/tags/${tag.id}`)).status).toBe(404);
   });
 
-  it('still ends a removed user’s access', async () => {
+  test('still ends a removed user’s access', async () => {
     const server = await startTestServer();
     const { site, tag } = await server.createPlant();
     const manager = await server.createUserWithRole('manager', site);

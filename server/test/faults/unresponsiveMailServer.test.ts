@@ -1,9 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { startLoadedPlant, TAG_COUNT } from './startLoadedPlant.js';
 
 const ALARM_COUNT = 20;
 
-it('stores readings and alarms while the mail server hangs, and sends each email afterwards', async () => {
+test('stores readings and alarms while the mail server hangs, and sends each email afterwards', async () => {
   let releaseMailServer;
   const mailServerRelease = new Promise((resolve) => (releaseMailServer = resolve));
   const sentSubjects = [];

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/startTestServer.js';
 
 describe('refusals', () => {
-  it('answers malformed JSON with 400', async () => {
+  test('answers malformed JSON with 400', async () => {
     const server = await startTestServer();
 
     const response = await server.api.post('/auth/sign-in').type('json').send('{"email":');
@@ -10,7 +10,7 @@ describe('refusals', () => {
     expect(response).toMatchObject({ status: 400, body: { code: 'invalid' } });
   });
 
-  it('names each invalid field', async () => {
+  test('names each invalid field', async () => {
     const server = await startTestServer();
 
     const { body } = await server.api.post('/auth/sign-in').send({ email: 'operator' });
@@ -21,7 +21,7 @@ describe('refusals', () => {
     });
   });
 
-  it('answers a JSON body over 1 MB with 413', async () => {
+  test('answers a JSON body over 1 MB with 413', async () => {
     const server = await startTestServer();
 
     const response = await server.api.post('/auth/sign-in').send({ password: 'x'.repeat(1024 * 1024) });
@@ -32,13 +32,13 @@ describe('refusals', () => {
     });
   });
 
-  it('answers a malformed id with 404', async () => {
+  test('answers a malformed id with 404', async () => {
     const user = await (await startTestServer()).createUser();
 
     expect((await user.api.get('/tags/17')).status).toBe(404);
   });
 
-  it('answers with 503 while the database is unreachable', async () => {
+  test('answers with 503 while the database is unreachable', async () => {
     const server = await startTestServer({ hasDatabaseProxy: true });
     const user = await server.createUser();
     server.databaseProxy.cutLink();

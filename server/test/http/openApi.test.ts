@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import document from '../../openapi.json' with { type: 'json' };
 
 // `.nullable()` on a named schema gives one of these two wrong outputs. `.or(z.null())` gives the right one.
 describe('nullable uses of a named schema', () => {
-  it('do not make the component itself nullable', () => {
+  test('do not make the component itself nullable', () => {
     const nullableNames = Object.entries(document.components.schemas)
       .filter(([, schema]) => 'type' in schema && [schema.type].flat().includes('null'))
       .map(([name]) => name);
@@ -11,7 +11,7 @@ describe('nullable uses of a named schema', () => {
     expect(nullableNames).toEqual([]);
   });
 
-  it('do not become an intersection, which excludes null', () => {
+  test('do not become an intersection, which excludes null', () => {
     expect(
       JSON.stringify(document).match(/"allOf":\[\{"\$ref":"[^"]+"\},\{"type":\[[^\]]*"null"/g),
     ).toBeNull();

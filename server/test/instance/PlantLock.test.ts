@@ -1,10 +1,10 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/postgres.js';
 import { createPool } from '../../src/database/database.js';
 import { PlantLock } from '../../src/instance/PlantLock.js';
 import { createLogger } from '../../src/runtime/logger.js';
 
-it('keeps its session active while the services are starting', async () => {
+test('keeps its session active while the services are starting', async () => {
   const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const logger = createLogger('silent');
   const pool = createPool(database.url, logger);

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { ServerProcess } from '../support/ServerProcess.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -15,7 +15,7 @@ async function startSecondInstance(server) {
 const getHealthStatus = async (server) => (await server.api.get('/health')).status;
 
 describe('two instances on one database', () => {
-  it('keeps the second one on standby', async () => {
+  test('keeps the second one on standby', async () => {
     const standby = await startSecondInstance(await startTestServer());
 
     const response = await fetch(`${standby.url}/sites`);
@@ -23,7 +23,7 @@ describe('two instances on one database', () => {
     expect([response.status, await response.json()]).toMatchObject([503, { code: 'standby' }]);
   });
 
-  it('hands over when the active instance stops', async () => {
+  test('hands over when the active instance stops', async () => {
     const server = await startTestServer();
     const standby = await startSecondInstance(server);
 
@@ -32,7 +32,7 @@ describe('two instances on one database', () => {
     await expect.poll(() => standby.isReady()).toBe(true);
   });
 
-  it('turns an instance into the standby if it was replaced during its outage', async () => {
+  test('turns an instance into the standby if it was replaced during its outage', async () => {
     const server = await startTestServer({ hasDatabaseProxy: true });
     const standby = await startSecondInstance(server);
     server.databaseProxy.cutLink();
@@ -45,7 +45,7 @@ describe('two instances on one database', () => {
 });
 
 describe('one instance', () => {
-  it('keeps its live values across a database outage', async () => {
+  test('keeps its live values across a database outage', async () => {
     const server = await startTestServer({ hasDatabaseProxy: true });
     const { tag } = await server.createPlant();
     server.databaseProxy.cutLink();

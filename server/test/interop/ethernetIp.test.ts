@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { INITIAL_PEER_VALUES } from '../drivers/contract/ContractPeer.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { createUnsavedDevice, writeTag } from '../support/deviceActions.js';
@@ -55,7 +55,7 @@ describeDriverContract('EtherNet/IP against cpppo', async () => {
   };
 });
 
-it.each(['Small', 'Word', 'Count', 'Total', 'Levels[299]'])(
+test.each(['Small', 'Word', 'Count', 'Total', 'Levels[299]'])(
   'writes %s in the type that the controller declares',
   async (address) => {
     const peer = await startCpppo();
@@ -67,7 +67,7 @@ it.each(['Small', 'Word', 'Count', 'Total', 'Levels[299]'])(
   },
 );
 
-it('reads more tags than one request holds', async () => {
+test('reads more tags than one request holds', async () => {
   const peer = await startCpppo();
   const expectedValues = Array.from({ length: 60 }, (_, index) => 1000 - index);
   await peer.runOperation(`Levels[0-59]=(DINT)${expectedValues.join(',')}`);
@@ -80,7 +80,7 @@ it('reads more tags than one request holds', async () => {
   expect(values).toEqual(expectedValues);
 });
 
-it('reads the bits of a DINT', async () => {
+test('reads the bits of a DINT', async () => {
   const peer = await startCpppo();
   await peer.runOperation(`Count=(DINT)${2 ** 17}`);
 
@@ -92,7 +92,7 @@ it('reads the bits of a DINT', async () => {
   expect(values).toEqual([true, false]);
 });
 
-it('passes a connection test without tags', async () => {
+test('passes a connection test without tags', async () => {
   const { address } = (await startCpppo()).device;
   const server = await startTestServer();
 

@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { INITIAL_PEER_VALUES } from '../drivers/contract/ContractPeer.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { writeTag } from '../support/deviceActions.js';
@@ -37,7 +37,7 @@ describeDriverContract('Modbus against pymodbus', async () => {
   };
 });
 
-it('reads discrete inputs across a byte boundary', async () => {
+test('reads discrete inputs across a byte boundary', async () => {
   const peer = await startPeer();
   await peer.setValue({ area: 'discrete', offset: 9, format: 'bit' }, true);
   const offsets = Array.from({ length: 12 }, (_, offset) => offset);
@@ -50,7 +50,7 @@ it('reads discrete inputs across a byte boundary', async () => {
   expect(values).toEqual(offsets.map((offset) => offset === 9));
 });
 
-it.each([
+test.each([
   { rawType: 'int16', byteOrder: 'ABCD', format: '>h' },
   { rawType: 'int32', byteOrder: 'ABCD', format: '>i' },
   { rawType: 'float32', byteOrder: 'DCBA', format: '<f' },
@@ -69,7 +69,7 @@ it.each([
   },
 );
 
-it('sets one bit of a register by function 22', async () => {
+test('sets one bit of a register by function 22', async () => {
   const peer = await startPeer();
   const register = { area: 'holding', offset: 0, format: '>H' } as const;
   await peer.setValue(register, 0x0300);

@@ -1,5 +1,5 @@
 import { connectAsync } from 'mqtt';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { encryptCredentials } from '../../src/drivers/credentials.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { createMqttPeer } from '../drivers/mqtt/createMqttPeer.js';
@@ -23,7 +23,7 @@ describeDriverContract('MQTT against mosquitto, with TLS, a password and QoS 1',
   return { ...peer, device };
 });
 
-it.each([
+test.each([
   ['an unknown issuer', 'mqtts://localhost', { options: {} }, 'isn’t trusted'],
   ['a certificate for another host name', 'mqtts://127.0.0.1', {}, 'another host name'],
   [
@@ -49,7 +49,7 @@ it.each([
   expect(result).toMatchObject({ isConnected: false, cause: expect.stringContaining(cause) });
 });
 
-it('goes offline when mosquitto publishes the device’s last will', async () => {
+test('goes offline when mosquitto publishes the device’s last will', async () => {
   const address = `mqtt://127.0.0.1:${(await startMosquitto()).port}`;
   const sensor = await connectAsync(address, {
     reconnectPeriod: 0,
@@ -69,7 +69,7 @@ it('goes offline when mosquitto publishes the device’s last will', async () =>
   });
 });
 
-it('reads a message on each of 10,000 topics of one device, once', async () => {
+test('reads a message on each of 10,000 topics of one device, once', async () => {
   const address = `mqtt://127.0.0.1:${(await startMosquitto()).port}`;
   const publisher = await connectAsync(address, { reconnectPeriod: 0 });
   onTestFinished(() => publisher.endAsync(true));

@@ -1,5 +1,5 @@
 import { X509Certificate } from 'node:crypto';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { encryptCredentials } from '../../src/drivers/credentials.js';
 import type { TagValue } from '../../src/telemetry/readingSchemas.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
@@ -49,7 +49,7 @@ describeDriverContract('OPC UA against asyncua, encrypted', async (server) => {
   };
 });
 
-it.each(['Int16', 'Int64', 'Double'])('writes −40 to asyncua as %s', async (type) => {
+test.each(['Int16', 'Int64', 'Double'])('writes −40 to asyncua as %s', async (type) => {
   const server = await startTestServer();
   const { device, accessVariable } = await startAsyncua(server);
   const name = type.toLowerCase();
@@ -61,7 +61,7 @@ it.each(['Int16', 'Int64', 'Double'])('writes −40 to asyncua as %s', async (ty
   expect(await accessVariable(name)).toEqual({ value: -40, type });
 });
 
-it('keeps a constant value current by asyncua’s keep-alives', async () => {
+test('keeps a constant value current by asyncua’s keep-alives', async () => {
   const server = await startTestServer();
   const { device } = await startAsyncua(server);
   const { tag } = await server.createPlant({ device, tag: { address: getNodeAddress('measure') } });
@@ -75,7 +75,7 @@ it('keeps a constant value current by asyncua’s keep-alives', async () => {
     .toBeGreaterThanOrEqual(laterTimeMs);
 });
 
-it('browses asyncua’s address space', async () => {
+test('browses asyncua’s address space', async () => {
   const server = await startTestServer();
   const { address, options } = (await startAsyncua(server)).device;
   const device = createUnsavedDevice({ driver: 'opc', address, options, credentials });

@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { INITIAL_PEER_VALUES } from '../drivers/contract/ContractPeer.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { writeTag } from '../support/deviceActions.js';
@@ -58,7 +58,7 @@ describeDriverContract('S7 against snap7', async () => {
   };
 });
 
-it('reads each area and width', async () => {
+test('reads each area and width', async () => {
   const peer = await startSnap7();
   await peer.setHex('I', 0, '01');
   await peer.setHex('Q', 3, 'c8');
@@ -77,7 +77,7 @@ it('reads each area and width', async () => {
   expect(values).toEqual([true, false, 200, 6.3, -12, Math.PI]);
 });
 
-it('reads a data block that needs several requests', async () => {
+test('reads a data block that needs several requests', async () => {
   const peer = await startSnap7();
   const expectedValues = Array.from({ length: 250 }, (_, index) => index + 0.5);
   await peer.setHex('DB1', 0, expectedValues.map(encodeReal).join(''));
@@ -90,7 +90,7 @@ it('reads a data block that needs several requests', async () => {
   expect(values).toEqual(expectedValues);
 });
 
-it.each([
+test.each([
   { tag: { ...SETPOINT, address: 'DB1.DBB1' }, value: 7, expectedHex: 'aa07aaaa' },
   {
     tag: { ...SETPOINT, address: 'DB1.DBW1', options: { rawType: 'int16' } },
@@ -116,7 +116,7 @@ it.each([
   },
 );
 
-it('refuses a write to a data block that does not exist', async () => {
+test('refuses a write to a data block that does not exist', async () => {
   const peer = await startSnap7();
   const { server, tags } = await startDeviceWithTags(peer.device, [{ ...SETPOINT, address: 'DB9.DBW0' }]);
 

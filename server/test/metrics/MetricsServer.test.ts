@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/startTestServer.js';
 
 describe('metrics', () => {
-  it('counts readings on the metrics port', async () => {
+  test('counts readings on the metrics port', async () => {
     const server = await startTestServer({ environment: { METRICS_PORT: '0' } });
     const { tag } = await server.createPlant();
     const { url } = JSON.parse(server.logLines.find((line) => line.includes('Serving metrics')));
@@ -13,7 +13,7 @@ describe('metrics', () => {
     expect(text).toContain('\ngaugehouse_readings_total 1\n');
   });
 
-  it('is absent from the public port', async () => {
+  test('is absent from the public port', async () => {
     const server = await startTestServer({ environment: { METRICS_PORT: '0' } });
 
     expect((await server.api.get('/metrics')).status).toBe(404);

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { PushRejectedError } from '../../src/notifications/PushSender.js';
 import { RelayPushSender } from '../../src/notifications/RelayPushSender.js';
 
@@ -29,7 +29,7 @@ async function arrangeRelay({ status = 200, errors = [] as string[], credentials
 }
 
 describe('RelayPushSender', () => {
-  it('posts the user’s tokens by platform, in the format of gorush', async () => {
+  test('posts the user’s tokens by platform, in the format of gorush', async () => {
     const { sender, requests } = await arrangeRelay();
     sender.register({ token: 'pixel', platform: 'android' }, 'anna');
     sender.register({ token: 'other', platform: 'android' }, 'ben');
@@ -54,7 +54,7 @@ describe('RelayPushSender', () => {
     expect(requests).toMatchObject([{ url: '/api/push', body: { notifications } }]);
   });
 
-  it('sends the URL’s credentials as basic authentication', async () => {
+  test('sends the URL’s credentials as basic authentication', async () => {
     const { sender, requests } = await arrangeRelay({ credentials: 'plant:p%40ss@' });
 
     await sender.send('anna', 'Title', 'Body', false);
@@ -62,7 +62,7 @@ describe('RelayPushSender', () => {
     expect(requests[0].authorization).toBe(`Basic ${btoa('plant:p@ss')}`);
   });
 
-  it.each([{ status: 503 }, { errors: ['ServiceUnavailable'] }])(
+  test.each([{ status: 503 }, { errors: ['ServiceUnavailable'] }])(
     'rejects with a retryable error for %j',
     async (answer) => {
       const { sender } = await arrangeRelay(answer);
@@ -74,13 +74,13 @@ describe('RelayPushSender', () => {
     },
   );
 
-  it('rejects permanently when every token is invalid', async () => {
+  test('rejects permanently when every token is invalid', async () => {
     const { sender } = await arrangeRelay({ errors: ['BadDeviceToken'] });
 
     await expect(sender.send('anna', 'Title', 'Body', false)).rejects.toThrow(PushRejectedError);
   });
 
-  it('succeeds when one of two phones was reached', async () => {
+  test('succeeds when one of two phones was reached', async () => {
     const { sender } = await arrangeRelay({ errors: ['Unregistered'] });
     sender.register({ token: 'pixel', platform: 'android' }, 'anna');
 

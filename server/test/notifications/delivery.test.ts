@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { PushRejectedError } from '../../src/notifications/PushSender.js';
 import { arrangeAlarmPlant, registerPhone, waitForNotifications } from '../support/alarmFixtures.js';
 import type { TestServer, TestUser } from '../support/TestServer.js';
@@ -17,7 +17,7 @@ async function removeGrants(server: TestServer, user: TestUser) {
 }
 
 describe('who is notified', () => {
-  it('pushes an alarm with the ids that a tap needs', async () => {
+  test('pushes an alarm with the ids that a tap needs', async () => {
     const { server, site, tag, operator, publishValues } = await arrangeAlarmPlant();
 
     const [alarm] = await publishValues(6.3);
@@ -36,7 +36,7 @@ describe('who is notified', () => {
     ]);
   });
 
-  it('tells the open app under the same id as the push', async () => {
+  test('tells the open app under the same id as the push', async () => {
     const { server, operator, publishValues } = await arrangeAlarmPlant();
     const socket = await operator.connectSocket();
 
@@ -47,7 +47,7 @@ describe('who is notified', () => {
     expect(notification.id).toBe(server.pushSender.sentPushes[0].notificationId);
   });
 
-  it('sends one notification for a jump past HH', async () => {
+  test('sends one notification for a jump past HH', async () => {
     const { server, publishValues } = await arrangeAlarmPlant();
 
     await publishValues(7.5);
@@ -58,7 +58,7 @@ describe('who is notified', () => {
     ]);
   });
 
-  it('sends nothing to a user of another section', async () => {
+  test('sends nothing to a user of another section', async () => {
     const { server, site, operator, publishValues } = await arrangeAlarmPlant();
     const outsider = await server.createUserWithRole(
       'operator',
@@ -72,7 +72,7 @@ describe('who is notified', () => {
     expect(server.pushSender.sentPushes.map(({ userId }) => userId)).toEqual([operator.id]);
   });
 
-  it('sends no event and no push to a user who was removed with an open socket', async () => {
+  test('sends no event and no push to a user who was removed with an open socket', async () => {
     const { server, site, tag, operator } = await arrangeAlarmPlant();
     const socket = await operator.connectSocket();
     await socket.subscribeToSite(site.id);
@@ -86,7 +86,7 @@ describe('who is notified', () => {
     expect([...server.pushSender.sentPushes, ...server.sentMail]).toEqual([]);
   });
 
-  it('checks the permission again when a failed push is retried', async () => {
+  test('checks the permission again when a failed push is retried', async () => {
     const { server, operator, publishValues } = await arrangeAlarmPlant();
     server.pushSender.failure = new Error('Relay down');
     await publishValues(6.3);
@@ -99,7 +99,7 @@ describe('who is notified', () => {
     expect(server.pushSender.sentPushes).toEqual([]);
   });
 
-  it('sends nothing about a tag that the user has switched off', async () => {
+  test('sends nothing about a tag that the user has switched off', async () => {
     const { server, tag, operator, publishValues } = await arrangeAlarmPlant();
     await operator.api
       .put(`/tags/${tag.id}/notify-pref`)
@@ -112,7 +112,7 @@ describe('who is notified', () => {
     expect(server.pushSender.sentPushes).toEqual([]);
   });
 
-  it('passes only the critical alarm during quiet hours, to the push and to the open app', async () => {
+  test('passes only the critical alarm during quiet hours, to the push and to the open app', async () => {
     const { server, operator, publishValues } = await arrangeAlarmPlant();
     const socket = await operator.connectSocket();
     await setCurrentQuietHours(server, operator);
@@ -125,7 +125,7 @@ describe('who is notified', () => {
     expect(socket.listMessages('notification')).toMatchObject([{ notification: { isCritical: true } }]);
   });
 
-  it('treats an HH alarm of info severity as critical', async () => {
+  test('treats an HH alarm of info severity as critical', async () => {
     const { server, publishValues } = await arrangeAlarmPlant({
       thresholds: [{ level: 'HH', limit: 7, severity: 'info' }],
     });
@@ -138,7 +138,7 @@ describe('who is notified', () => {
 });
 
 describe('email fallback', () => {
-  it('emails only the critical alarm when there is no relay', async () => {
+  test('emails only the critical alarm when there is no relay', async () => {
     const { server, operator, publishValues } = await arrangeAlarmPlant(
       {},
       { overrides: { pushSender: undefined } },
@@ -150,7 +150,7 @@ describe('email fallback', () => {
     expect(server.sentMail).toMatchObject([{ to: operator.email, subject: 'Critical: Outlet pressure' }]);
   });
 
-  it('emails only the user who has no phone', async () => {
+  test('emails only the user who has no phone', async () => {
     const { server, site, publishValues } = await arrangeAlarmPlant();
     const engineer = await server.createUserWithRole('engineer', site);
 
@@ -160,7 +160,7 @@ describe('email fallback', () => {
     expect(server.sentMail.map(({ to }) => to)).toEqual([engineer.email]);
   });
 
-  it('emails a critical alarm once when the push service rejects the phone', async () => {
+  test('emails a critical alarm once when the push service rejects the phone', async () => {
     const { server, publishValues } = await arrangeAlarmPlant();
     server.pushSender.failure = new PushRejectedError('Unregistered');
 
@@ -172,7 +172,7 @@ describe('email fallback', () => {
 });
 
 describe('failing transports', () => {
-  it('emails a critical alarm while the relay is down, and pushes it once the relay is back', async () => {
+  test('emails a critical alarm while the relay is down, and pushes it once the relay is back', async () => {
     const { server, publishValues } = await arrangeAlarmPlant();
     server.pushSender.failure = new Error('Relay down');
     await publishValues(7.5);
@@ -184,7 +184,7 @@ describe('failing transports', () => {
     expect([server.pushSender.sentPushes.length, server.sentMail.length]).toEqual([1, 1]);
   });
 
-  it('emails a critical alarm whose first attempt failed before it reached the push service', async () => {
+  test('emails a critical alarm whose first attempt failed before it reached the push service', async () => {
     const { server, publishValues } = await arrangeAlarmPlant();
     server.pushSender.failure = new PushRejectedError('Unregistered');
     vi.spyOn(server.services.notifications.sender, 'deliverNotification').mockRejectedValueOnce(
@@ -197,7 +197,7 @@ describe('failing transports', () => {
     expect(server.sentMail).toHaveLength(1);
   });
 
-  it('delivers an email once after the mail server has refused it', async () => {
+  test('delivers an email once after the mail server has refused it', async () => {
     const outcomes: string[] = [];
     async function sendMail() {
       outcomes.push(outcomes.length === 0 ? 'refused' : 'sent');
@@ -214,7 +214,7 @@ describe('failing transports', () => {
     expect(outcomes).toEqual(['refused', 'sent']);
   });
 
-  it('delivers a failed push after a restart', async () => {
+  test('delivers a failed push after a restart', async () => {
     const { server, publishValues } = await arrangeAlarmPlant();
     server.pushSender.failure = new Error('Relay down');
     await publishValues(6.3);

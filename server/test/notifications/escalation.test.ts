@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   arrangeAlarmPlant,
   listAuditEntries,
@@ -30,7 +30,7 @@ async function arrangeRaisedAlarm(value = 7.5) {
 }
 
 describe('an unacknowledged critical alarm', () => {
-  it('is not repeated before five minutes', async () => {
+  test('is not repeated before five minutes', async () => {
     const { server, advanceMinutes } = await arrangeRaisedAlarm();
 
     await advanceMinutes(4);
@@ -38,7 +38,7 @@ describe('an unacknowledged critical alarm', () => {
     expect(server.pushSender.sentPushes).toEqual([]);
   });
 
-  it('is repeated once, then escalated once to the manager by push and email, across restarts', async () => {
+  test('is repeated once, then escalated once to the manager by push and email, across restarts', async () => {
     const { server, operator, manager, advanceMinutes, listTitles } = await arrangeRaisedAlarm();
 
     for (const minuteCount of [5, 10, 60]) {
@@ -51,7 +51,7 @@ describe('an unacknowledged critical alarm', () => {
     expect(server.sentMail).toMatchObject([{ to: manager.email, subject: ESCALATION_TITLE }]);
   });
 
-  it('is neither repeated nor escalated once acknowledged', async () => {
+  test('is neither repeated nor escalated once acknowledged', async () => {
     const { server, operator, alarms, advanceMinutes } = await arrangeRaisedAlarm();
     await operator.api.post(`/alarms/${alarms[1].id}/acknowledge`).expect(200);
 
@@ -60,7 +60,7 @@ describe('an unacknowledged critical alarm', () => {
     expect([...server.pushSender.sentPushes, ...server.sentMail]).toEqual([]);
   });
 
-  it('is not escalated when it is acknowledged after the repeat', async () => {
+  test('is not escalated when it is acknowledged after the repeat', async () => {
     const { operator, manager, alarms, advanceMinutes, listTitles } = await arrangeRaisedAlarm();
     await advanceMinutes(5);
     await operator.api.post(`/alarms/${alarms[1].id}/acknowledge`).expect(200);
@@ -70,7 +70,7 @@ describe('an unacknowledged critical alarm', () => {
     expect(listTitles(manager)).toEqual([REPEAT_TITLE]);
   });
 
-  it('is neither repeated nor escalated while shelved', async () => {
+  test('is neither repeated nor escalated while shelved', async () => {
     const { server, operator, alarms, advanceMinutes } = await arrangeRaisedAlarm();
     await operator.api
       .post(`/alarms/${alarms[1].id}/shelve`)
@@ -82,7 +82,7 @@ describe('an unacknowledged critical alarm', () => {
     expect(server.pushSender.sentPushes).toEqual([]);
   });
 
-  it('is escalated once although it clears and raises every two minutes', async () => {
+  test('is escalated once although it clears and raises every two minutes', async () => {
     const { server, tag, advanceMinutes } = await arrangeRaisedAlarm();
 
     for (let cycleIndex = 0; cycleIndex < 16; cycleIndex += 1) {
@@ -93,7 +93,7 @@ describe('an unacknowledged critical alarm', () => {
     expect(server.sentMail).toHaveLength(1);
   });
 
-  it('follows the site’s own times', async () => {
+  test('follows the site’s own times', async () => {
     const { server, site, manager, advanceMinutes, listTitles } = await arrangeRaisedAlarm();
     const engineer = await server.createUserWithRole('engineer', site);
     await engineer.api
@@ -108,7 +108,7 @@ describe('an unacknowledged critical alarm', () => {
 });
 
 describe('an unacknowledged warning', () => {
-  it('is not repeated', async () => {
+  test('is not repeated', async () => {
     const { server, advanceMinutes } = await arrangeRaisedAlarm(6.3);
 
     await advanceMinutes(20);
@@ -128,7 +128,7 @@ describe('PUT /sites/:id/alarm-settings', () => {
     return { server, putSettings };
   }
 
-  it('accepts and audits one of two concurrent edits', async () => {
+  test('accepts and audits one of two concurrent edits', async () => {
     const { server, putSettings } = await arrangeSettings();
 
     const responses = await Promise.all([putSettings(2), putSettings(3)]);
@@ -139,7 +139,7 @@ describe('PUT /sites/:id/alarm-settings', () => {
     ]);
   });
 
-  it('refuses an escalation that is not later than the repeat', async () => {
+  test('refuses an escalation that is not later than the repeat', async () => {
     const { putSettings } = await arrangeSettings();
 
     await putSettings(30).expect(400);

@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { SESSION_LIFETIME_MS } from '../../src/auth/SessionService.js';
 import { enqueueJobs } from '../../src/notifications/notificationJobs.js';
 import { arrangeAlarmPlant, registerPhone, waitForNotifications } from '../support/alarmFixtures.js';
 
 describe('phones', () => {
-  it('sends no push after sign-out, also after a restart', async () => {
+  test('sends no push after sign-out, also after a restart', async () => {
     const { server, tag, operator } = await arrangeAlarmPlant();
     await operator.api.post('/auth/sign-out').expect(204);
 
@@ -17,7 +17,7 @@ describe('phones', () => {
     expect(server.pushSender.sentPushes).toEqual([]);
   });
 
-  it('still pushes after the session has expired', async () => {
+  test('still pushes after the session has expired', async () => {
     const { server, tag } = await arrangeAlarmPlant();
     server.clock.advanceTime(SESSION_LIFETIME_MS + 1);
     await server.restart();
@@ -28,7 +28,7 @@ describe('phones', () => {
     expect(server.pushSender.sentPushes).toHaveLength(1);
   });
 
-  it('moves a token to whoever registers it next', async () => {
+  test('moves a token to whoever registers it next', async () => {
     const { server, site, operator, publishValues } = await arrangeAlarmPlant();
     const nextUser = await server.createUserWithRole('operator', site);
     await registerPhone(operator, 'shared-phone');
@@ -40,7 +40,7 @@ describe('phones', () => {
     expect(server.pushSender.sentPushes).toMatchObject([{ userId: nextUser.id, tokens: ['shared-phone'] }]);
   });
 
-  it('reports email as the channel once the phone is unregistered', async () => {
+  test('reports email as the channel once the phone is unregistered', async () => {
     const { operator } = await arrangeAlarmPlant();
 
     await operator.api.post('/me/phone/unregister').expect(204);
@@ -58,7 +58,7 @@ describe('phones', () => {
 describe('PUT /me/quiet-hours', () => {
   const quietHours = { start: '22:00', end: '06:00', timezone: 'Europe/Berlin' };
 
-  it('stores the hours with their time zone', async () => {
+  test('stores the hours with their time zone', async () => {
     const { operator } = await arrangeAlarmPlant();
 
     const response = await operator.api.put('/me/quiet-hours').send({ quietHours }).expect(200);
@@ -66,7 +66,7 @@ describe('PUT /me/quiet-hours', () => {
     expect(response.body.quietHours).toEqual(quietHours);
   });
 
-  it.each([{ start: '24:00' }, { end: '22:00' }, { timezone: 'Mars/Base' }])(
+  test.each([{ start: '24:00' }, { end: '22:00' }, { timezone: 'Mars/Base' }])(
     'refuses %j',
     async (override) => {
       const { operator } = await arrangeAlarmPlant();
@@ -80,7 +80,7 @@ describe('PUT /me/quiet-hours', () => {
 });
 
 describe('POST /me/test-notification', () => {
-  it.each([
+  test.each([
     { overrides: {}, expected: { channel: 'push', isSent: true } },
     { overrides: { pushSender: undefined }, expected: { channel: 'email', isSent: true } },
     {
@@ -95,7 +95,7 @@ describe('POST /me/test-notification', () => {
     expect(response.body).toMatchObject(expected);
   });
 
-  it('reports that the relay did not accept it', async () => {
+  test('reports that the relay did not accept it', async () => {
     const { server, operator } = await arrangeAlarmPlant();
     server.pushSender.failure = new Error('Relay down');
 
@@ -107,7 +107,7 @@ describe('POST /me/test-notification', () => {
     });
   });
 
-  it('refuses the sixth test in a minute', async () => {
+  test('refuses the sixth test in a minute', async () => {
     const { operator } = await arrangeAlarmPlant();
     for (let index = 0; index < 5; index += 1) await operator.api.post('/me/test-notification').expect(200);
 
@@ -135,7 +135,7 @@ describe('personal limits', () => {
     return { ...plant, manager, putLimits, publishAndRestart };
   }
 
-  it('notifies only that user, and creates no plant alarm', async () => {
+  test('notifies only that user, and creates no plant alarm', async () => {
     const { server, manager, publishValues } = await arrangePersonalLimits();
 
     const alarms = await publishValues(5, 5.5, 5.6);
@@ -152,7 +152,7 @@ describe('personal limits', () => {
     expect(alarms).toEqual([]);
   });
 
-  it('does not notify again after a restart while the value stays beyond the limit', async () => {
+  test('does not notify again after a restart while the value stays beyond the limit', async () => {
     const { server, publishAndRestart } = await arrangePersonalLimits();
     await publishAndRestart(1);
 
@@ -161,7 +161,7 @@ describe('personal limits', () => {
     expect(server.pushSender.sentPushes).toHaveLength(1);
   });
 
-  it('notifies again after the value has returned', async () => {
+  test('notifies again after the value has returned', async () => {
     const { server, publishAndRestart } = await arrangePersonalLimits();
     await publishAndRestart(1);
 
@@ -170,7 +170,7 @@ describe('personal limits', () => {
     expect(server.pushSender.sentPushes).toHaveLength(2);
   });
 
-  it('still sends a plant warning during a flood of personal crossings', async () => {
+  test('still sends a plant warning during a flood of personal crossings', async () => {
     const { server, tag, operator, publishValues } = await arrangeAlarmPlant();
     const crossing = { side: 'above', value: 5.5, limit: 5, timeMs: Date.now() } as const;
     const job = { payload: { userId: operator.id, tagId: tag.id, crossing }, priority: 0 };
@@ -184,7 +184,7 @@ describe('personal limits', () => {
     expect(server.pushSender.sentPushes.at(-1)?.title).toBe('Warning: Outlet pressure');
   });
 
-  it('refuses an upper limit that is not above the lower one', async () => {
+  test('refuses an upper limit that is not above the lower one', async () => {
     const { putLimits } = await arrangePersonalLimits();
 
     await putLimits(2, 2).expect(400);

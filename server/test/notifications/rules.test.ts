@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { type Announcement, isInQuietHours } from '../../src/notifications/deliveryRules.js';
 import { applyFloodRule, NO_FLOOD } from '../../src/notifications/floodRules.js';
 
@@ -15,7 +15,7 @@ function createAnnouncements(count: number, isCritical = false): Announcement[] 
 }
 
 describe('isInQuietHours', () => {
-  it.each([
+  test.each([
     { time: '2026-07-01T19:59:59Z', expected: false },
     { time: '2026-07-01T20:00:00Z', expected: true },
     { time: '2026-07-01T22:30:00Z', expected: true },
@@ -27,7 +27,7 @@ describe('isInQuietHours', () => {
     ).toBe(expected);
   });
 
-  it('puts every instant in exactly one of a range and its complement', () => {
+  test('puts every instant in exactly one of a range and its complement', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 4e12 }), (timeMs) => {
         const isInDay = isInQuietHours({ start: '08:15', end: '17:00', timezone: 'Asia/Kolkata' }, timeMs);
@@ -41,14 +41,14 @@ describe('isInQuietHours', () => {
 });
 
 describe('applyFloodRule', () => {
-  it('passes ten alarms without a summary', () => {
+  test('passes ten alarms without a summary', () => {
     expect(applyFloodRule(NO_FLOOD, createAnnouncements(10), 0)).toMatchObject({
       passed: { length: 10 },
       summaryCause: undefined,
     });
   });
 
-  it('counts critical alarms towards the flood', () => {
+  test('counts critical alarms towards the flood', () => {
     const { state } = applyFloodRule(NO_FLOOD, createAnnouncements(10, true), 0);
 
     expect(applyFloodRule(state, createAnnouncements(1), MINUTE_MS)).toMatchObject({
@@ -57,7 +57,7 @@ describe('applyFloodRule', () => {
     });
   });
 
-  it('sends no second summary within ten minutes', () => {
+  test('sends no second summary within ten minutes', () => {
     const { state } = applyFloodRule(NO_FLOOD, createAnnouncements(11), 0);
 
     expect(applyFloodRule(state, createAnnouncements(5), 9 * MINUTE_MS)).toMatchObject({
@@ -66,7 +66,7 @@ describe('applyFloodRule', () => {
     });
   });
 
-  it('passes alarms again once the flood is ten minutes old', () => {
+  test('passes alarms again once the flood is ten minutes old', () => {
     const { state } = applyFloodRule(NO_FLOOD, createAnnouncements(500), 0);
 
     expect(applyFloodRule(state, createAnnouncements(1), 10 * MINUTE_MS).passed).toHaveLength(1);

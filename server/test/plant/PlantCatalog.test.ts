@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { startTestServer } from '../support/startTestServer.js';
 
-it('discards a device’s values when the reload of a concurrent edit finds its new address', async () => {
+test('discards a device’s values when the reload of a concurrent edit finds its new address', async () => {
   const server = await startTestServer();
   const { site, device, tag } = await server.createPlant();
   const { database, catalog, telemetry } = server.services;

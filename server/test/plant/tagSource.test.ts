@@ -1,9 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { hasSameDeviceSource } from '../../src/plant/tagSource.js';
 
 const DEVICE = { driver: 's7', address: 'plc.example', options: {} } as const;
 
-it.each([
+test.each([
   { unitId: 2 },
   { rack: 1 },
   { slot: 2 },
@@ -14,6 +14,6 @@ it.each([
   expect(hasSameDeviceSource(DEVICE, { ...DEVICE, options })).toBe(false);
 });
 
-it('treats a device with a new poll interval as the same controller', () => {
+test('treats a device with a new poll interval as the same controller', () => {
   expect(hasSameDeviceSource(DEVICE, { ...DEVICE, options: { pollIntervalMs: 500 } })).toBe(true);
 });

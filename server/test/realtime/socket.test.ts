@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { ACCESS_TOKEN_LIFETIME_MS } from '../../src/auth/SessionService.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { TestSocket } from '../support/TestSocket.js';
@@ -11,7 +11,7 @@ async function arrangeOperatorSocket() {
 }
 
 describe('readings', () => {
-  it('answers a subscription with the latest reading', async () => {
+  test('answers a subscription with the latest reading', async () => {
     const { server, site, tag, socket } = await arrangeOperatorSocket();
     server.publishValue(tag, 4.8);
 
@@ -20,7 +20,7 @@ describe('readings', () => {
     expect(snapshot.readings).toMatchObject([{ tagId: tag.id, value: 4.8, quality: 'good' }]);
   });
 
-  it('marks a reading older than 60 s as stale in the snapshot', async () => {
+  test('marks a reading older than 60 s as stale in the snapshot', async () => {
     const { server, site, tag, socket } = await arrangeOperatorSocket();
     server.publishValue(tag, 4.8);
     server.clock.advanceTime(60_001);
@@ -30,7 +30,7 @@ describe('readings', () => {
     expect(snapshot.readings).toMatchObject([{ quality: 'stale' }]);
   });
 
-  it('sends the first and the last reading of a burst', async () => {
+  test('sends the first and the last reading of a burst', async () => {
     const { server, site, tag, socket } = await arrangeOperatorSocket();
     await socket.subscribeToSite(site.id);
 
@@ -39,7 +39,7 @@ describe('readings', () => {
     await expect.poll(() => socket.listReadings().map(({ value }) => value)).toEqual([1, 4]);
   });
 
-  it('sends only the subscribed tags', async () => {
+  test('sends only the subscribed tags', async () => {
     const { server, site, device, tag, socket } = await arrangeOperatorSocket();
     const otherTag = await server.createTag(device, { name: 'Outlet flow' });
     await socket.subscribeToSite(site.id, [tag.id]);
@@ -50,7 +50,7 @@ describe('readings', () => {
     await expect.poll(() => socket.listReadings()).toMatchObject([{ tagId: tag.id }]);
   });
 
-  it('withholds a subscribed tag of another section', async () => {
+  test('withholds a subscribed tag of another section', async () => {
     const { server, site, tag, socket } = await arrangeOperatorSocket();
     const hiddenTag = await server.createTag(
       await server.createDevice(await server.createSection(site, 'Dosing room')),
@@ -65,13 +65,13 @@ describe('readings', () => {
 });
 
 describe('access', () => {
-  it('refuses an unknown token', async () => {
+  test('refuses an unknown token', async () => {
     const server = await startTestServer();
 
     await expect(TestSocket.connect(server.url, 'unknown')).rejects.toThrow('401');
   });
 
-  it('refuses a subscription to another site', async () => {
+  test('refuses a subscription to another site', async () => {
     const { server, socket } = await arrangeOperatorSocket();
     const otherSite = await server.createSite();
 
@@ -80,7 +80,7 @@ describe('access', () => {
     expect(await socket.waitForMessage('refusal')).toMatchObject({ code: 'notFound' });
   });
 
-  it('answers malformed JSON with a refusal', async () => {
+  test('answers malformed JSON with a refusal', async () => {
     const { socket } = await arrangeOperatorSocket();
 
     socket.webSocket.send('{');
@@ -88,7 +88,7 @@ describe('access', () => {
     expect(await socket.waitForMessage('refusal')).toMatchObject({ code: 'invalid' });
   });
 
-  it('closes on sign-out', async () => {
+  test('closes on sign-out', async () => {
     const { operator, socket } = await arrangeOperatorSocket();
 
     await operator.api.post('/auth/sign-out');
@@ -96,7 +96,7 @@ describe('access', () => {
     expect(await socket.closeCode).toBe(4401);
   });
 
-  it('closes when the access token expires', async () => {
+  test('closes when the access token expires', async () => {
     const { server, socket } = await arrangeOperatorSocket();
 
     server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
@@ -104,7 +104,7 @@ describe('access', () => {
     expect(await socket.closeCode).toBe(4401);
   });
 
-  it('keeps the token out of the log', async () => {
+  test('keeps the token out of the log', async () => {
     const { server, operator } = await arrangeOperatorSocket();
 
     await server.api.get(`/ws?token=${operator.accessToken}`);

@@ -1,8 +1,8 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { EventBus } from '../../src/runtime/EventBus.js';
 import { createLogger } from '../../src/runtime/logger.js';
 
-it('calls the remaining listeners after one throws', () => {
+test('calls the remaining listeners after one throws', () => {
   const events = new EventBus<{ changed: number }>(createLogger('silent'));
   const secondListener = vi.fn();
   events.on('changed', () => {

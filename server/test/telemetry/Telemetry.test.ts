@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/startTestServer.js';
 
 const MINUTE_MS = 60_000;
@@ -16,13 +16,13 @@ async function arrangeTag() {
 }
 
 describe('the latest reading', () => {
-  it('is null before the first one', async () => {
+  test('is null before the first one', async () => {
     const { getLatestReading } = await arrangeTag();
 
     expect(await getLatestReading()).toBeNull();
   });
 
-  it('is not replaced by one with an older device time', async () => {
+  test('is not replaced by one with an older device time', async () => {
     const { server, tag, getLatestReading, nowMs } = await arrangeTag();
 
     server.publishValue(tag, 5, { deviceTimeMs: nowMs - MINUTE_MS });
@@ -31,7 +31,7 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toMatchObject({ value: 5 });
   });
 
-  it('is the last of several with the same device time', async () => {
+  test('is the last of several with the same device time', async () => {
     const { server, tag, getLatestReading, nowMs } = await arrangeTag();
 
     for (const value of [1, 2, 3]) server.publishValue(tag, value, { deviceTimeMs: nowMs });
@@ -39,7 +39,7 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toMatchObject({ value: 3 });
   });
 
-  it('is good and current although the device’s clock lags by an hour', async () => {
+  test('is good and current although the device’s clock lags by an hour', async () => {
     const { server, tag, getLatestReading, nowMs } = await arrangeTag();
     server.publishValue(tag, 5);
 
@@ -48,7 +48,7 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toMatchObject({ value: 6.3, quality: 'good' });
   });
 
-  it('follows a device whose clock was set back, after 10 s', async () => {
+  test('follows a device whose clock was set back, after 10 s', async () => {
     const { server, tag, getLatestReading, nowMs } = await arrangeTag();
     server.publishValue(tag, 5, { deviceTimeMs: nowMs });
     server.publishValue(tag, 6.2, { deviceTimeMs: nowMs - 60 * MINUTE_MS });
@@ -59,7 +59,7 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toMatchObject({ value: 6.3, quality: 'good' });
   });
 
-  it.each([
+  test.each([
     ['oldest', [-60, -40, -20]],
     ['newest', [-20, -40, -60]],
   ])('is not replaced by a backlog that is uploaded %s first', async (_order, offsetsInMinutes) => {
@@ -74,7 +74,7 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toMatchObject({ value: 5 });
   });
 
-  it('is not replaced by late readings that alternate with current ones', async () => {
+  test('is not replaced by late readings that alternate with current ones', async () => {
     const { server, tag, getLatestReading } = await arrangeTag();
 
     for (let index = 0; index < 3; index++) {
@@ -86,7 +86,7 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toMatchObject({ value: 5 });
   });
 
-  it('takes the time of receipt in place of a future device time', async () => {
+  test('takes the time of receipt in place of a future device time', async () => {
     const { server, tag, getLatestReading, nowMs } = await arrangeTag();
 
     server.publishValue(tag, 5, { deviceTimeMs: nowMs + 60 * MINUTE_MS });
@@ -95,7 +95,7 @@ describe('the latest reading', () => {
     expect(reading.ts).toBe(reading.receivedAt);
   });
 
-  it('is discarded when the tag’s address changes', async () => {
+  test('is discarded when the tag’s address changes', async () => {
     const { server, tag, getLatestReading, updateTag } = await arrangeTag();
     server.publishValue(tag, 5);
 
@@ -104,7 +104,7 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toBeNull();
   });
 
-  it('is kept when the tag is renamed', async () => {
+  test('is kept when the tag is renamed', async () => {
     const { server, tag, getLatestReading, updateTag } = await arrangeTag();
     server.publishValue(tag, 5);
 

@@ -9,7 +9,7 @@ function listGroupedIds(alarms: Alarm[], filter: AlarmFilter = EMPTY_ALARM_FILTE
 }
 
 describe('groupAlarms', () => {
-  it('orders the groups by the attention that they need', () => {
+  test('orders the groups by the attention that they need', () => {
     const alarms = [
       buildAlarm({ id: 'a', shelvedUntil: TIME }),
       buildAlarm({ id: 'b', state: 'acknowledged', ackAt: TIME }),
@@ -25,13 +25,13 @@ describe('groupAlarms', () => {
     ]);
   });
 
-  it('lists an older critical alarm above a newer warning', () => {
+  test('lists an older critical alarm above a newer warning', () => {
     const alarms = [buildAlarm({ id: 'newer' }), buildAlarm({ id: 'older', severity: 'critical' })];
 
     expect(listGroupedIds(alarms)).toEqual([['toAcknowledge', 'older', 'newer']]);
   });
 
-  it('applies the severity and the section together', () => {
+  test('applies the severity and the section together', () => {
     const alarms = [
       buildAlarm({ id: 'a' }),
       buildAlarm({ id: 'b', severity: 'info' }),

@@ -3,7 +3,7 @@ import { findThresholdErrors } from '../../../src/app/alarms/thresholdRules';
 import type { Level } from '../../../src/protocol/generated';
 
 describe('findThresholdErrors', () => {
-  it.each(thresholdCases)('$title', ({ thresholds, expectedErrors }) => {
+  test.each(thresholdCases)('$title', ({ thresholds, expectedErrors }) => {
     const input = thresholds.map((threshold) => ({ ...threshold, level: threshold.level as Level }));
 
     expect(findThresholdErrors(input, 'bar')).toEqual(expectedErrors);

@@ -12,23 +12,23 @@ function listOutflows(stages: SymbolState[][]): boolean[] {
 }
 
 describe('computeStageStates', () => {
-  it('carries flow while one of two parallel pumps runs', () => {
+  test('carries flow while one of two parallel pumps runs', () => {
     expect(listOutflows([[tank], [runningPump, stoppedPump], [gauge], [tank]])).toEqual([true, true, true]);
   });
 
-  it('blocks the whole segment at a closed valve', () => {
+  test('blocks the whole segment at a closed valve', () => {
     expect(listOutflows([[runningPump], [{ shape: 'valve', value: 0 }], [tank]])).toEqual([false, false]);
   });
 
-  it('evaluates the two sides of a tank independently', () => {
+  test('evaluates the two sides of a tank independently', () => {
     expect(listOutflows([[runningPump], [tank], [stoppedPump]])).toEqual([true, false]);
   });
 
-  it('shows no flow through a pump whose state is unknown', () => {
+  test('shows no flow through a pump whose state is unknown', () => {
     expect(listOutflows([[tank], [{ shape: 'pump', value: null }], [tank]])).toEqual([false, false]);
   });
 
-  it('shows no flow in a segment without a pump, a valve or a motor', () => {
+  test('shows no flow in a segment without a pump, a valve or a motor', () => {
     expect(listOutflows([[tank], [gauge], [tank]])).toEqual([false, false]);
   });
 });

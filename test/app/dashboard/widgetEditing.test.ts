@@ -7,7 +7,7 @@ const tank: FlowSymbol = { shape: 'tank', tagId: 'tag-1', label: 'Well' };
 const pump: FlowSymbol = { shape: 'pump', tagId: 'tag-2', label: 'P-101' };
 
 describe('groupIntoRows', () => {
-  it('pairs adjacent half-width widgets and keeps the order', () => {
+  test('pairs adjacent half-width widgets and keeps the order', () => {
     const widgets = (['kpi', 'lamp', 'kpi', 'flow', 'lamp'] as const).map((type) => buildWidget({ type }));
 
     const rows = groupIntoRows(widgets);
@@ -22,20 +22,20 @@ describe('groupIntoRows', () => {
 });
 
 describe('setStageSymbol', () => {
-  it('appends a stage', () => {
+  test('appends a stage', () => {
     expect(setStageSymbol([{ symbols: [tank] }], { stageIndex: 1, symbolIndex: 0 }, pump)).toEqual([
       { symbols: [tank] },
       { symbols: [pump] },
     ]);
   });
 
-  it('appends a parallel symbol', () => {
+  test('appends a parallel symbol', () => {
     expect(setStageSymbol([{ symbols: [tank] }], { stageIndex: 0, symbolIndex: 1 }, pump)).toEqual([
       { symbols: [tank, pump] },
     ]);
   });
 
-  it('removes a stage with its last symbol', () => {
+  test('removes a stage with its last symbol', () => {
     expect(
       setStageSymbol([{ symbols: [tank] }, { symbols: [pump] }], { stageIndex: 0, symbolIndex: 0 }, null),
     ).toEqual([{ symbols: [pump] }]);
@@ -43,7 +43,7 @@ describe('setStageSymbol', () => {
 });
 
 describe('mapWidgetFieldErrors', () => {
-  it('names the stage of a symbol’s error', () => {
+  test('names the stage of a symbol’s error', () => {
     expect(mapWidgetFieldErrors({ 'stages.1.symbols.0.tagId': 'Choose a tag.' })).toEqual({
       stages: 'Stage 2: Choose a tag.',
     });

@@ -11,7 +11,7 @@ import {
 } from '../../../src/app/formatting';
 
 describe('parseNumber', () => {
-  it.each([
+  test.each([
     '',
     '  ',
     '40abc',
@@ -28,7 +28,7 @@ describe('parseNumber', () => {
     expect(parseNumber(text)).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['4,5', 4.5],
     [' 40 ', 40],
     ['-3.5', -3.5],
@@ -40,7 +40,7 @@ describe('parseNumber', () => {
     expect(parseNumber(text)).toBe(expected);
   });
 
-  it('inverts formatExactNumber for every finite number', () => {
+  test('inverts formatExactNumber for every finite number', () => {
     const nonZeroNumber = fc.double({ noNaN: true, noDefaultInfinity: true }).filter((value) => value !== 0);
 
     fc.assert(
@@ -53,7 +53,7 @@ describe('parseNumber', () => {
 });
 
 describe('formatNumber', () => {
-  it.each([
+  test.each([
     [6, 1, '6.0'],
     [1.005, 2, '1.01'],
     [-5.26, 1, '−5.3'],
@@ -62,35 +62,35 @@ describe('formatNumber', () => {
     expect(formatNumber(value, decimals)).toBe(expected);
   });
 
-  it('omits the sign of a value that rounds to zero', () => {
+  test('omits the sign of a value that rounds to zero', () => {
     expect(formatNumber(-0.01, 1)).toBe('0.0');
   });
 
-  it('uses at most two decimals by default', () => {
+  test('uses at most two decimals by default', () => {
     expect(formatNumber(412.34567)).toBe('412.35');
   });
 
-  it('keeps three significant digits of a small value by default', () => {
+  test('keeps three significant digits of a small value by default', () => {
     expect(formatNumber(0.00041234)).toBe('0.000412');
   });
 
-  it.each([null, NaN, Infinity])('formats %p as a dash', (value) => {
+  test.each([null, NaN, Infinity])('formats %p as a dash', (value) => {
     expect(formatNumber(value)).toBe('—');
   });
 });
 
 describe('appendUnit', () => {
-  it('separates the unit with a space', () => {
+  test('separates the unit with a space', () => {
     expect(appendUnit('6.3', 'bar')).toBe('6.3 bar');
   });
 
-  it('omits the unit of a missing value', () => {
+  test('omits the unit of a missing value', () => {
     expect(appendUnit(formatNumber(null), 'bar')).toBe('—');
   });
 });
 
 describe('formatCount', () => {
-  it.each([
+  test.each([
     [0, '0 rows'],
     [1, '1 row'],
     [100000, '100,000 rows'],
@@ -100,15 +100,15 @@ describe('formatCount', () => {
 });
 
 describe('number text schemas', () => {
-  it('reports empty text in a required field', () => {
+  test('reports empty text in a required field', () => {
     expect(numberTextSchema.safeParse('').error?.issues[0]?.message).toBe('Enter a number');
   });
 
-  it('submits null for empty text in an optional field', () => {
+  test('submits null for empty text in an optional field', () => {
     expect(optionalNumberTextSchema.parse(' ')).toBeNull();
   });
 
-  it('rejects malformed text in an optional field', () => {
+  test('rejects malformed text in an optional field', () => {
     expect(optionalNumberTextSchema.safeParse('40abc').success).toBe(false);
   });
 });

@@ -8,7 +8,7 @@ import {
 } from '../../../src/app/formatting';
 
 describe('formatDuration', () => {
-  it.each([
+  test.each([
     [-500, '0 s'],
     [59_999, '59 s'],
     [60_000, '1 min'],
@@ -20,17 +20,17 @@ describe('formatDuration', () => {
 });
 
 describe('formatAge', () => {
-  it('formats an age below one second as one second', () => {
+  test('formats an age below one second as one second', () => {
     expect(formatAge(200)).toBe('1 s ago');
   });
 });
 
 describe('formatTime', () => {
-  it('uses the given time zone', () => {
+  test('uses the given time zone', () => {
     expect(formatTime('2026-07-01T07:37:00Z', 'Asia/Kolkata')).toBe('13:07');
   });
 
-  it('formats midnight as 00:00', () => {
+  test('formats midnight as 00:00', () => {
     expect(formatTime('2026-01-01T23:00:00Z', 'Europe/Berlin')).toBe('00:00');
   });
 });
@@ -38,7 +38,7 @@ describe('formatTime', () => {
 describe('formatDateTime', () => {
   const now = '2026-10-25T22:30:00Z';
 
-  it.each([
+  test.each([
     ['2026-10-24T22:10:00Z', 'Today 00:10'],
     ['2026-10-24T20:04:00Z', 'Yesterday 22:04'],
     ['2026-03-02T17:25:00Z', '2 Mar 18:25'],
@@ -49,7 +49,7 @@ describe('formatDateTime', () => {
 });
 
 describe('getUtcOffsetMinutes', () => {
-  it.each([
+  test.each([
     ['2026-10-25T00:59:59.900Z', 120],
     ['2026-10-25T01:00:00.000Z', 60],
   ])('follows the daylight-saving change at %s', (instant, expected) => {
@@ -58,11 +58,11 @@ describe('getUtcOffsetMinutes', () => {
 });
 
 describe('getTimeZoneNote', () => {
-  it('names a time zone whose clock differs from the phone’s', () => {
+  test('names a time zone whose clock differs from the phone’s', () => {
     expect(getTimeZoneNote(0, 'America/New_York', 'Europe/Berlin')).toBe('New York time');
   });
 
-  it('returns null for another time zone with the same clock', () => {
+  test('returns null for another time zone with the same clock', () => {
     expect(getTimeZoneNote(0, 'Europe/Paris', 'Europe/Berlin')).toBeNull();
   });
 });

@@ -7,7 +7,7 @@ import { createLostResponse } from '../../fakes/FakeHttpServer';
 import { renderInSite } from '../../support/renderApp';
 
 describe('RecentAlarms', () => {
-  it('lists an open alarm once, and a closed one with its duration', async () => {
+  test('lists an open alarm once, and a closed one with its duration', async () => {
     const times = { raisedAt: '2026-03-01T22:04:00.000Z', clearedAt: '2026-03-01T22:10:00.000Z' };
     const closedAlarm = buildAlarm({ id: 'closed', state: 'cleared', isOpen: false, ...times });
     const backend = new FakeBackend({ alarms: [buildAlarm()] });
@@ -19,7 +19,7 @@ describe('RecentAlarms', () => {
     expect(screen.getAllByText('Active')).toHaveLength(1);
   });
 
-  it('still shows the open alarm when history cannot be loaded', async () => {
+  test('still shows the open alarm when history cannot be loaded', async () => {
     const backend = new FakeBackend({ alarms: [buildAlarm()] });
     backend.http.setHandler(listAlarms, () => {
       throw createLostResponse();

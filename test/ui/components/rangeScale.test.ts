@@ -1,11 +1,11 @@
 import { getRangeScale, getScaleFraction } from '../../../src/ui/components/readings/rangeScale';
 
 describe('getRangeScale', () => {
-  it('returns null without limits or a complete range', () => {
+  test('returns null without limits or a complete range', () => {
     expect(getRangeScale({ min: 0 })).toBeNull();
   });
 
-  it('puts the normal band between the innermost limits', () => {
+  test('puts the normal band between the innermost limits', () => {
     const limits = [
       { level: 'LL', limit: 1 },
       { level: 'L', limit: 3 },
@@ -21,7 +21,7 @@ describe('getRangeScale', () => {
     });
   });
 
-  it('derives a range from zero for a single high limit', () => {
+  test('derives a range from zero for a single high limit', () => {
     expect(getRangeScale({ limits: [{ level: 'H', limit: 10 }] })).toEqual({
       min: 0,
       max: 12,
@@ -30,13 +30,13 @@ describe('getRangeScale', () => {
     });
   });
 
-  it('derives a non-empty range for a single limit of zero', () => {
+  test('derives a non-empty range for a single limit of zero', () => {
     expect(getRangeScale({ limits: [{ level: 'L', limit: 0 }] })).toMatchObject({ min: -0.2, max: 1 });
   });
 });
 
 describe('getScaleFraction', () => {
-  it('clamps a value beyond the scale', () => {
+  test('clamps a value beyond the scale', () => {
     expect(getScaleFraction({ min: 0, max: 10 }, 25)).toBe(1);
   });
 });

@@ -16,13 +16,13 @@ function createOptions(optionCount: number): ChoiceOption<number>[] {
 }
 
 describe('ChoiceRow', () => {
-  it('shows four options as segments', () => {
+  test('shows four options as segments', () => {
     render(<ChoiceRow label="Order" options={createOptions(4)} value={2} onChange={jest.fn()} />);
 
     expect(screen.getByRole('radio', { name: 'Option 2' })).toBeChecked();
   });
 
-  it('selects one of five options from a sheet', () => {
+  test('selects one of five options from a sheet', () => {
     const onChange = jest.fn();
     render(<ChoiceRow label="Order" options={createOptions(5)} value={2} onChange={onChange} />);
 
@@ -33,7 +33,7 @@ describe('ChoiceRow', () => {
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  it('filters a long list by the search query', async () => {
+  test('filters a long list by the search query', async () => {
     render(<ChoiceRow label="Order" options={createOptions(400)} value={2} onChange={jest.fn()} />);
     fireEvent.press(screen.getByRole('button', { name: /Order/ }));
 
@@ -44,7 +44,7 @@ describe('ChoiceRow', () => {
 });
 
 describe('Fieldset', () => {
-  it('disables the controls inside it', () => {
+  test('disables the controls inside it', () => {
     render(
       <Fieldset isDisabled>
         <InputRow label="Name" value="" onChangeText={jest.fn()} />
@@ -60,7 +60,7 @@ describe('Fieldset', () => {
 });
 
 describe('AdvancedGroup', () => {
-  it('starts collapsed', () => {
+  test('starts collapsed', () => {
     render(
       <AdvancedGroup>
         <ValueRow label="Unit ID" />
@@ -70,7 +70,7 @@ describe('AdvancedGroup', () => {
     expect(screen.queryByText('Unit ID')).toBeNull();
   });
 
-  it('stays expanded after the error that expanded it is corrected', () => {
+  test('stays expanded after the error that expanded it is corrected', () => {
     render(
       <AdvancedGroup hasError>
         <ValueRow label="Unit ID" />
@@ -88,7 +88,7 @@ describe('AdvancedGroup', () => {
 });
 
 describe('RaisedButton', () => {
-  it('ignores a press while busy', () => {
+  test('ignores a press while busy', () => {
     const onPress = jest.fn();
     render(<RaisedButton label="Send" isBusy onPress={onPress} />);
 

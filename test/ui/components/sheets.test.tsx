@@ -18,7 +18,7 @@ function SiblingSheets({ isFirstOpen }: { readonly isFirstOpen: boolean }): Reac
 }
 
 describe('BottomSheet', () => {
-  it('closes on the Android back button', () => {
+  test('closes on the Android back button', () => {
     const onClose = jest.fn();
     render(
       <BottomSheet isOpen title="Sheet" onClose={onClose}>
@@ -31,14 +31,14 @@ describe('BottomSheet', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('presents one of two open siblings', () => {
+  test('presents one of two open siblings', () => {
     render(<SiblingSheets isFirstOpen />);
 
     expect(screen.getByText('First')).toBeOnTheScreen();
     expect(screen.queryByText('Second')).toBeNull();
   });
 
-  it('presents the queued sibling once the first closes', () => {
+  test('presents the queued sibling once the first closes', () => {
     render(<SiblingSheets isFirstOpen />);
 
     screen.rerender(<SiblingSheets isFirstOpen={false} />);
@@ -46,7 +46,7 @@ describe('BottomSheet', () => {
     expect(screen.getByText('Second')).toBeOnTheScreen();
   });
 
-  it('presents a nested sheet over its parent', () => {
+  test('presents a nested sheet over its parent', () => {
     render(
       <BottomSheet isOpen title="Parent" onClose={jest.fn()}>
         <BottomSheet isOpen title="Child" onClose={jest.fn()}>
@@ -60,7 +60,7 @@ describe('BottomSheet', () => {
 });
 
 describe('MultiChoiceSheet', () => {
-  it('disables only the unselected options at maxCount', () => {
+  test('disables only the unselected options at maxCount', () => {
     const options = [
       { value: 'a', label: 'Flow' },
       { value: 'b', label: 'Level' },
@@ -84,7 +84,7 @@ describe('MultiChoiceSheet', () => {
 });
 
 describe('DeleteRow', () => {
-  it('names the consequence before it deletes', () => {
+  test('names the consequence before it deletes', () => {
     const onConfirm = jest.fn();
     render(
       <DeleteRow

@@ -16,7 +16,7 @@ describe('Edit dashboard', () => {
   const createBackend = () =>
     new FakeBackend({ widgets: [buildWidget({ title: 'A' }), buildWidget({ id: 'widget-2', title: 'B' })] });
 
-  it('restores the order and gives the reason when a move is refused', async () => {
+  test('restores the order and gives the reason when a move is refused', async () => {
     const { backend } = await renderApp({ backend: createBackend(), route });
     backend.http.setHandler(moveWidget, () => {
       throw createRefusal(409, 'versionConflict', 'Someone else changed this dashboard.');
@@ -29,7 +29,7 @@ describe('Edit dashboard', () => {
     expect(screen.getAllByRole('button', { name: /^Move [AB]$/ })[0]).toHaveAccessibleName('Move A');
   });
 
-  it('disables every edit while offline', async () => {
+  test('disables every edit while offline', async () => {
     const { adapters } = await renderApp({ backend: createBackend(), route });
 
     act(() => adapters.network.setConnected(false));
@@ -38,7 +38,7 @@ describe('Edit dashboard', () => {
       expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
-  it('is not available to an operator', async () => {
+  test('is not available to an operator', async () => {
     await renderApp({
       backend: new FakeBackend({ sites: [buildSite({ permissions: OPERATOR_PERMISSIONS })] }),
       route,
@@ -59,7 +59,7 @@ describe('the widget editor', () => {
     return app;
   }
 
-  it('asks before it discards an edit', async () => {
+  test('asks before it discards an edit', async () => {
     await renderEditedWidget();
 
     await pressButton('Back');
@@ -67,7 +67,7 @@ describe('the widget editor', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('closes after the user confirms the discard', async () => {
+  test('closes after the user confirms the discard', async () => {
     await renderEditedWidget();
 
     await pressButton('Back');
@@ -76,7 +76,7 @@ describe('the widget editor', () => {
     expect(screen.queryByLabelText('Title')).toBeNull();
   });
 
-  it('closes without a question after a save', async () => {
+  test('closes without a question after a save', async () => {
     const { backend } = await renderEditedWidget();
     backend.http.setHandler(updateWidget, () => buildWidget());
 
@@ -85,7 +85,7 @@ describe('the widget editor', () => {
     expect(screen.queryByLabelText('Title')).toBeNull();
   });
 
-  it('shows a field error from the server and keeps the typed text', async () => {
+  test('shows a field error from the server and keeps the typed text', async () => {
     const { backend } = await renderEditedWidget();
     backend.http.setHandler(updateWidget, () => {
       throw createRefusal(400, 'invalid', 'Not valid.', { tagIds: 'Choose a tag of this site.' });

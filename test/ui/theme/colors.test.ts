@@ -27,15 +27,18 @@ function getContrast(first: ColorName, second: ColorName): number {
 }
 
 describe('colors', () => {
-  it.each(TEXT_COLORS)('%s has enough contrast on a surface', (colorName) => {
+  test.each(TEXT_COLORS)('%s has enough contrast on a surface', (colorName) => {
     expect(getContrast(colorName, 'surface')).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  it.each(['actionFill', 'outline', 'surfaceSelected'] as const)('text has enough contrast on %s', (fill) => {
-    expect(getContrast('text', fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
+  test.each(['actionFill', 'outline', 'surfaceSelected'] as const)(
+    'text has enough contrast on %s',
+    (fill) => {
+      expect(getContrast('text', fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
 
-  it.each(Object.entries(severityColors))(
+  test.each(Object.entries(severityColors))(
     'the %s fill has enough contrast with its text',
     (_severity, { fill, textOnFill }) => {
       expect(getContrast(textOnFill, fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);

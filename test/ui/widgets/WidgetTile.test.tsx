@@ -76,7 +76,7 @@ describe('a flow', () => {
   });
   const createBackend = () => new FakeBackend({ tags: [buildTag(), buildTag({ id: 'tag-2' })] });
 
-  it('opens the tag of the pressed symbol', async () => {
+  test('opens the tag of the pressed symbol', async () => {
     const onOpenTag = jest.fn();
     await renderInSite(<WidgetTile widget={flow} onOpenTag={onOpenTag} />, { backend: createBackend() });
 
@@ -85,7 +85,7 @@ describe('a flow', () => {
     expect(onOpenTag).toHaveBeenCalledWith('tag-2');
   });
 
-  it('shows the worst quality of its symbols', async () => {
+  test('shows the worst quality of its symbols', async () => {
     const { backend } = await renderInSite(<WidgetTile widget={flow} />, { backend: createBackend() });
 
     act(() => backend.socket.replayReadings({ tagId: 'tag-1' }, { tagId: 'tag-2', quality: 'bad' }));
@@ -93,7 +93,7 @@ describe('a flow', () => {
     expect(screen.getByText('Bad quality · 1 s ago')).toBeOnTheScreen();
   });
 
-  it('is not labelled good while a symbol has no reading', async () => {
+  test('is not labelled good while a symbol has no reading', async () => {
     const { backend } = await renderInSite(<WidgetTile widget={flow} />, { backend: createBackend() });
 
     act(() => backend.socket.replayReadings({ tagId: 'tag-1' }));

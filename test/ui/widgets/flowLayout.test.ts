@@ -12,19 +12,19 @@ function createStages(symbolCounts: readonly number[]): FlowStage[] {
 }
 
 describe('computeFlowLayout', () => {
-  it('fits five stages in one row on a 390-point screen', () => {
+  test('fits five stages in one row on a 390-point screen', () => {
     const layout = computeFlowLayout(createStages([1, 2, 1, 1, 1]), 340, 1);
 
     expect(layout.stages.map(({ direction }) => direction)).toEqual([1, 1, 1, 1, 1]);
   });
 
-  it('wraps the same stages into a reversed second row on a 320-point screen', () => {
+  test('wraps the same stages into a reversed second row on a 320-point screen', () => {
     const layout = computeFlowLayout(createStages([1, 2, 1, 1, 1]), 270, 1);
 
     expect(layout.stages.map(({ direction }) => direction)).toEqual([1, 1, 1, -1, -1]);
   });
 
-  it('keeps every stage inside the diagram and wide enough to tap', () => {
+  test('keeps every stage inside the diagram and wide enough to tap', () => {
     const symbolCounts = fc.array(fc.integer({ min: 1, max: 3 }), { minLength: 1, maxLength: 20 });
 
     fc.assert(

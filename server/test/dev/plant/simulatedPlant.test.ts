@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { connectSimulatedPlant, insertSimulatedPlant } from '../../../dev/plant/insertSimulatedPlant.js';
 import { startSimulatedPlant } from '../../../dev/plant/startSimulatedPlant.js';
 import type { Signal } from '../../../dev/plant/stationPhysics.js';
@@ -20,7 +20,7 @@ async function startPlantAndServer() {
   return { server, tags, getTag };
 }
 
-it('gives every seeded tag a good value', async () => {
+test('gives every seeded tag a good value', async () => {
   const { server, tags } = await startPlantAndServer();
 
   const readings = await Promise.all(tags.map((tag) => waitForReading(server, tag)));
@@ -28,7 +28,7 @@ it('gives every seeded tag a good value', async () => {
   expect(readings.map(({ quality }) => quality)).toEqual(tags.map(() => 'good'));
 });
 
-it('reports a started pump through its feedback tag', async () => {
+test('reports a started pump through its feedback tag', async () => {
   const { server, getTag } = await startPlantAndServer();
   await waitForValue(server, getTag('p102Running'), false);
 

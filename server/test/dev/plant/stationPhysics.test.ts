@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { PumpStation } from '../../../dev/plant/PumpStation.js';
 import { advanceStation, INITIAL_STATE, type StationState } from '../../../dev/plant/stationPhysics.js';
 
@@ -8,18 +8,18 @@ function runForTenMinutes(changes: Partial<StationState>) {
   return state;
 }
 
-it.each(['outletFlow', 'outletPressure', 'reservoirLevel'] as const)(
+test.each(['outletFlow', 'outletPressure', 'reservoirLevel'] as const)(
   'raises %s when a second pump starts',
   (signal) => {
     expect(runForTenMinutes({ p102RunCommand: true })[signal]).toBeGreaterThan(runForTenMinutes({})[signal]);
   },
 );
 
-it('stops the flow when the valve closes', () => {
+test('stops the flow when the valve closes', () => {
   expect(runForTenMinutes({ valveOpenCommand: false }).outletFlow).toBeCloseTo(0);
 });
 
-it('keeps a held value against the physics', () => {
+test('keeps a held value against the physics', () => {
   const station = new PumpStation();
 
   station.holdValue('outletPressure', 6.3);

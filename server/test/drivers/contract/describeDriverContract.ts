@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Reading } from '../../../src/telemetry/reading.js';
 import { editDevice, editTag, writeTag } from '../../support/deviceActions.js';
 import { startTestServer } from '../../support/startTestServer.js';
@@ -56,7 +56,7 @@ async function startDevice(startPeer: PeerStarter) {
 /** What every driver must do, tested through the real catalog, supervisor and telemetry. */
 export function describeDriverContract(title: string, startPeer: PeerStarter) {
   describe(`driver contract: ${title}`, () => {
-    it('follows a changing value, without binary residue', async () => {
+    test('follows a changing value, without binary residue', async () => {
       const { server, peer, measureTag } = await startDevice(startPeer);
 
       await peer.setValue('measure', 5.8);
@@ -69,7 +69,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       expect(reading).toMatchObject({ value: 5.8, quality: 'good' });
     });
 
-    it.each([40.5, 0])('writes the number %d and reads it back', async (value) => {
+    test.each([40.5, 0])('writes the number %d and reads it back', async (value) => {
       const { server, peer, setpointTag } = await startDevice(startPeer);
 
       const outcome = await writeTag(server, setpointTag, value);
@@ -79,7 +79,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       expect(await peer.getValue('setpoint')).toBe(value);
     });
 
-    it('writes false and then true, and reads each back', async () => {
+    test('writes false and then true, and reads each back', async () => {
       const { server, peer, switchTag } = await startDevice(startPeer);
 
       for (const value of [false, true]) {
@@ -91,7 +91,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       }
     });
 
-    it('marks one bad address bad, with a cause, and keeps the rest good and the device online', async () => {
+    test('marks one bad address bad, with a cause, and keeps the rest good and the device online', async () => {
       const { server, peer, device, invalidTag, measureTag } = await startDevice(startPeer);
 
       const reading = await waitForReading(server, invalidTag);
@@ -102,7 +102,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       expect(server.services.deviceStatuses.getStatus(device.id).state).toBe('online');
     });
 
-    it('takes a silent peer offline with a cause, and recovers by itself', async () => {
+    test('takes a silent peer offline with a cause, and recovers by itself', async () => {
       const { peer, waitUntilOffline, waitUntilRecovered } = await startDevice(startPeer);
 
       await peer.freeze();
@@ -113,7 +113,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       expect(status).toMatchObject({ cause: expect.stringMatching(/\w+ .*\.$/) });
     });
 
-    it('resumes reading and writing after the peer restarts', async () => {
+    test('resumes reading and writing after the peer restarts', async () => {
       const { peer, waitUntilOffline, waitUntilRecovered } = await startDevice(startPeer);
 
       await peer.stop();
@@ -124,7 +124,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       expect(await peer.getValue('switch')).toBe(false);
     });
 
-    it('decodes no reading with the old settings after a tag is edited', async () => {
+    test('decodes no reading with the old settings after a tag is edited', async () => {
       const { server, measureTag } = await startDevice(startPeer);
       const readings: Reading[] = [];
 
@@ -135,7 +135,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       expect(readings.filter(({ tag, value }) => tag.id === measureTag.id && value !== 63)).toEqual([]);
     });
 
-    it('resumes after the device is edited', async () => {
+    test('resumes after the device is edited', async () => {
       const { server, peer, device, waitUntilRecovered } = await startDevice(startPeer);
 
       await editDevice(server, device, { options: { ...device.options, pollIntervalMs: 150 } });
@@ -144,7 +144,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       expect(await peer.getValue('switch')).toBe(false);
     });
 
-    it('never delivers a write that was issued during an outage', async () => {
+    test('never delivers a write that was issued during an outage', async () => {
       const { server, peer, setpointTag, waitUntilOffline, waitUntilRecovered } =
         await startDevice(startPeer);
       await peer.stop();
@@ -158,7 +158,7 @@ export function describeDriverContract(title: string, startPeer: PeerStarter) {
       expect(await peer.getValue('setpoint')).toBe(INITIAL_PEER_VALUES.setpoint);
     });
 
-    it('never delivers, after an outage, a write that was issued before the outage was noticed', async () => {
+    test('never delivers, after an outage, a write that was issued before the outage was noticed', async () => {
       const { server, peer, setpointTag, waitUntilOffline, waitUntilRecovered } =
         await startDevice(startPeer);
       await peer.freeze();

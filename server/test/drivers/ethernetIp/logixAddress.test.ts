@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { parseLogixAddress } from '../../../src/drivers/ethernetIp/logixAddress.js';
 
-it.each([
+test.each([
   ['Pressure', ['Pressure'], undefined],
   ['Program:Main.Pumps[2].Speed', ['Program:Main', 'Pumps', 2, 'Speed'], undefined],
   ['Grid[1,2]', ['Grid', 1, 2], undefined],
@@ -10,9 +10,15 @@ it.each([
   expect(parseLogixAddress(text)).toEqual({ segments, bitIndex });
 });
 
-it.each(['', '40001', 'Outlet pressure', 'Pumps[', 'Pumps[-1]', 'Status.64', 'Pump..Speed', 'A'.repeat(41)])(
-  'refuses "%s"',
-  (text) => {
-    expect(parseLogixAddress(text)).toBeUndefined();
-  },
-);
+test.each([
+  '',
+  '40001',
+  'Outlet pressure',
+  'Pumps[',
+  'Pumps[-1]',
+  'Status.64',
+  'Pump..Speed',
+  'A'.repeat(41),
+])('refuses "%s"', (text) => {
+  expect(parseLogixAddress(text)).toBeUndefined();
+});

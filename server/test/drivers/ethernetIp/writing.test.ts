@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import type { TagSeed } from '../../../dev/insertPlant.js';
 import { getEncapsulationFrameLength } from '../../../src/drivers/ethernetIp/EthernetIpSession.js';
 import { writeTag } from '../../support/deviceActions.js';
@@ -27,7 +27,7 @@ async function startController(tagSeed: Omit<TagSeed, 'name'>) {
   return { server, tag: tags[0], controller };
 }
 
-it.each([
+test.each([
   { value: true, orMask: '00020000', andMask: 'ffffffff' },
   { value: false, orMask: '00000000', andMask: 'fffdffff' },
 ])('writes $value to one bit with the Read Modify Write service', async ({ value, orMask, andMask }) => {
@@ -38,7 +38,7 @@ it.each([
   expect(controller.writesHex).toEqual([`4e02910241420400${orMask}${andMask}`]);
 });
 
-it('refuses a fraction that the controller’s DINT cannot hold', async () => {
+test('refuses a fraction that the controller’s DINT cannot hold', async () => {
   const { server, tag, controller } = await startController({ ...SETPOINT, address: 'Speed' });
 
   const outcome = await writeTag(server, tag, 12.7);
@@ -47,7 +47,7 @@ it('refuses a fraction that the controller’s DINT cannot hold', async () => {
   expect(controller.writesHex).toEqual([]);
 });
 
-it('does not write when the deadline passes while the type is being read', async () => {
+test('does not write when the deadline passes while the type is being read', async () => {
   const { server, tag, controller } = await startController({ ...SETPOINT, address: 'Speed' });
   controller.onRequest = () => server.clock.advanceTime(5001);
 

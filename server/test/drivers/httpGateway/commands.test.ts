@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { editTag, writeTag } from '../../support/deviceActions.js';
 import { startGatewayPlant } from './startGatewayPlant.js';
 
-it('returns a command to one poll only', async () => {
+test('returns a command to one poll only', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
 
   const outcome = writeTag(server, tag, 40);
@@ -15,7 +15,7 @@ it('returns a command to one poll only', async () => {
   expect(await outcome).toEqual({ status: 'accepted' });
 });
 
-it('sends the raw value of a scaled tag', async () => {
+test('sends the raw value of a scaled tag', async () => {
   const { server, gateway, tag } = await startGatewayPlant({ options: { scale: 0.01 } });
 
   void writeTag(server, tag, 1.15);
@@ -23,7 +23,7 @@ it('sends the raw value of a scaled tag', async () => {
   expect(await gateway.pollCommands()).toMatchObject([{ value: 115 }]);
 });
 
-it('never returns a command after its deadline', async () => {
+test('never returns a command after its deadline', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
   const outcome = writeTag(server, tag, 40);
 
@@ -33,7 +33,7 @@ it('never returns a command after its deadline', async () => {
   expect(await outcome).toMatchObject({ status: 'refused' });
 });
 
-it('keeps a command from a poll whose connection has closed, for the next poll', async () => {
+test('keeps a command from a poll whose connection has closed, for the next poll', async () => {
   const { server, gateway, device, tag } = await startGatewayPlant();
   const waitForCommands = vi.spyOn(
     server.services.gatewayHub.getLink(device.id).commandQueue,
@@ -51,7 +51,7 @@ it('keeps a command from a poll whose connection has closed, for the next poll',
   expect(await gateway.pollCommands()).toMatchObject([{ value: 40 }]);
 });
 
-it('withdraws a waiting command when its tag is edited', async () => {
+test('withdraws a waiting command when its tag is edited', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
   const outcome = writeTag(server, tag, 40);
 
@@ -61,7 +61,7 @@ it('withdraws a waiting command when its tag is edited', async () => {
   expect(await gateway.pollCommands(0)).toEqual([]);
 });
 
-it('does not return a command from before a restart', async () => {
+test('does not return a command from before a restart', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
   void writeTag(server, tag, 40);
 
@@ -71,7 +71,7 @@ it('does not return a command from before a restart', async () => {
   expect(gateway.receivedCommands).toEqual([]);
 });
 
-it('passes a report on with the id of the device that holds the key', async () => {
+test('passes a report on with the id of the device that holds the key', async () => {
   const { server, gateway, device } = await startGatewayPlant();
   const onReport = vi.fn();
   server.services.events.on('commandReported', onReport);

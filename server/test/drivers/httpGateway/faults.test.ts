@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { flushAlarms, HIGH_THRESHOLD } from '../../support/alarmFixtures.js';
 import { editTag } from '../../support/deviceActions.js';
 import { loseNextCommitAnswer } from '../../support/loseNextCommitAnswer.js';
@@ -24,7 +24,7 @@ async function runWhileStoring(server: TestServer, sendBatch: () => Promise<unkn
   await response;
 }
 
-it('raises the alarm of a batch whose commit’s response was lost', async () => {
+test('raises the alarm of a batch whose commit’s response was lost', async () => {
   const { server, gateway, site } = await startGatewayPlant({ thresholds: [HIGH_THRESHOLD] });
   loseNextCommitAnswer(server.services.database);
   await expect(gateway.sendReadings([HIGH_PRESSURE], 'batch-1')).rejects.toThrow('503');
@@ -35,7 +35,7 @@ it('raises the alarm of a batch whose commit’s response was lost', async () =>
   expect(server.services.alarms.listOpenAlarms(site.id)).toMatchObject([{ level: 'H', value: 6.3 }]);
 });
 
-it('keeps values live while the database is unreachable', async () => {
+test('keeps values live while the database is unreachable', async () => {
   const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
   server.databaseProxy.cutLink();
 
@@ -44,7 +44,7 @@ it('keeps values live while the database is unreachable', async () => {
   expect(server.services.telemetry.getLatestReading(tag)?.value).toBe(6.3);
 });
 
-it('does not let a batch that is resent after an outage replace a newer live value', async () => {
+test('does not let a batch that is resent after an outage replace a newer live value', async () => {
   const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
   server.databaseProxy.cutLink();
   await expect(gateway.sendReadings([HIGH_PRESSURE], 'batch-1')).rejects.toThrow('503');
@@ -56,7 +56,7 @@ it('does not let a batch that is resent after an outage replace a newer live val
   expect(server.services.telemetry.getLatestReading(tag)?.value).toBe(5);
 });
 
-it('applies a scale that was edited while the batch was being stored', async () => {
+test('applies a scale that was edited while the batch was being stored', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
 
   await runWhileStoring(
@@ -68,7 +68,7 @@ it('applies a scale that was edited while the batch was being stored', async () 
   expect(server.services.telemetry.getLatestReading(tag)?.value).toBe(63);
 });
 
-it('raises the alarm of a batch that was being stored at shutdown', async () => {
+test('raises the alarm of a batch that was being stored at shutdown', async () => {
   const { server, gateway, site } = await startGatewayPlant({ thresholds: [HIGH_THRESHOLD] });
   let shutdown: Promise<void> | undefined;
 

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { GatewayClient } from '../../../dev/GatewayClient.js';
 import { writeTag } from '../../support/deviceActions.js';
 import { SWITCH } from '../../support/startDeviceWithTags.js';
@@ -16,7 +16,7 @@ async function createGatewayDevice() {
   return { server, site, section, device, engineer, keyPath, issueKey, pollWithKey };
 }
 
-it('shows a key once, and afterwards only when it was issued', async () => {
+test('shows a key once, and afterwards only when it was issued', async () => {
   const { engineer, keyPath } = await createGatewayDevice();
   const before = await engineer.api.get(keyPath);
 
@@ -26,7 +26,7 @@ it('shows a key once, and afterwards only when it was issued', async () => {
   expect((await engineer.api.get(keyPath)).body).toEqual({ issuedAt: issued.body.issuedAt });
 });
 
-it('keeps the key out of the database and the log', async () => {
+test('keeps the key out of the database and the log', async () => {
   const { server, issueKey, pollWithKey } = await createGatewayDevice();
   const { database } = server.services;
 
@@ -38,7 +38,7 @@ it('keeps the key out of the database and the log', async () => {
   expect(JSON.stringify([keyRows, auditRows, server.logLines])).not.toContain(key);
 });
 
-it('audits issuing and revoking', async () => {
+test('audits issuing and revoking', async () => {
   const { server, engineer, keyPath, issueKey } = await createGatewayDevice();
 
   await issueKey();
@@ -54,7 +54,7 @@ it('audits issuing and revoking', async () => {
   ]);
 });
 
-it('refuses the previous key once a new one is issued', async () => {
+test('refuses the previous key once a new one is issued', async () => {
   const { issueKey, pollWithKey } = await createGatewayDevice();
   const previousKey = await issueKey();
 
@@ -64,7 +64,7 @@ it('refuses the previous key once a new one is issued', async () => {
   expect((await pollWithKey(currentKey)).status).toBe(200);
 });
 
-it('ends the open poll and takes the device offline when the key is revoked', async () => {
+test('ends the open poll and takes the device offline when the key is revoked', async () => {
   const { server, device, engineer, keyPath, issueKey, pollWithKey } = await createGatewayDevice();
   const key = await issueKey();
   const openPoll = new GatewayClient(server.url, key).pollCommands();
@@ -79,7 +79,7 @@ it('ends the open poll and takes the device offline when the key is revoked', as
   expect((await pollWithKey(key)).status).toBe(401);
 });
 
-it('ends the previous key’s poll, and keeps the device online, when the key is replaced', async () => {
+test('ends the previous key’s poll, and keeps the device online, when the key is replaced', async () => {
   const { server, device, issueKey } = await createGatewayDevice();
   const openPoll = new GatewayClient(server.url, await issueKey()).pollCommands();
   await waitForDeviceState(server, device, 'online');
@@ -91,7 +91,7 @@ it('ends the previous key’s poll, and keeps the device online, when the key is
   expect(server.services.deviceStatuses.getStatus(device.id).state).toBe('online');
 });
 
-it('accepts the key after a restart', async () => {
+test('accepts the key after a restart', async () => {
   const { server, issueKey, pollWithKey } = await createGatewayDevice();
   const key = await issueKey();
 
@@ -100,7 +100,7 @@ it('accepts the key after a restart', async () => {
   expect((await pollWithKey(key)).status).toBe(200);
 });
 
-it('refuses a user’s token as a key, and a key as a user’s token', async () => {
+test('refuses a user’s token as a key, and a key as a user’s token', async () => {
   const { server, engineer, issueKey, pollWithKey } = await createGatewayDevice();
   const key = await issueKey();
 
@@ -108,7 +108,7 @@ it('refuses a user’s token as a key, and a key as a user’s token', async () 
   expect((await server.api.get('/sites').auth(key, { type: 'bearer' })).status).toBe(401);
 });
 
-it.each(['operator', 'manager'] as const)('does not let the %s role issue a key', async (role) => {
+test.each(['operator', 'manager'] as const)('does not let the %s role issue a key', async (role) => {
   const { server, site, keyPath } = await createGatewayDevice();
   const user = await server.createUserWithRole(role, site);
 
@@ -117,7 +117,7 @@ it.each(['operator', 'manager'] as const)('does not let the %s role issue a key'
   expect(response.status).toBe(403);
 });
 
-it('issues no key for a device of another protocol', async () => {
+test('issues no key for a device of another protocol', async () => {
   const { server, section, engineer } = await createGatewayDevice();
   const device = await server.createDevice(section, { name: 'Meter', protocol: 'modbus', address: '' });
 
@@ -126,7 +126,7 @@ it('issues no key for a device of another protocol', async () => {
   expect(response.status).toBe(409);
 });
 
-it('checks the key before it parses the body', async () => {
+test('checks the key before it parses the body', async () => {
   const server = await startTestServer();
 
   const response = await server.api.post('/gateway/readings').send({ readings: 'invalid' });
@@ -134,7 +134,7 @@ it('checks the key before it parses the body', async () => {
   expect(response.status).toBe(401);
 });
 
-it.each([
+test.each([
   [{}, false],
   [{ TRUST_PROXY: '1' }, true],
 ])('with the settings %j, reports the link’s encryption as %j', async (environment, isEncrypted) => {

@@ -1,11 +1,11 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { listStoredValues } from '../../support/recordReadings.js';
 import { waitForDeviceState, waitForReading } from '../../support/waitForDevice.js';
 import { startGatewayPlant } from './startGatewayPlant.js';
 
 const PRESSURE = { address: 'pressure', value: 6.3 };
 
-it('has committed the readings when it answers', async () => {
+test('has committed the readings when it answers', async () => {
   const { server, gateway } = await startGatewayPlant();
 
   const receipt = await gateway.sendReadings([PRESSURE]);
@@ -15,7 +15,7 @@ it('has committed the readings when it answers', async () => {
   expect(await server.services.database.selectFrom('readingBatches').selectAll().execute()).toHaveLength(1);
 });
 
-it('stores a batch once when it arrives ten times at once', async () => {
+test('stores a batch once when it arrives ten times at once', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
 
   const receipts = await Promise.all(
@@ -26,7 +26,7 @@ it('stores a batch once when it arrives ten times at once', async () => {
   expect(await listStoredValues(server, tag)).toEqual([6.3]);
 });
 
-it('does not let a resent batch replace a newer live value', async () => {
+test('does not let a resent batch replace a newer live value', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
   await gateway.sendReadings([PRESSURE], 'batch-1');
   await gateway.sendReadings([{ address: 'pressure', value: 5 }], 'batch-2');
@@ -36,7 +36,7 @@ it('does not let a resent batch replace a newer live value', async () => {
   expect(server.services.telemetry.getLatestReading(tag)?.value).toBe(5);
 });
 
-it('names unknown addresses and stores the rest', async () => {
+test('names unknown addresses and stores the rest', async () => {
   const { gateway } = await startGatewayPlant();
 
   const receipt = await gateway.sendReadings([{ address: 'presure', value: 1 }, PRESSURE]);
@@ -44,7 +44,7 @@ it('names unknown addresses and stores the rest', async () => {
   expect(receipt).toMatchObject({ storedCount: 1, unknownAddresses: ['presure'] });
 });
 
-it('does not store a reading for another device’s tag', async () => {
+test('does not store a reading for another device’s tag', async () => {
   const { server, gateway, section } = await startGatewayPlant();
   const otherDevice = await server.createDevice(section, { name: 'Other gateway' });
   await server.createTag(otherDevice, { address: 'level' });
@@ -54,7 +54,7 @@ it('does not store a reading for another device’s tag', async () => {
   expect(receipt).toMatchObject({ storedCount: 0, unknownAddresses: ['level'] });
 });
 
-it('scales a raw value without binary residue', async () => {
+test('scales a raw value without binary residue', async () => {
   const { server, gateway, tag } = await startGatewayPlant({ options: { scale: 0.1 } });
 
   await gateway.sendReadings([{ address: 'pressure', value: 58 }]);
@@ -62,7 +62,7 @@ it('scales a raw value without binary residue', async () => {
   expect(await waitForReading(server, tag)).toMatchObject({ value: 5.8, quality: 'good' });
 });
 
-it('keeps the value of a reading that the gateway reports as bad', async () => {
+test('keeps the value of a reading that the gateway reports as bad', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
 
   await gateway.sendReadings([{ ...PRESSURE, quality: 'bad' }]);
@@ -70,7 +70,7 @@ it('keeps the value of a reading that the gateway reports as bad', async () => {
   expect(await waitForReading(server, tag)).toMatchObject({ value: 6.3, quality: 'bad' });
 });
 
-it('stores 10,000 readings from one request', async () => {
+test('stores 10,000 readings from one request', async () => {
   const { gateway } = await startGatewayPlant();
 
   const receipt = await gateway.sendReadings(Array(10_000).fill(PRESSURE));
@@ -78,7 +78,7 @@ it('stores 10,000 readings from one request', async () => {
   expect(receipt.storedCount).toBe(10_000);
 });
 
-it('refuses 10,001 readings and stores none', async () => {
+test('refuses 10,001 readings and stores none', async () => {
   const { server, gateway, tag } = await startGatewayPlant();
 
   const sending = gateway.sendReadings(Array(10_001).fill(PRESSURE));
@@ -87,7 +87,7 @@ it('refuses 10,001 readings and stores none', async () => {
   expect(await listStoredValues(server, tag)).toEqual([]);
 });
 
-it('answers 503 while the database is unreachable, and stores the batch when it is resent', async () => {
+test('answers 503 while the database is unreachable, and stores the batch when it is resent', async () => {
   const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
   server.databaseProxy.cutLink();
   await expect(gateway.sendReadings([PRESSURE], 'batch-1')).rejects.toThrow('503');
@@ -98,7 +98,7 @@ it('answers 503 while the database is unreachable, and stores the batch when it 
   expect(await listStoredValues(server, tag)).toEqual([6.3]);
 });
 
-it('deletes batch ids after seven days, and keeps newer ones', async () => {
+test('deletes batch ids after seven days, and keeps newer ones', async () => {
   const { server, gateway } = await startGatewayPlant();
   const listBatchIds = () =>
     server.services.database.selectFrom('gatewayBatches').select('batchId').execute();
@@ -111,7 +111,7 @@ it('deletes batch ids after seven days, and keeps newer ones', async () => {
   await expect.poll(listBatchIds).toEqual([{ batchId: 'newer' }]);
 });
 
-it('goes offline after 60 s of silence, and online with the next call', async () => {
+test('goes offline after 60 s of silence, and online with the next call', async () => {
   const { server, gateway, device } = await startGatewayPlant();
 
   server.clock.advanceTime(60_000);

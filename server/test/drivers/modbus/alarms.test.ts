@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import type { Alarm } from '../../../src/alarms/alarmSchemas.js';
 import { fetchReadings, formatRange, HOUR_MS } from '../../history/historyFixtures.js';
 import { flushAlarms, HIGH_THRESHOLD } from '../../support/alarmFixtures.js';
@@ -18,7 +18,7 @@ async function startPlant() {
   return { server, engineer, listAlarms, ...plant };
 }
 
-it.each([
+test.each([
   { options: { rawType: 'float32' }, raisingRawValue: 6.3, clearingRawValue: 5.8 },
   { options: { scale: 0.1 }, raisingRawValue: 63, clearingRawValue: 58 },
 ] as const)(
@@ -41,7 +41,7 @@ it.each([
   },
 );
 
-it('keeps an invalid raw value out of alarms and averages', async () => {
+test('keeps an invalid raw value out of alarms and averages', async () => {
   const { server, device, unit, engineer, listAlarms } = await startPlant();
   unit.setWords('40011', [0, 50]);
   const tag = await server.createTag(device, {
@@ -66,7 +66,7 @@ it('keeps an invalid raw value out of alarms and averages', async () => {
   expect(await listAlarms()).toEqual([]);
 });
 
-it('raises one alarm for a device that stops answering, and clears it when the device recovers', async () => {
+test('raises one alarm for a device that stops answering, and clears it when the device recovers', async () => {
   const { server, device, simulator, listAlarms } = await startPlant();
   simulator.isFrozen = true;
   await waitForDeviceState(server, device, 'offline');

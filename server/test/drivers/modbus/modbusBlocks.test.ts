@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { joinWords } from '../../../dev/plant/ModbusUnit.js';
 import { rawTypeSchema } from '../../../src/drivers/driverOptions.js';
 import { createTagDecoder, planModbusBlocks } from '../../../src/drivers/modbus/modbusBlocks.js';
 import { locateTag } from '../../../src/drivers/modbus/modbusTag.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 
-it('reads 400 registers of float32 values in four requests, and splits no value', () => {
+test('reads 400 registers of float32 values in four requests, and splits no value', () => {
   const tags = Array.from({ length: 200 }, (_, index) =>
     createDriverTag({ address: `holding:${2 * index}`, options: { rawType: 'float32' } }),
   );
@@ -14,7 +14,7 @@ it('reads 400 registers of float32 values in four requests, and splits no value'
   expect(planModbusBlocks(tags, 0).map(({ length }) => length)).toEqual([124, 124, 124, 28]);
 });
 
-it.each([
+test.each([
   { maxGap: 1, expectedBlockCount: 2 },
   { maxGap: 2, expectedBlockCount: 1 },
 ])(
@@ -26,7 +26,7 @@ it.each([
   },
 );
 
-it('puts every tag whole into one request of its own area, of at most 125 registers', () => {
+test('puts every tag whole into one request of its own area, of at most 125 registers', () => {
   const tag = fc
     .tuple(fc.constantFrom('holding', 'input'), fc.nat(400), fc.constantFrom(...rawTypeSchema.options))
     .map(([area, offset, rawType]) =>
@@ -54,7 +54,7 @@ it('puts every tag whole into one request of its own area, of at most 125 regist
   );
 });
 
-it.each([
+test.each([
   { words: [0x999a, 0x40c9], tag: { options: { rawType: 'float32', byteOrder: 'CDAB' } }, expected: 6.3 },
   { words: [58], tag: { options: { scale: 0.1 } }, expected: 5.8 },
   { words: [0xfff4], tag: { options: { rawType: 'int16' } }, expected: -12 },

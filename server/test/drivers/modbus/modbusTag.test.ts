@@ -1,9 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { parseModbusAddress } from '../../../src/drivers/modbus/modbusAddress.js';
 import { validateModbusTag } from '../../../src/drivers/modbus/modbusTag.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 
-it.each([
+test.each([
   ['40001', 'holding', 0],
   ['400001', 'holding', 0],
   ['holding:0', 'holding', 0],
@@ -15,18 +15,18 @@ it.each([
   expect(parseModbusAddress(text)).toEqual({ area, offset });
 });
 
-it.each(['40000', '20001', '465537', '4x00z5', 'holding:65536', 'holding:-1', '4001', ''])(
+test.each(['40000', '20001', '465537', '4x00z5', 'holding:65536', 'holding:-1', '4001', ''])(
   'refuses "%s"',
   (text) => {
     expect(parseModbusAddress(text)).toBeUndefined();
   },
 );
 
-it('refuses a bare 17, and names both address forms', () => {
+test('refuses a bare 17, and names both address forms', () => {
   expect(validateModbusTag(createDriverTag({ address: '17' })).address).toMatch(/40001.*holding:0/);
 });
 
-it.each([
+test.each([
   { title: 'a writable input register', tag: { address: '30001', writable: true }, field: 'writable' },
   { title: 'a number in a coil', tag: { address: '00001' }, field: 'address' },
   {

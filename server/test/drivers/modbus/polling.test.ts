@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import type { DeviceStatus } from '../../../src/telemetry/reading.js';
 import { startModbusPlant } from '../../support/startModbusPlant.js';
 import { startTestServer } from '../../support/startTestServer.js';
@@ -13,7 +13,7 @@ function recordStatusChanges(server: TestServer) {
   return changes;
 }
 
-it('splits a refused block, and marks only the refused register bad', async () => {
+test('splits a refused block, and marks only the refused register bad', async () => {
   const server = await startTestServer();
   const { device, simulator } = await startModbusPlant(server);
   simulator.refusedAddresses.add('holding:105');
@@ -33,7 +33,7 @@ it('splits a refused block, and marks only the refused register bad', async () =
   ]);
 });
 
-it('makes a refused tag good again once the device serves it', async () => {
+test('makes a refused tag good again once the device serves it', async () => {
   const server = await startTestServer();
   const { simulator, pressureTag } = await startModbusPlant(server);
   simulator.refusedAddresses.add('40001');
@@ -44,7 +44,7 @@ it('makes a refused tag good again once the device serves it', async () => {
   expect(await waitForValue(server, pressureTag, 5)).toMatchObject({ cause: undefined });
 });
 
-it('keeps reading the other blocks of a device that ignores one request', async () => {
+test('keeps reading the other blocks of a device that ignores one request', async () => {
   const server = await startTestServer();
   const { simulator, unit, pumpTag } = await startModbusPlant(server);
   const changes = recordStatusChanges(server);
@@ -58,7 +58,7 @@ it('keeps reading the other blocks of a device that ignores one request', async 
   expect(changes).toEqual([]);
 });
 
-it('takes only the silent unit offline among four behind one host', async () => {
+test('takes only the silent unit offline among four behind one host', async () => {
   const server = await startTestServer();
   const { section, simulator } = await startModbusPlant(server);
   simulator.silentUnitIds.add(2);
@@ -82,7 +82,7 @@ it('takes only the silent unit offline among four behind one host', async () => 
   ]);
 });
 
-it('goes offline after exactly three unanswered polls', async () => {
+test('goes offline after exactly three unanswered polls', async () => {
   const server = await startTestServer();
   const { device, simulator } = await startModbusPlant(server);
   const answeredCount = simulator.requests.length;

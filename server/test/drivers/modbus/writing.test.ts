@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import type { DeviceSeed, TagSeed } from '../../../dev/insertPlant.js';
 import { byteOrderSchema, rawTypeSchema } from '../../../src/drivers/driverOptions.js';
 import { editDevice, writeTag } from '../../support/deviceActions.js';
@@ -18,7 +18,7 @@ async function startPlant(deviceSeed?: Partial<DeviceSeed>) {
   return { server, addTag, ...plant };
 }
 
-it('writes and reads back every raw type in every byte order', async () => {
+test('writes and reads back every raw type in every byte order', async () => {
   const { server, device, unit } = await startPlant();
   const formats = rawTypeSchema.options.flatMap((rawType) =>
     byteOrderSchema.options.map((byteOrder) => ({ rawType, byteOrder })),
@@ -39,7 +39,7 @@ it('writes and reads back every raw type in every byte order', async () => {
   expect(tags.map((tag) => unit.getNumber(tag.address, tag.options))).toEqual(tags.map(() => 321));
 });
 
-it('writes 1.15 at scale 0.01 as 115', async () => {
+test('writes 1.15 at scale 0.01 as 115', async () => {
   const { server, addTag, unit } = await startPlant();
   const tag = await addTag({ ...SETPOINT, options: { scale: 0.01 } });
 
@@ -48,7 +48,7 @@ it('writes 1.15 at scale 0.01 as 115', async () => {
   expect(unit.getWords('40011', 1)).toEqual([115]);
 });
 
-it('refuses a value that the register cannot hold, and sends nothing', async () => {
+test('refuses a value that the register cannot hold, and sends nothing', async () => {
   const { server, addTag, simulator } = await startPlant();
   const tag = await addTag(SETPOINT);
 
@@ -58,7 +58,7 @@ it('refuses a value that the register cannot hold, and sends nothing', async () 
   expect(simulator.writes).toEqual([]);
 });
 
-it('reports a refused function 6, and suggests function 16', async () => {
+test('reports a refused function 6, and suggests function 16', async () => {
   const { server, addTag, simulator } = await startPlant();
   simulator.refusedFunctionCodes.add(6);
 
@@ -67,7 +67,7 @@ it('reports a refused function 6, and suggests function 16', async () => {
   expect(outcome).toEqual({ status: 'refused', cause: expect.stringContaining('write function to 16') });
 });
 
-it('writes one register by function 16 when writeFunction is 16', async () => {
+test('writes one register by function 16 when writeFunction is 16', async () => {
   const { server, addTag, simulator } = await startPlant({ options: { writeFunction: 16 } });
   simulator.refusedFunctionCodes.add(6);
 
@@ -77,7 +77,7 @@ it('writes one register by function 16 when writeFunction is 16', async () => {
   expect(simulator.writes).toMatchObject([{ functionCode: 16, words: [40] }]);
 });
 
-it.each([
+test.each([
   { bitIndex: 0, value: true, expectedWord: 0x0301 },
   { bitIndex: 8, value: false, expectedWord: 0x0200 },
 ])('writes $value to bit $bitIndex of 0x0300 by function 22', async ({ bitIndex, value, expectedWord }) => {
@@ -90,7 +90,7 @@ it.each([
   expect(simulator.writes).toMatchObject([{ functionCode: 22 }]);
 });
 
-it('does not fall back to read-modify-write when function 22 is refused', async () => {
+test('does not fall back to read-modify-write when function 22 is refused', async () => {
   const { server, addTag, simulator } = await startPlant();
   simulator.refusedFunctionCodes.add(22);
 
@@ -100,7 +100,7 @@ it('does not fall back to read-modify-write when function 22 is refused', async 
   expect(simulator.writes).toEqual([]);
 });
 
-it('reads back without waiting for the next poll', async () => {
+test('reads back without waiting for the next poll', async () => {
   const { server, setpointTag } = await startPlant({ options: { pollIntervalMs: ONE_HOUR_MS } });
 
   await writeTag(server, setpointTag, 40);
@@ -108,7 +108,7 @@ it('reads back without waiting for the next poll', async () => {
   expect(await waitForValue(server, setpointTag, 40)).toBeDefined();
 });
 
-it('sends a write ahead of the polls that are waiting on the same connection', async () => {
+test('sends a write ahead of the polls that are waiting on the same connection', async () => {
   const { server, section, simulator, setpointTag } = await startPlant();
   const releaseResponse = await simulator.holdNextResponse();
   const inFlightIndex = simulator.requests.length - 1;
@@ -132,7 +132,7 @@ it('sends a write ahead of the polls that are waiting on the same connection', a
   expect(simulator.server.connectionCount).toBe(1);
 });
 
-it('does not send a write whose deadline passed while it waited for the connection', async () => {
+test('does not send a write whose deadline passed while it waited for the connection', async () => {
   const { server, simulator, setpointTag } = await startPlant();
   const releaseResponse = await simulator.holdNextResponse();
 
@@ -144,7 +144,7 @@ it('does not send a write whose deadline passed while it waited for the connecti
   expect(simulator.writes).toEqual([]);
 });
 
-it('does not send a write that waited behind an unanswered poll', async () => {
+test('does not send a write that waited behind an unanswered poll', async () => {
   const { server, simulator, setpointTag } = await startPlant();
   await simulator.holdNextResponse();
 
@@ -154,7 +154,7 @@ it('does not send a write that waited behind an unanswered poll', async () => {
   expect(simulator.writes).toEqual([]);
 });
 
-it('reports an unanswered write as unknown, reads it back, and does not repeat it', async () => {
+test('reports an unanswered write as unknown, reads it back, and does not repeat it', async () => {
   const { server, simulator, setpointTag } = await startPlant({
     options: { pollIntervalMs: ONE_HOUR_MS },
   });
@@ -167,7 +167,7 @@ it('reports an unanswered write as unknown, reads it back, and does not repeat i
   expect(simulator.writes).toHaveLength(1);
 });
 
-it('resets the connection, so that a write stuck in the network is not delivered when it recovers', async () => {
+test('resets the connection, so that a write stuck in the network is not delivered when it recovers', async () => {
   const { server, device, simulator, setpointTag, pumpTag } = await startPlant();
   const proxy = await new TcpProxy({ host: '127.0.0.1', port: simulator.server.port }).start();
   onTestFinished(() => proxy.stop());

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { parseAvailability } from '../../../src/drivers/mqtt/availability.js';
 import { mqttDefinition } from '../../../src/drivers/mqtt/mqttDefinition.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
@@ -7,7 +7,7 @@ import { createUnsavedDevice } from '../../support/deviceActions.js';
 
 const device = createUnsavedDevice({ driver: 'mqtt', address: 'mqtt://broker.example' });
 
-it.each([
+test.each([
   ['mqtt://broker.example', 1883, false],
   ['mqtts://broker.example', 8883, true],
   ['mqtts://broker.example:443/', 443, true],
@@ -16,7 +16,7 @@ it.each([
   expect(mqttDefinition.isEncrypted({ ...device, address }, {})).toBe(isEncrypted);
 });
 
-it.each([
+test.each([
   'broker.example',
   'ws://broker.example',
   'mqtt://user:secret@broker.example',
@@ -25,7 +25,7 @@ it.each([
   expect(Object.keys(mqttDefinition.validateDevice({ ...device, address }))).toEqual(['address']);
 });
 
-it.each([
+test.each([
   [{ caCertificate: 'not a certificate' }, 'options.caCertificate'],
   [{ availabilityTopic: 'tele/+/LWT' }, 'options.availabilityTopic'],
   [{ sparkplugGroupId: 'Plant' }, 'options.sparkplugEdgeNodeId'],
@@ -34,7 +34,7 @@ it.each([
   expect(Object.keys(mqttDefinition.validateDevice({ ...device, options }))).toEqual([field]);
 });
 
-it.each([
+test.each([
   [{ address: 'plant/#' }, 'address'],
   [{ address: 'a/'.repeat(100) }, 'address'],
   [{ address: 'plant/\uFFFF' }, 'address'],
@@ -49,7 +49,7 @@ it.each([
   expect(Object.keys(mqttDefinition.validateTag(tag, device))).toEqual([field]);
 });
 
-it('never throws for any address text', () => {
+test('never throws for any address text', () => {
   const text = fc.string({ unit: 'binary' });
   fc.assert(
     fc.property(fc.constantFrom('', 'mqtt://', 'mqtts://['), text, (prefix, rest) => {
@@ -59,7 +59,7 @@ it('never throws for any address text', () => {
   );
 });
 
-it.each([
+test.each([
   ['Online', true],
   ['offline', false],
   ['false', false],

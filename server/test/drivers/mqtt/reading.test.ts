@@ -1,6 +1,6 @@
 import type { AuthenticateError } from 'aedes';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getCurrentQuality } from '../../../src/telemetry/reading.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 import { createUnsavedDevice } from '../../support/deviceActions.js';
@@ -13,7 +13,7 @@ const PRESSURE_TAG = { name: 'Pressure', address: 'pressure' };
 const LEVEL_TAG = { name: 'Level', address: 'level' };
 const HIGH_LIMIT = [{ level: 'H' as const, limit: 6 }];
 
-it('keeps a value that arrives every 300 s good, with a stale timeout of 360 s', async () => {
+test('keeps a value that arrives every 300 s good, with a stale timeout of 360 s', async () => {
   const seed = {
     name: 'Temperature',
     address: 'tele/SENSOR',
@@ -31,7 +31,7 @@ it('keeps a value that arrives every 300 s good, with a stale timeout of 360 s',
   expect(getCurrentQuality(reading, reading.receivedAtMs + 361_000)).toBe('stale');
 });
 
-it('makes no reading, history row or alarm of a retained message after a restart', async () => {
+test('makes no reading, history row or alarm of a retained message after a restart', async () => {
   const { server, broker, device, tags } = await startMqttPlant([
     { ...PRESSURE_TAG, thresholds: HIGH_LIMIT },
     LEVEL_TAG,
@@ -49,7 +49,7 @@ it('makes no reading, history row or alarm of a retained message after a restart
   expect(server.services.alarms.listOpenAlarms(device.siteId)).toEqual([]);
 });
 
-it('reads a live message that its publisher marked for retention', async () => {
+test('reads a live message that its publisher marked for retention', async () => {
   const { server, broker, tags } = await startMqttPlant([PRESSURE_TAG]);
 
   await broker.publishMessage('pressure', '6.3', { retain: true });
@@ -57,7 +57,7 @@ it('reads a live message that its publisher marked for retention', async () => {
   expect(await waitForReading(server, tags[0])).toMatchObject({ value: 6.3 });
 });
 
-it('puts a late reading in history only, and raises no alarm for it', async () => {
+test('puts a late reading in history only, and raises no alarm for it', async () => {
   const options = { valuePath: '$.v', timestampPath: '$.t' };
   const { server, broker, tags } = await startMqttPlant([
     { ...PRESSURE_TAG, options, thresholds: HIGH_LIMIT },
@@ -74,7 +74,7 @@ it('puts a late reading in history only, and raises no alarm for it', async () =
   expect(server.services.alarms.listOpenAlarms(tags[0].siteId)).toEqual([]);
 });
 
-it('follows the availability topic', async () => {
+test('follows the availability topic', async () => {
   const { server, broker, device } = await startMqttPlant([PRESSURE_TAG], { availabilityTopic: 'status' });
 
   await broker.publishMessage('status', 'Offline');
@@ -85,7 +85,7 @@ it('follows the availability topic', async () => {
   expect(status).toMatchObject({ cause: 'The device has lost its connection to the broker.' });
 });
 
-it('takes a retained last will as the device’s state', async () => {
+test('takes a retained last will as the device’s state', async () => {
   const { broker, address } = await startBroker();
   const server = await startTestServer();
   await broker.publishMessage('status', 'offline', { retain: true });
@@ -96,7 +96,7 @@ it('takes a retained last will as the device’s state', async () => {
   expect(result).toEqual({ isConnected: false, cause: 'The device has lost its connection to the broker.' });
 });
 
-it('marks a tag bad for a payload over 1 MB, and reads the next one', async () => {
+test('marks a tag bad for a payload over 1 MB, and reads the next one', async () => {
   const { server, broker, tags } = await startMqttPlant([PRESSURE_TAG]);
 
   await broker.publishMessage('pressure', `1${' '.repeat(1024 * 1024)}`);
@@ -107,7 +107,7 @@ it('marks a tag bad for a payload over 1 MB, and reads the next one', async () =
   expect(reading).toMatchObject({ quality: 'bad', cause: 'The message is larger than the limit of 1 MB.' });
 });
 
-it('marks only the tag bad whose topic the broker refuses', async () => {
+test('marks only the tag bad whose topic the broker refuses', async () => {
   const { server, broker, device, tags } = await startMqttPlant(
     [LEVEL_TAG],
     {},
@@ -128,7 +128,7 @@ it('marks only the tag bad whose topic the broker refuses', async () => {
   });
 });
 
-it('reads each of 2,000 topics once', async () => {
+test('reads each of 2,000 topics once', async () => {
   const seeds = Array.from({ length: 2000 }, (_, index) => ({
     name: `Tag ${index}`,
     address: `plant/${index}`,
@@ -142,7 +142,7 @@ it('reads each of 2,000 topics once', async () => {
   expect(readings.filter(({ tag, value }) => tag.address !== `plant/${value}`)).toEqual([]);
 });
 
-it('stays online and keeps reading after arbitrary bytes on a topic', async () => {
+test('stays online and keeps reading after arbitrary bytes on a topic', async () => {
   const seeds = [
     PRESSURE_TAG,
     { name: 'Field', address: 'pressure', options: { valuePath: '$..a' } },
@@ -158,7 +158,7 @@ it('stays online and keeps reading after arbitrary bytes on a topic', async () =
   expect(server.services.deviceStatuses.getStatus(device.id).state).toBe('online');
 });
 
-it.each([
+test.each([
   ['secret', { isConnected: true }],
   ['wrong', { isConnected: false, cause: 'The broker refused the user name or password.' }],
 ])('signs in with the password %s', async (password, expected) => {
@@ -177,7 +177,7 @@ it.each([
   expect(await server.services.supervisor.testConnection(device)).toEqual(expected);
 });
 
-it('shows the last message and a path for each field in a test read', async () => {
+test('shows the last message and a path for each field in a test read', async () => {
   const { broker, address } = await startBroker();
   const server = await startTestServer();
   const text = '{"switch:0":{"on":true},"values":[{"id":"Flow","v":850.3}]}';
@@ -197,7 +197,7 @@ it('shows the last message and a path for each field in a test read', async () =
   expect(result).toEqual({ value: 850.3, lastMessage: { text, isRetained: true, fields } });
 });
 
-it('says so when no message arrives for a test read', async () => {
+test('says so when no message arrives for a test read', async () => {
   const { broker, address } = await startBroker();
   const server = await startTestServer();
   const device = createUnsavedDevice({ driver: 'mqtt', address });
@@ -209,7 +209,7 @@ it('says so when no message arrives for a test read', async () => {
   expect(await result).toEqual({ value: null, cause: expect.stringContaining('No message arrived') });
 });
 
-it('answers a test read from the last message of a topic that another tag reads', async () => {
+test('answers a test read from the last message of a topic that another tag reads', async () => {
   const { server, broker, device, tags } = await startMqttPlant([
     { ...PRESSURE_TAG, options: { valuePath: '$.a' } },
   ]);

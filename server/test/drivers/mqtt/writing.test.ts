@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createOperator } from '../../commands/commandPlant.js';
 import { writeTag } from '../../support/deviceActions.js';
 import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
@@ -7,7 +7,7 @@ import { PUMP_TAG, startMqttPlant } from './startMqttPlant.js';
 const listPayloads = (messages: { payload: string | Buffer }[]) =>
   messages.map(({ payload }) => payload.toString());
 
-it('publishes a command at QoS 0 and not retained, whatever the device’s QoS', async () => {
+test('publishes a command at QoS 0 and not retained, whatever the device’s QoS', async () => {
   const { server, clientMessages, tags } = await startMqttPlant([PUMP_TAG], { qos: 2 });
 
   const outcome = await writeTag(server, tags[0], true);
@@ -16,7 +16,7 @@ it('publishes a command at QoS 0 and not retained, whatever the device’s QoS',
   await expect.poll(() => clientMessages).toMatchObject([{ topic: 'pump/set', qos: 0, retain: false }]);
 });
 
-it.each([
+test.each([
   [
     { dataType: 'bool', options: { falseValue: 'OFF', commandTemplate: '{"state":"{{value}}"}' } },
     false,
@@ -33,7 +33,7 @@ it.each([
   await expect.poll(() => listPayloads(clientMessages)).toEqual([payload]);
 });
 
-it('fails Start at once while the broker is stopped, and does not send it when the broker returns a minute later', async () => {
+test('fails Start at once while the broker is stopped, and does not send it when the broker returns a minute later', async () => {
   const { server, broker, device, clientMessages, tags } = await startMqttPlant([PUMP_TAG]);
   await broker.stop();
 
@@ -48,7 +48,7 @@ it('fails Start at once while the broker is stopped, and does not send it when t
   await expect.poll(() => listPayloads(clientMessages)).toEqual(['false']);
 });
 
-it('does not publish a command whose deadline passes while the link is stalled', async () => {
+test('does not publish a command whose deadline passes while the link is stalled', async () => {
   const { server, proxy, clientMessages, tags } = await startMqttPlant([PUMP_TAG]);
   proxy.stallLink();
 
@@ -60,7 +60,7 @@ it('does not publish a command whose deadline passes while the link is stalled',
   expect(clientMessages).toEqual([]);
 });
 
-it('reports an unknown outcome if the link is cut after the command has left', async () => {
+test('reports an unknown outcome if the link is cut after the command has left', async () => {
   const plant = await startMqttPlant(
     [PUMP_TAG],
     {},
@@ -77,7 +77,7 @@ it('reports an unknown outcome if the link is cut after the command has left', a
   expect(outcome.status).toBe('unknown');
 });
 
-it('refuses a command on a topic that another tag reads, where it would confirm itself', async () => {
+test('refuses a command on a topic that another tag reads, where it would confirm itself', async () => {
   const echoTag = { name: 'Feedback', dataType: 'bool', address: 'pump/set' } as const;
   const { server, clientMessages, tags } = await startMqttPlant([PUMP_TAG, echoTag]);
 
@@ -90,7 +90,7 @@ it('refuses a command on a topic that another tag reads, where it would confirm 
   expect(clientMessages).toEqual([]);
 });
 
-it('applies a command when the device publishes its new state', async () => {
+test('applies a command when the device publishes its new state', async () => {
   const { server, broker, device, tags } = await startMqttPlant([PUMP_TAG]);
   const { sendCommand, waitForState } = await createOperator(server, { id: device.siteId });
   broker.onClientMessage = ({ payload }) => broker.publishMessage('pump/state', payload);
@@ -102,7 +102,7 @@ it('applies a command when the device publishes its new state', async () => {
   expect(await waitForState(command, 'applied')).toMatchObject({ reason: null });
 });
 
-it('does not let a retained message confirm a command', async () => {
+test('does not let a retained message confirm a command', async () => {
   const { server, broker, proxy, device, tags } = await startMqttPlant([
     PUMP_TAG,
     { name: 'Level', address: 'level' },

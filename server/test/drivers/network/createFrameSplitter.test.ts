@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createFrameSplitter } from '../../../src/drivers/network/createFrameSplitter.js';
 import { splitIntoChunks } from '../../../src/runtime/collections.js';
 
-it('restores the frames however TCP divides the stream', () => {
+test('restores the frames however TCP divides the stream', () => {
   const frame = fc.uint8Array().map((body) => Buffer.of(body.length + 1, ...body));
 
   fc.assert(

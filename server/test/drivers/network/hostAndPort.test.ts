@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { parseHostAndPort } from '../../../src/drivers/network/hostAndPort.js';
 
-it.each([
+test.each([
   ['192.0.2.10', '192.0.2.10', 502],
   ['plc-1.example.com:1502', 'plc-1.example.com', 1502],
   ['2001:db8::1', '2001:db8::1', 502],
@@ -10,9 +10,16 @@ it.each([
   expect(parseHostAndPort(address, 502)).toEqual({ host, port });
 });
 
-it.each(['', 'plc:0', 'plc:65536', 'tcp://plc', 'plc one', '192.0.2', '192.0.2.256', '192.0.2.010', '[plc]'])(
-  'refuses "%s"',
-  (address) => {
-    expect(parseHostAndPort(address, 502)).toBeUndefined();
-  },
-);
+test.each([
+  '',
+  'plc:0',
+  'plc:65536',
+  'tcp://plc',
+  'plc one',
+  '192.0.2',
+  '192.0.2.256',
+  '192.0.2.010',
+  '[plc]',
+])('refuses "%s"', (address) => {
+  expect(parseHostAndPort(address, 502)).toBeUndefined();
+});

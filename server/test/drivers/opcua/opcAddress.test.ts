@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { resolveNodeId } from 'node-opcua-client';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   parseNodeAddress,
   parseServerAddress,
@@ -9,7 +9,7 @@ import {
 
 const NAMESPACE_URIS = ['http://opcfoundation.org/UA/', 'urn:plc;line=1', 'http://example.com/plc'];
 
-it.each([
+test.each([
   ['opc.tcp://plc.example', { host: 'plc.example', port: 4840, path: '' }],
   ['opc.tcp://[2001:db8::1]:53530/UA/Server', { host: '2001:db8::1', port: 53_530, path: '/UA/Server' }],
   ['http://plc.example', undefined],
@@ -18,7 +18,7 @@ it.each([
   expect(parseServerAddress(address)).toEqual(expected);
 });
 
-it.each([
+test.each([
   ['i=2258', 'ns=0;i=2258', 'i=2258'],
   ['ns=2;s="DB1"."Speed"', 'ns=2;s="DB1"."Speed"', 'nsu=http://example.com/plc;s="DB1"."Speed"'],
   ['nsu=http://example.com/plc;s=a;b', 'ns=2;s=a;b', 'nsu=http://example.com/plc;s=a;b'],
@@ -27,14 +27,14 @@ it.each([
   expect(resolveNodeAddress(address, NAMESPACE_URIS)).toEqual({ nodeId, stableAddress });
 });
 
-it.each(['ns=3;i=1', 'nsu=urn:other;i=1'])(
+test.each(['ns=3;i=1', 'nsu=urn:other;i=1'])(
   'does not resolve %s, whose namespace the server lacks',
   (address) => {
     expect(resolveNodeAddress(address, NAMESPACE_URIS)).toBeUndefined();
   },
 );
 
-it.each([
+test.each([
   'Pump.Speed',
   'ns=2;Speed',
   'ns=2;i=x',
@@ -46,7 +46,7 @@ it.each([
   expect(parseNodeAddress(address)).toBeUndefined();
 });
 
-it('passes the library only node ids that it can parse', () => {
+test('passes the library only node ids that it can parse', () => {
   const prefix = fc.constantFrom('ns=2;', 'nsu=http://example.com/plc;');
   const identifier = fc.oneof(
     fc.string({ unit: 'binary' }),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { StatusCodes } from 'node-opcua';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { parseNodeAddress } from '../../../src/drivers/opcua/opcAddress.js';
 import { getCurrentQuality } from '../../../src/telemetry/reading.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
@@ -16,7 +16,7 @@ import {
   startSimulator,
 } from './startOpcPlant.js';
 
-it('resumes from the same node, and writes to no other, after two namespace indexes are exchanged', async () => {
+test('resumes from the same node, and writes to no other, after two namespace indexes are exchanged', async () => {
   const simulator = await startSimulator(
     [
       { name: 'Speed', namespaceUri: 'urn:pump', dataType: 'Double', value: 10 },
@@ -39,7 +39,7 @@ it('resumes from the same node, and writes to no other, after two namespace inde
   expect(simulator.writes).toMatchObject([{ namespaceUri: 'urn:pump', value: 40 }]);
 });
 
-it('audits the replacement of a namespace index by its URI', async () => {
+test('audits the replacement of a namespace index by its URI', async () => {
   const { server } = await startOpcPlant({ dataType: 'Double', value: 1 }, { address: 'ns=2;s=Speed' });
 
   const entries = await server.services.database.selectFrom('auditEntries').selectAll().execute();
@@ -54,7 +54,7 @@ it('audits the replacement of a namespace index by its URI', async () => {
   ]);
 });
 
-it('keeps a value that is constant for ten minutes good, while keep-alives arrive', async () => {
+test('keeps a value that is constant for ten minutes good, while keep-alives arrive', async () => {
   const { server, tag } = await startOpcPlant({ dataType: 'Double', value: 10 });
 
   server.clock.advanceTime(600_000);
@@ -64,7 +64,7 @@ it('keeps a value that is constant for ten minutes good, while keep-alives arriv
   expect([reading.value, getCurrentQuality(reading, laterTimeMs)]).toEqual([10, 'good']);
 });
 
-it('keeps a constant value good while another tag’s changes suppress the keep-alives', async () => {
+test('keeps a constant value good while another tag’s changes suppress the keep-alives', async () => {
   const simulator = await startSimulator([
     { name: 'Speed', dataType: 'Double', value: 10 },
     { name: 'Time', dataType: 'Double', value: 0 },
@@ -85,7 +85,7 @@ it('keeps a constant value good while another tag’s changes suppress the keep-
   });
 });
 
-it('marks an Uncertain value bad', async () => {
+test('marks an Uncertain value bad', async () => {
   const { server, simulator, tag } = await startOpcPlant({ dataType: 'Double', value: 10, isReadOnly: true });
 
   simulator.setValue('Speed', 11, StatusCodes.UncertainSensorNotAccurate);
@@ -96,7 +96,7 @@ it('marks an Uncertain value bad', async () => {
   });
 });
 
-it('marks text, an array, a structure, an object and arbitrary node ids bad, and keeps reading', async () => {
+test('marks text, an array, a structure, an object and arbitrary node ids bad, and keeps reading', async () => {
   const { server, simulator, device, tag } = await startOpcPlant({ dataType: 'Double', value: 10 });
   const arbitraryAddresses = fc
     .sample(fc.tuple(fc.constantFrom('s=', 'b=', 'nsu='), fc.string({ unit: 'grapheme', minLength: 1 })), 100)
@@ -115,7 +115,7 @@ it('marks text, an array, a structure, an object and arbitrary node ids bad, and
   expect(readings.filter(({ quality }) => quality !== 'bad')).toEqual([]);
 });
 
-it('gives the value and the stable address in a test read', async () => {
+test('gives the value and the stable address in a test read', async () => {
   const simulator = await startSimulator([{ name: 'Speed', dataType: 'Float', value: 5.8 }]);
   const { supervisor } = (await startTestServer()).services;
 
@@ -127,7 +127,7 @@ it('gives the value and the stable address in a test read', async () => {
   expect(result).toEqual({ value: 5.8, resolvedAddress: getNodeAddress('Speed') });
 });
 
-it('browses from the Objects node to variables, and says which can be tags', async () => {
+test('browses from the Objects node to variables, and says which can be tags', async () => {
   const simulator = await startSimulator([
     { name: 'Speed', dataType: 'Int16', value: 1 },
     { name: 'Running', dataType: 'Boolean', value: true },
@@ -152,7 +152,7 @@ it('browses from the Objects node to variables, and says which can be tags', asy
   ]);
 });
 
-it('gives each of 500 tags, created over several requests, its own node’s value', async () => {
+test('gives each of 500 tags, created over several requests, its own node’s value', async () => {
   const variables = Array.from({ length: 500 }, (_, value) => ({
     name: `V${value}`,
     dataType: 'Int32' as const,

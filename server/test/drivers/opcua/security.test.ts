@@ -6,7 +6,7 @@ import {
   SecurityPolicy,
   UserTokenType,
 } from 'node-opcua';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { assertPasswordIsEncrypted } from '../../../src/drivers/opcua/endpointSecurity.js';
 import { createUnsavedDevice, editDevice } from '../../support/deviceActions.js';
 import { startTestServer } from '../../support/startTestServer.js';
@@ -21,7 +21,7 @@ const USER_SERVER_OPTIONS = {
   },
 };
 
-it('opens no session with an unknown certificate until its fingerprint is trusted', async () => {
+test('opens no session with an unknown certificate until its fingerprint is trusted', async () => {
   const simulator = await startSimulator([]);
   const server = await startTestServer();
   const { device } = await server.createPlant({ device: { protocol: 'opc', address: simulator.address } });
@@ -38,7 +38,7 @@ it('opens no session with an unknown certificate until its fingerprint is truste
   expect(sessionCountBeforeTrust).toBe(0);
 });
 
-it('opens no session once the server’s certificate has changed', async () => {
+test('opens no session once the server’s certificate has changed', async () => {
   const { server, simulator, device } = await startOpcPlant({ dataType: 'Double', value: 0 });
   await simulator.stop();
 
@@ -54,7 +54,7 @@ it('opens no session once the server’s certificate has changed', async () => {
   expect(simulator.clientFingerprints).toHaveLength(1);
 });
 
-it('presents the same certificate after a restart, and stores its key encrypted', async () => {
+test('presents the same certificate after a restart, and stores its key encrypted', async () => {
   const { server, simulator, device } = await startOpcPlant({ dataType: 'Double', value: 0 });
 
   await server.restart();
@@ -69,7 +69,7 @@ it('presents the same certificate after a restart, and stores its key encrypted'
   expect(stored.encryptedPrivateKey.toString()).not.toContain('PRIVATE KEY');
 });
 
-it('does not fall back to an unsecured connection', async () => {
+test('does not fall back to an unsecured connection', async () => {
   const simulator = await startSimulator([], {
     securityModes: [MessageSecurityMode.None],
     securityPolicies: [SecurityPolicy.None],
@@ -84,7 +84,7 @@ it('does not fall back to an unsecured connection', async () => {
   });
 });
 
-it('needs no fingerprint for an unsecured connection, unless it carries a password', async () => {
+test('needs no fingerprint for an unsecured connection, unless it carries a password', async () => {
   const { address, fingerprint } = await startSimulator([]);
   const { supervisor } = (await startTestServer()).services;
   const device = createUnsavedDevice({ driver: 'opc', address, options: { securityMode: 'None' } });
@@ -95,7 +95,7 @@ it('needs no fingerprint for an unsecured connection, unless it carries a passwo
   });
 });
 
-it.each([
+test.each([
   ['SignAndEncrypt', CREDENTIALS, undefined],
   ['Sign', CREDENTIALS, undefined],
   ['None', CREDENTIALS, undefined],
@@ -116,7 +116,7 @@ it.each([
   expect(result).toEqual({ isConnected: cause === undefined, cause });
 });
 
-it.each([
+test.each([
   [MessageSecurityMode.None, SecurityPolicy.None, null],
   [MessageSecurityMode.Sign, SecurityPolicy.Basic256Sha256, SecurityPolicy.None],
 ])(
@@ -135,7 +135,7 @@ it.each([
   },
 );
 
-it('says so when the OPC UA server does not trust the client certificate', async () => {
+test('says so when the OPC UA server does not trust the client certificate', async () => {
   const rejectingStore = new InMemoryCertificateStore({ autoAcceptUnknown: false });
   const simulator = await startSimulator([], {
     serverCertificateManager: rejectingStore as unknown as OPCUACertificateManager,
@@ -150,7 +150,7 @@ it('says so when the OPC UA server does not trust the client certificate', async
   });
 });
 
-it.each([SecurityPolicy.Aes256_Sha256_RsaPss, SecurityPolicy.Aes128_Sha256_RsaOaep])(
+test.each([SecurityPolicy.Aes256_Sha256_RsaPss, SecurityPolicy.Aes128_Sha256_RsaOaep])(
   'connects to a server that offers only %s',
   async (policy) => {
     const simulator = await startSimulator([], {

@@ -1,11 +1,11 @@
 import { StatusCodes } from 'node-opcua';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createOperator } from '../../commands/commandPlant.js';
 import { writeTag } from '../../support/deviceActions.js';
 import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
 import { startOpcPlant } from './startOpcPlant.js';
 
-it.each(['Float', 'Int16', 'Double'] as const)(
+test.each(['Float', 'Int16', 'Double'] as const)(
   'writes 40 to a %s node in that data type',
   async (dataType) => {
     const { server, simulator, tag } = await startOpcPlant({ dataType, value: 0 });
@@ -17,7 +17,7 @@ it.each(['Float', 'Int16', 'Double'] as const)(
   },
 );
 
-it('writes and reads back a negative Int64', async () => {
+test('writes and reads back a negative Int64', async () => {
   const { server, simulator, tag } = await startOpcPlant({ dataType: 'Int64', value: [0, 0] });
 
   await writeTag(server, tag, -12);
@@ -26,7 +26,7 @@ it('writes and reads back a negative Int64', async () => {
   expect(simulator.writes).toMatchObject([{ dataType: 'Int64', value: [0xffff_ffff, 0xffff_fff4] }]);
 });
 
-it('refuses a fraction for an integer node, and writes nothing', async () => {
+test('refuses a fraction for an integer node, and writes nothing', async () => {
   const { server, simulator, tag } = await startOpcPlant({ dataType: 'Int16', value: 0 });
 
   const outcome = await writeTag(server, tag, 12.7);
@@ -35,7 +35,7 @@ it('refuses a fraction for an integer node, and writes nothing', async () => {
   expect(simulator.writes).toEqual([]);
 });
 
-it.each([
+test.each([
   ['BadOutOfRange', 'refused', 'The OPC UA server refused the value as out of range.'],
   ['BadTimeout', 'unknown', 'The OPC UA server reports “bad timeout”.'],
 ] as const)('reports the status %s as %s', async (statusName, status, cause) => {
@@ -45,7 +45,7 @@ it.each([
   expect(await writeTag(server, tag, 40)).toEqual({ status, cause });
 });
 
-it('fails a command that the server answers with a Bad status', async () => {
+test('fails a command that the server answers with a Bad status', async () => {
   const { server, site, tag } = await startOpcPlant({ dataType: 'Double', value: 0, isReadOnly: true });
   const { sendCommand, waitForState } = await createOperator(server, site);
 
@@ -56,7 +56,7 @@ it('fails a command that the server answers with a Bad status', async () => {
   });
 });
 
-it('does not repeat a write on a new session when the server has dropped the old one', async () => {
+test('does not repeat a write on a new session when the server has dropped the old one', async () => {
   const { server, simulator, device, tag } = await startOpcPlant({ dataType: 'Double', value: 0 });
   simulator.beforeRequest = (requestType) => {
     if (requestType !== 'WriteRequest') return;

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { DeviceLink } from '../../../src/drivers/polling/DeviceLink.js';
 import type { SessionLifetime } from '../../../src/drivers/polling/sessionSocket.js';
 import { createLogger } from '../../../src/runtime/logger.js';
@@ -24,7 +24,7 @@ async function connectLink() {
   return { link, sessions, lossCauses, releaseLink, getSessionNumber, sendUnansweredRequest };
 }
 
-it.each([
+test.each([
   { priority: 'poll', requestCount: 2, expectedSessionNumber: 1 },
   { priority: 'poll', requestCount: 3, expectedSessionNumber: 2 },
   { priority: 'write', requestCount: 1, expectedSessionNumber: 2 },
@@ -40,7 +40,7 @@ it.each([
   },
 );
 
-it('reconnects without an outage when the device closes an idle connection', async () => {
+test('reconnects without an outage when the device closes an idle connection', async () => {
   const { sessions, lossCauses, getSessionNumber } = await connectLink();
   vi.advanceTimersByTime(60_000);
 
@@ -50,7 +50,7 @@ it('reconnects without an outage when the device closes an idle connection', asy
   expect(lossCauses).toEqual([]);
 });
 
-it('fails the request in flight as unanswered, and the queued one as undelivered, when the socket closes', async () => {
+test('fails the request in flight as unanswered, and the queued one as undelivered, when the socket closes', async () => {
   const { sessions, lossCauses, sendUnansweredRequest } = await connectLink();
   const errors = Promise.all([sendUnansweredRequest('poll'), sendUnansweredRequest('write')]);
   await vi.advanceTimersByTimeAsync(0);
@@ -61,7 +61,7 @@ it('fails the request in flight as unanswered, and the queued one as undelivered
   expect(lossCauses).toEqual(['Closed.']);
 });
 
-it('stays open until its last user releases it', async () => {
+test('stays open until its last user releases it', async () => {
   const { link, sessions, releaseLink } = await connectLink();
   const releaseSecondUse = link.acquire(() => {});
 
@@ -72,7 +72,7 @@ it('stays open until its last user releases it', async () => {
   expect(sessions[0].signal.aborted).toBe(true);
 });
 
-it('answers a device’s consecutive polls after one timeout, while four silent devices retry', async () => {
+test('answers a device’s consecutive polls after one timeout, while four silent devices retry', async () => {
   const { link, getSessionNumber } = await connectLink();
   for (let index = 0; index < 4; index++) {
     link.acquire(() => {});

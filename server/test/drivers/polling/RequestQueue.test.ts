@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { RequestQueue } from '../../../src/drivers/polling/RequestQueue.js';
 
-it('runs one task at a time, and a write before the polls that were waiting', async () => {
+test('runs one task at a time, and a write before the polls that were waiting', async () => {
   const queue = new RequestQueue();
   const events: string[] = [];
   const createTask = (name: string) => async () => {
@@ -20,7 +20,7 @@ it('runs one task at a time, and a write before the polls that were waiting', as
   );
 });
 
-it('continues after a task fails', async () => {
+test('continues after a task fails', async () => {
   const queue = new RequestQueue();
 
   const results = await Promise.allSettled([

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { byteOrderSchema, rawTypeSchema } from '../../../src/drivers/driverOptions.js';
 import { ethernetIpProtocol } from '../../../src/drivers/ethernetIp/ethernetIpProtocol.js';
 import { modbusProtocol } from '../../../src/drivers/modbus/modbusProtocol.js';
@@ -31,7 +31,7 @@ const tagOptions = fc.record(
   { requiredKeys: [] },
 );
 
-it.each(PROTOCOLS)('$driver either refuses a tag or can plan its read', ({ driver, protocol, pattern }) => {
+test.each(PROTOCOLS)('$driver either refuses a tag or can plan its read', ({ driver, protocol, pattern }) => {
   const device = createUnsavedDevice({ driver, address: 'plc.example.com' });
   const address = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(pattern));
   const tagFields = fc.record({ address, dataType: fc.constantFrom('number', 'bool'), options: tagOptions });
@@ -46,7 +46,7 @@ it.each(PROTOCOLS)('$driver either refuses a tag or can plan its read', ({ drive
   );
 });
 
-it.each(PROTOCOLS)('$driver either refuses a device address or gives its endpoint', ({ driver }) => {
+test.each(PROTOCOLS)('$driver either refuses a device address or gives its endpoint', ({ driver }) => {
   const { validateDevice, parseEndpoint } = driverRegistry[driver];
 
   fc.assert(

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import type { DeviceSeed } from '../../../dev/insertPlant.js';
 import { createReadResponse, getFrameLength, parseRequest } from '../../../dev/plant/modbusFrames.js';
 import { getEncapsulationFrameLength } from '../../../src/drivers/ethernetIp/EthernetIpSession.js';
@@ -62,7 +62,7 @@ const corruption = fc.oneof(
 );
 
 // The cases run side by side, since many of them end in a timeout. An uncaught exception fails the run.
-it.each(PROTOCOLS)(
+test.each(PROTOCOLS)(
   '$name devices recover from any corrupt response, and another device stays online',
   async (protocol) => {
     const server = await startTestServer();

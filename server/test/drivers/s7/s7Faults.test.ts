@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getS7FrameLength } from '../../../src/drivers/s7/S7Session.js';
 import { createUnsavedDevice, writeTag } from '../../support/deviceActions.js';
 import { SETPOINT, startDeviceWithTags } from '../../support/startDeviceWithTags.js';
@@ -17,7 +17,7 @@ async function testConnection(address: string, options = {}) {
   return server.services.supervisor.testConnection(createUnsavedDevice({ driver: 's7', address, options }));
 }
 
-it('suggests checking PUT/GET and optimised block access on error 0x8104', async () => {
+test('suggests checking PUT/GET and optimised block access on error 0x8104', async () => {
   const address = await startPlc((frame) => answerS7Frame(frame, { errorCode: 0x8104 }));
 
   const result = await testConnection(address);
@@ -28,7 +28,7 @@ it('suggests checking PUT/GET and optimised block access on error 0x8104', async
   });
 });
 
-it('reports a write that gets error 0x8104 as refused, not unknown', async () => {
+test('reports a write that gets error 0x8104 as refused, not unknown', async () => {
   const address = await startPlc((frame) =>
     answerS7Frame(frame, { errorCode: frame[17] === WRITE_FUNCTION ? 0x8104 : 0 }),
   );
@@ -40,7 +40,7 @@ it('reports a write that gets error 0x8104 as refused, not unknown', async () =>
   expect(outcome).toEqual({ status: 'refused', cause: expect.stringContaining('0x8104') });
 });
 
-it('suggests checking the rack and slot when the PLC closes the connection during the handshake', async () => {
+test('suggests checking the rack and slot when the PLC closes the connection during the handshake', async () => {
   const address = await startPlc(() => {
     throw new Error('No CPU in this slot');
   });
@@ -50,7 +50,7 @@ it('suggests checking the rack and slot when the PLC closes the connection durin
   expect(result.cause).toContain('rack and slot');
 });
 
-it('addresses the CPU in the configured rack and slot', async () => {
+test('addresses the CPU in the configured rack and slot', async () => {
   const frames: Buffer[] = [];
   const address = await startPlc((frame) => {
     frames.push(frame);

@@ -1,9 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { parseS7Address } from '../../../src/drivers/s7/s7Address.js';
 import { locateS7Tag, validateS7Tag } from '../../../src/drivers/s7/s7Tag.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 
-it.each([
+test.each([
   ['DB1.DBD4', { area: 'DB1', offset: 4, length: 4, numericType: 'uint32' }],
   ['%db20.dbx3.7', { area: 'DB20', offset: 3, bitIndex: 7 }],
   ['%MW10', { area: 'M', offset: 10, length: 2, numericType: 'uint16' }],
@@ -13,21 +13,21 @@ it.each([
   expect(locateS7Tag(createDriverTag({ address }))).toMatchObject(expected);
 });
 
-it.each(['DB0.DBW0', 'DB1.DBX0', 'DB1.DBW0.1', '%M10', '%I0.8', '%MW65536', '"Pump".Speed', 'DB1,REAL4'])(
+test.each(['DB0.DBW0', 'DB1.DBX0', 'DB1.DBW0.1', '%M10', '%I0.8', '%MW65536', '"Pump".Speed', 'DB1,REAL4'])(
   'refuses %s',
   (text) => {
     expect(parseS7Address(text)).toBeUndefined();
   },
 );
 
-it.each([
+test.each([
   { bitIndex: 0, expected: { offset: 11, bitIndex: 0 } },
   { bitIndex: 9, expected: { offset: 10, bitIndex: 1 } },
 ])('finds bit $bitIndex of %MW10 in byte $expected.offset', ({ bitIndex, expected }) => {
   expect(locateS7Tag(createDriverTag({ address: '%MW10', options: { bitIndex } }))).toMatchObject(expected);
 });
 
-it.each([
+test.each([
   {
     title: 'a float32 in a word',
     tag: { address: '%MW10', options: { rawType: 'float32' } },

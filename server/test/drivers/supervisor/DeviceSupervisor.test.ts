@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { ModbusSimulator } from '../../../dev/plant/ModbusSimulator.js';
 import { modbusProtocol } from '../../../src/drivers/modbus/modbusProtocol.js';
 import { getReconnectDelayMs } from '../../../src/drivers/supervisor/reconnectDelay.js';
@@ -13,7 +13,7 @@ async function startPlant() {
   return { server, ...(await startModbusPlant(server)) };
 }
 
-it('doubles the reconnect delay up to a cap, with jitter of up to half', () => {
+test('doubles the reconnect delay up to a cap, with jitter of up to half', () => {
   const attemptCounts = [0, 1, 2, 5, 5000];
 
   expect(attemptCounts.map((count) => getReconnectDelayMs(count, 1))).toEqual([
@@ -22,7 +22,7 @@ it('doubles the reconnect delay up to a cap, with jitter of up to half', () => {
   expect(getReconnectDelayMs(5000, 0)).toBe(5000);
 });
 
-it('keeps the connection when a device is renamed and a tag is edited', async () => {
+test('keeps the connection when a device is renamed and a tag is edited', async () => {
   const { server, device, simulator, pressureTag } = await startPlant();
 
   await editDevice(server, device, { name: 'Renamed' });
@@ -32,7 +32,7 @@ it('keeps the connection when a device is renamed and a tag is edited', async ()
   expect(simulator.server.acceptedCount).toBe(1);
 });
 
-it('discards a response that was requested before its tag was edited', async () => {
+test('discards a response that was requested before its tag was edited', async () => {
   const { server, simulator, pressureTag } = await startPlant();
   const releaseResponse = await simulator.holdNextResponse(({ area }) => area === 'holding');
 
@@ -43,7 +43,7 @@ it('discards a response that was requested before its tag was edited', async () 
   expect((await nextReading).value).toBe(10);
 });
 
-it('reads the new unit after the device’s settings change', async () => {
+test('reads the new unit after the device’s settings change', async () => {
   const { server, device, simulator, pressureTag } = await startPlant();
   simulator.getUnit(2).setNumber('40001', 7.5, pressureTag.options);
 
@@ -52,7 +52,7 @@ it('reads the new unit after the device’s settings change', async () => {
   expect((await waitForReading(server, pressureTag)).value).toBe(7.5);
 });
 
-it('disconnects an archived device', async () => {
+test('disconnects an archived device', async () => {
   const { server, device, simulator } = await startPlant();
 
   await editDevice(server, device, { archivedAt: new Date() });
@@ -60,7 +60,7 @@ it('disconnects an archived device', async () => {
   await expect.poll(() => simulator.server.connectionCount).toBe(0);
 });
 
-it('marks a stored tag with an invalid address bad, and keeps reading the others', async () => {
+test('marks a stored tag with an invalid address bad, and keeps reading the others', async () => {
   const { server, device, pressureTag, setPressure } = await startPlant();
 
   const invalidTag = await server.createTag(device, { name: 'Invalid', address: '17' });
@@ -73,7 +73,7 @@ it('marks a stored tag with an invalid address bad, and keeps reading the others
   });
 });
 
-it.each([
+test.each([
   { title: 'an invalid address', seed: { address: 'not a host' }, cause: /host name/ },
   { title: 'unreadable credentials', seed: { encryptedCredentials: Buffer.alloc(40) }, cause: /password/ },
 ])('takes a stored device with $title offline, with the cause', async ({ seed, cause }) => {
@@ -91,7 +91,7 @@ it.each([
   });
 });
 
-it('hides the error of a driver that throws, and connects again', async () => {
+test('hides the error of a driver that throws, and connects again', async () => {
   const { server, device, pressureTag } = await startPlant();
   vi.spyOn(modbusProtocol, 'planReads').mockImplementationOnce(() => {
     throw new TypeError('Internal detail');
@@ -104,7 +104,7 @@ it('hides the error of a driver that throws, and connects again', async () => {
   expect(await offlineStatus).toMatchObject({ cause: expect.stringContaining('unexpected problem') });
 });
 
-it('opens no connection to an address outside the allowlist', async () => {
+test('opens no connection to an address outside the allowlist', async () => {
   const server = await startTestServer({ environment: { DEVICE_NETWORK_ALLOWLIST: '192.0.2.0/24' } });
   const simulator = await new ModbusSimulator().start();
   onTestFinished(() => simulator.stop());
@@ -118,7 +118,7 @@ it('opens no connection to an address outside the allowlist', async () => {
   expect(simulator.server.acceptedCount).toBe(0);
 });
 
-it('refuses a write while the plant lock is not held', async () => {
+test('refuses a write while the plant lock is not held', async () => {
   const { server, simulator, setpointTag } = await startPlant();
   vi.spyOn(server.services.plantLock, 'isHeld').mockReturnValue(false);
 
@@ -128,7 +128,7 @@ it('refuses a write while the plant lock is not held', async () => {
   expect(simulator.writes).toEqual([]);
 });
 
-it('refuses a write to a read-only tag', async () => {
+test('refuses a write to a read-only tag', async () => {
   const { server, pressureTag } = await startPlant();
 
   expect(await writeTag(server, pressureTag, 4)).toEqual({
@@ -137,7 +137,7 @@ it('refuses a write to a read-only tag', async () => {
   });
 });
 
-it('refuses a number for a bool tag', async () => {
+test('refuses a number for a bool tag', async () => {
   const { server, pumpTag } = await startPlant();
 
   expect(await writeTag(server, pumpTag, 1)).toEqual({
@@ -146,7 +146,7 @@ it('refuses a number for a bool tag', async () => {
   });
 });
 
-it('remembers when a device was last seen, across a restart', async () => {
+test('remembers when a device was last seen, across a restart', async () => {
   const { server, device, simulator } = await startPlant();
   await simulator.stop();
   await waitForDeviceState(server, device, 'offline');
@@ -158,7 +158,7 @@ it('remembers when a device was last seen, across a restart', async () => {
   expect(server.services.catalog.getDevice(device.id)?.storedLastSeenMs).toBe(lastSeenMs);
 });
 
-it('closes its connection at shutdown while a request is unanswered', async () => {
+test('closes its connection at shutdown while a request is unanswered', async () => {
   const { server, simulator } = await startPlant();
   await simulator.holdNextResponse();
 

@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import type { DeviceConnection } from '../../../src/drivers/driver.js';
 import { TagStream } from '../../../src/drivers/supervisor/TagStream.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
@@ -9,7 +9,7 @@ function createTagStream() {
   return { streamReadings, tagStream: new TagStream(connection) };
 }
 
-it('does not restart the stream for an equal list', async () => {
+test('does not restart the stream for an equal list', async () => {
   const { streamReadings, tagStream } = createTagStream();
   const tag = createDriverTag();
 
@@ -19,7 +19,7 @@ it('does not restart the stream for an equal list', async () => {
   expect(streamReadings).toHaveBeenCalledTimes(1);
 });
 
-it('drops only an edited tag’s readings while the driver is busy with the previous list', async () => {
+test('drops only an edited tag’s readings while the driver is busy with the previous list', async () => {
   const { streamReadings, tagStream } = createTagStream();
   const [editedTag, otherTag] = [createDriverTag(), createDriverTag()];
   streamReadings.mockReturnValueOnce(new Promise(() => {}));

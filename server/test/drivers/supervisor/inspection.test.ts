@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { DeviceError } from '../../../src/drivers/driver.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 import { createUnsavedDevice } from '../../support/deviceActions.js';
@@ -13,7 +13,7 @@ async function startPlant() {
 }
 
 describe('testConnection', () => {
-  it('shares the running connection to the same endpoint', async () => {
+  test('shares the running connection to the same endpoint', async () => {
     const { supervisor, simulator, unsavedDevice } = await startPlant();
 
     const result = await supervisor.testConnection(unsavedDevice);
@@ -22,14 +22,14 @@ describe('testConnection', () => {
     expect(simulator.server.acceptedCount).toBe(1);
   });
 
-  it('counts an exception as an answer', async () => {
+  test('counts an exception as an answer', async () => {
     const { supervisor, simulator, unsavedDevice } = await startPlant();
     simulator.refusedFunctionCodes.add(3);
 
     expect(await supervisor.testConnection(unsavedDevice)).toEqual({ isConnected: true });
   });
 
-  it('says that nothing listens on the port', async () => {
+  test('says that nothing listens on the port', async () => {
     const { supervisor, simulator, unsavedDevice } = await startPlant();
     await simulator.stop();
 
@@ -38,7 +38,7 @@ describe('testConnection', () => {
     expect(result).toMatchObject({ isConnected: false, cause: expect.stringMatching(/refused|closed/) });
   });
 
-  it('gives up on a unit that never answers', async () => {
+  test('gives up on a unit that never answers', async () => {
     const { supervisor, simulator, unsavedDevice } = await startPlant();
     simulator.silentUnitIds.add(9);
 
@@ -49,7 +49,7 @@ describe('testConnection', () => {
 });
 
 describe('inspectTag', () => {
-  it.each([
+  test.each([
     { address: 'holding:11', byteOrder: 'ABCD', rawWords: [0x42b5, 0x2d29], expected: 90.588 },
     { address: 'holding:10', byteOrder: 'CDAB', rawWords: [0x849c, 0x42b5], expected: 90.759 },
   ])(
@@ -70,7 +70,7 @@ describe('inspectTag', () => {
     },
   );
 
-  it('gives the cause when the device refuses the address', async () => {
+  test('gives the cause when the device refuses the address', async () => {
     const { supervisor, simulator, unsavedDevice } = await startPlant();
     simulator.refusedAddresses.add('40100');
 
@@ -80,13 +80,13 @@ describe('inspectTag', () => {
   });
 });
 
-it('refuses to browse a device that cannot list its tags', async () => {
+test('refuses to browse a device that cannot list its tags', async () => {
   const { supervisor, unsavedDevice } = await startPlant();
 
   await expect(supervisor.browseNodes(unsavedDevice)).rejects.toThrow(DeviceError);
 });
 
-it('resolves a host name to the address that will be connected to', async () => {
+test('resolves a host name to the address that will be connected to', async () => {
   const { supervisor, simulator } = await startPlant();
   const { port } = simulator.server;
 

@@ -1,17 +1,17 @@
 import Big from 'big.js';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createValueDecoder } from '../../../src/drivers/values/decodeValue.js';
 import { normalizeFloat32 } from '../../../src/drivers/values/numericTypes.js';
 import { createScaler } from '../../../src/drivers/values/scaling.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 
 describe('normalizeFloat32', () => {
-  it.each([5.8, 0.3, 6.3, -1234.567, 16_777_216, 1e-20])('restores %d from its float32', (value) => {
+  test.each([5.8, 0.3, 6.3, -1234.567, 16_777_216, 1e-20])('restores %d from its float32', (value) => {
     expect(normalizeFloat32(Math.fround(value))).toBe(value);
   });
 
-  it('never changes which float32 a value is', () => {
+  test('never changes which float32 a value is', () => {
     fc.assert(
       fc.property(fc.float({ noNaN: true }), (value) => Math.fround(normalizeFloat32(value)) === value),
     );
@@ -19,7 +19,7 @@ describe('normalizeFloat32', () => {
 });
 
 describe('createScaler', () => {
-  it.each([
+  test.each([
     { rawValue: 58, scale: 0.1, offset: 0, expected: 5.8 },
     { rawValue: 4001, scale: 0.000625, offset: -2.5, expected: 0.000625 },
     { rawValue: 5.8, scale: 3, offset: 0.1, expected: 17.5 },
@@ -28,7 +28,7 @@ describe('createScaler', () => {
     expect(createScaler(scaling)(rawValue)).toBe(expected);
   });
 
-  it('equals decimal arithmetic for integers with short scales', () => {
+  test('equals decimal arithmetic for integers with short scales', () => {
     const shortDecimal = fc
       .tuple(fc.integer({ min: -9999, max: 9999 }), fc.integer({ min: 0, max: 6 }))
       .map(([digits, exponent]) => Number(`${digits}e-${exponent}`));
@@ -44,13 +44,13 @@ describe('createScaler', () => {
 });
 
 describe('createValueDecoder', () => {
-  it.each([NaN, Infinity, -Infinity])('marks %d bad', (rawValue) => {
+  test.each([NaN, Infinity, -Infinity])('marks %d bad', (rawValue) => {
     const decodeValue = createValueDecoder(createDriverTag({ options: { scale: 0.1 } }), 'float32');
 
     expect(decodeValue(rawValue)).toMatchObject({ value: null, quality: 'bad' });
   });
 
-  it.each([0x80000000, -2_147_483_648])('marks the lowest int32 bad when %d is listed', (sentinel) => {
+  test.each([0x80000000, -2_147_483_648])('marks the lowest int32 bad when %d is listed', (sentinel) => {
     const decodeValue = createValueDecoder(
       createDriverTag({ options: { invalidRawValues: [sentinel] } }),
       'int32',
@@ -59,7 +59,7 @@ describe('createValueDecoder', () => {
     expect(decodeValue(-2_147_483_648)).toMatchObject({ value: null, quality: 'bad' });
   });
 
-  it('compares invalid values before scaling', () => {
+  test('compares invalid values before scaling', () => {
     const decodeValue = createValueDecoder(
       createDriverTag({ options: { scale: 0.1, invalidRawValues: [10] } }),
     );
@@ -67,13 +67,13 @@ describe('createValueDecoder', () => {
     expect(decodeValue(100)).toMatchObject({ value: 10, quality: 'good' });
   });
 
-  it('marks a value bad when scaling overflows', () => {
+  test('marks a value bad when scaling overflows', () => {
     const decodeValue = createValueDecoder(createDriverTag({ options: { scale: 1e300 } }));
 
     expect(decodeValue(1e300).quality).toBe('bad');
   });
 
-  it('reads any number but 0 as true for a bool tag', () => {
+  test('reads any number but 0 as true for a bool tag', () => {
     const decodeValue = createValueDecoder(createDriverTag({ dataType: 'bool' }));
 
     expect([0, 1, 256, false].map((rawValue) => decodeValue(rawValue).value)).toEqual([

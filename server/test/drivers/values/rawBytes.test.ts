@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { byteOrderSchema } from '../../../src/drivers/driverOptions.js';
 import { NUMERIC_TYPES, type NumericType } from '../../../src/drivers/values/numericTypes.js';
 import { createRawBytes, readRawNumber } from '../../../src/drivers/values/rawBytes.js';
 
-it.each([
+test.each([
   ['ABCD', '40c9999a'],
   ['CDAB', '999a40c9'],
   ['BADC', 'c9409a99'],
@@ -13,11 +13,11 @@ it.each([
   expect(createRawBytes(6.3, 'float32', byteOrder).toString('hex')).toBe(expectedHex);
 });
 
-it('reverses all four words of a float64 in CDAB', () => {
+test('reverses all four words of a float64 in CDAB', () => {
   expect(createRawBytes(Math.PI, 'float64', 'CDAB').toString('hex')).toBe('2d18544421fb4009');
 });
 
-it('reads back what it wrote, for every type and byte order', () => {
+test('reads back what it wrote, for every type and byte order', () => {
   const numericType = fc.constantFrom(...(Object.keys(NUMERIC_TYPES) as NumericType[]));
   const byteOrder = fc.constantFrom(...byteOrderSchema.options);
 

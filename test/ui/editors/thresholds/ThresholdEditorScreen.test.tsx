@@ -38,7 +38,7 @@ async function pressControl(role: 'button' | 'switch' | 'radio', name: string) {
 }
 
 describe('the Threshold editor', () => {
-  it('blocks saving while High-high is below High', async () => {
+  test('blocks saving while High-high is below High', async () => {
     await renderEditor();
 
     await typeText('High-high limit', '5');
@@ -47,7 +47,7 @@ describe('the Threshold editor', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  it('removes the ordering error when the other limit is corrected', async () => {
+  test('removes the ordering error when the other limit is corrected', async () => {
     await renderEditor();
     await typeText('High-high limit', '5');
 
@@ -56,7 +56,7 @@ describe('the Threshold editor', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
-  it('shows a deadband error although the deadband field is collapsed', async () => {
+  test('shows a deadband error although the deadband field is collapsed', async () => {
     await renderEditor();
 
     await typeText('High limit', '6.8');
@@ -64,7 +64,7 @@ describe('the Threshold editor', () => {
     expect(screen.getAllByText(/^The deadband must be less than 0.2 bar/)).toHaveLength(2);
   });
 
-  it('saves a limit typed with a decimal comma, with the version that editing began from', async () => {
+  test('saves a limit typed with a decimal comma, with the version that editing began from', async () => {
     const { backend } = await renderEditor();
 
     await typeText('High limit', '5,5');
@@ -76,7 +76,7 @@ describe('the Threshold editor', () => {
     expect(backend.http.getRequests(setNotifyPref)).toEqual([]);
   });
 
-  it('leaves out a level that is switched off, whatever its text', async () => {
+  test('leaves out a level that is switched off, whatever its text', async () => {
     const { backend } = await renderEditor();
     await typeText('High limit', '40abc');
 
@@ -86,7 +86,7 @@ describe('the Threshold editor', () => {
     expect(backend.http.getRequests(setThresholds)).toMatchObject([{ body: { thresholds: [HIGH_HIGH] } }]);
   });
 
-  it('puts the server’s error on the level that it names', async () => {
+  test('puts the server’s error on the level that it names', async () => {
     const { backend } = await renderEditor();
     backend.http.setHandler(setThresholds, () => {
       throw createRefusal(400, 'invalid', 'Check the limits.', {
@@ -100,7 +100,7 @@ describe('the Threshold editor', () => {
     expect(screen.getByText('That is too large.')).toBeOnTheScreen();
   });
 
-  it('keeps the typed text after someone else’s edit', async () => {
+  test('keeps the typed text after someone else’s edit', async () => {
     const { backend } = await renderEditor();
     backend.http.setHandler(setThresholds, () => {
       throw createRefusal(409, 'versionConflict', 'Someone else changed this tag.');
@@ -113,14 +113,14 @@ describe('the Threshold editor', () => {
     expect(screen.getByLabelText('High-high limit')).toHaveDisplayValue('9');
   });
 
-  it('shows an operator the plant’s limits as text', async () => {
+  test('shows an operator the plant’s limits as text', async () => {
     await renderEditor({ permissions: OPERATOR_PERMISSIONS });
 
     expect(screen.getByText('6 bar')).toBeOnTheScreen();
     expect(screen.queryByLabelText('High limit')).toBeNull();
   });
 
-  it('lets an operator save their own settings', async () => {
+  test('lets an operator save their own settings', async () => {
     const { backend } = await renderEditor({ permissions: OPERATOR_PERMISSIONS });
 
     await typeText('Tell me above', '5');
@@ -132,7 +132,7 @@ describe('the Threshold editor', () => {
     expect(backend.http.getRequests(setThresholds)).toEqual([]);
   });
 
-  it('saves a state rule for a bool tag', async () => {
+  test('saves a state rule for a bool tag', async () => {
     const { backend } = await renderEditor({
       dataType: 'bool',
       thresholds: [],
@@ -148,7 +148,7 @@ describe('the Threshold editor', () => {
     ]);
   });
 
-  it('disables the form while offline', async () => {
+  test('disables the form while offline', async () => {
     const { adapters } = await renderEditor();
 
     act(() => adapters.network.setConnected(false));

@@ -36,7 +36,7 @@ async function saveText(label: string, text: string) {
 describe('Alarm reminders', () => {
   const route = { name: 'AlarmSettings', params: { siteId: 'site-1' } } as const;
 
-  it('saves both times with their version', async () => {
+  test('saves both times with their version', async () => {
     const { backend } = await renderApp({ backend: createBackend(), route });
 
     await saveText('Escalate after', '30');
@@ -46,7 +46,7 @@ describe('Alarm reminders', () => {
     ]);
   });
 
-  it('blocks an escalation that is not later than the repeat', async () => {
+  test('blocks an escalation that is not later than the repeat', async () => {
     const { backend } = await renderApp({ backend: createBackend(), route });
 
     await saveText('Escalate after', '5');
@@ -57,7 +57,7 @@ describe('Alarm reminders', () => {
 });
 
 describe('Offline alarm', () => {
-  it('saves the delay with the device’s version', async () => {
+  test('saves the delay with the device’s version', async () => {
     const route = { name: 'CommunicationRule', params: { siteId: 'site-1', deviceId: 'device-1' } } as const;
     const { backend } = await renderApp({ backend: createBackend(), route });
 

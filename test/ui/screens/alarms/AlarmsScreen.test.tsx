@@ -39,7 +39,7 @@ async function acknowledgeByAccessibilityAction() {
 }
 
 describe('the Alarms tab', () => {
-  it('moves an alarm to "Cleared, not yet seen" when the server clears it', async () => {
+  test('moves an alarm to "Cleared, not yet seen" when the server clears it', async () => {
     const { backend } = await renderAlarms([buildAlarm()]);
 
     const alarm = buildAlarm({ state: 'cleared', clearedAt: new Date().toISOString(), earlierCount: 2 });
@@ -50,7 +50,7 @@ describe('the Alarms tab', () => {
     expect(screen.getByText(/^3 times/)).toBeOnTheScreen();
   });
 
-  it('opens the tag when an alarm is tapped', async () => {
+  test('opens the tag when an alarm is tapped', async () => {
     await renderAlarms([buildAlarm()]);
 
     await pressButton(/High · 6.3 bar/);
@@ -58,7 +58,7 @@ describe('the Alarms tab', () => {
     expect(screen.getByText('Recent alarms')).toBeOnTheScreen();
   });
 
-  it('acknowledges through the accessibility action that stands for the swipe', async () => {
+  test('acknowledges through the accessibility action that stands for the swipe', async () => {
     const { backend } = await renderAlarms([buildAlarm()]);
 
     await acknowledgeByAccessibilityAction();
@@ -66,7 +66,7 @@ describe('the Alarms tab', () => {
     expect(backend.http.getRequests(acknowledgeAlarm)).toMatchObject([{ path: { alarmId: 'alarm-1' } }]);
   });
 
-  it('shows the reason when an acknowledgement is refused', async () => {
+  test('shows the reason when an acknowledgement is refused', async () => {
     const { backend, adapters } = await renderAlarms([buildAlarm()]);
     backend.http.setHandler(acknowledgeAlarm, () => {
       throw createRefusal(503, 'databaseUnavailable', 'The server can’t reach its database.');
@@ -78,7 +78,7 @@ describe('the Alarms tab', () => {
     expect(adapters.haptics.signalFailure).toHaveBeenCalledTimes(1);
   });
 
-  it('sends the note with an acknowledgement', async () => {
+  test('sends the note with an acknowledgement', async () => {
     const { backend } = await renderAlarms([buildAlarm()]);
     await pressButton(/^Details and actions/);
 
@@ -88,7 +88,7 @@ describe('the Alarms tab', () => {
     expect(backend.http.getRequests(acknowledgeAlarm)).toMatchObject([{ body: { note: 'On my way' } }]);
   });
 
-  it('leaves an alarm that arrives during the confirmation out of "Acknowledge all"', async () => {
+  test('leaves an alarm that arrives during the confirmation out of "Acknowledge all"', async () => {
     const { backend } = await renderAlarms([buildAlarm()]);
     await pressButton('Acknowledge all');
     act(() => backend.socket.sendMessage({ type: 'alarm.raised', alarm: buildAlarm({ id: 'unseen' }) }));
@@ -99,7 +99,7 @@ describe('the Alarms tab', () => {
     expect(backend.http.getRequests(acknowledgeAlarms)).toMatchObject([{ body: { alarmIds: ['alarm-1'] } }]);
   });
 
-  it('shelves only once a reason is given', async () => {
+  test('shelves only once a reason is given', async () => {
     const { backend } = await renderAlarms([buildAlarm()]);
     await pressButton(/^Details and actions/);
     await pressButton('Shelve…');
@@ -114,7 +114,7 @@ describe('the Alarms tab', () => {
     ]);
   });
 
-  it('offers a manager no way to acknowledge or shelve', async () => {
+  test('offers a manager no way to acknowledge or shelve', async () => {
     await renderAlarms([buildAlarm()], { sections: [buildSection({ permissions: MANAGER_PERMISSIONS })] });
 
     await pressButton(/^Details and actions/);
@@ -124,7 +124,7 @@ describe('the Alarms tab', () => {
     ).toBeNull();
   });
 
-  it('sends no acknowledgement while offline', async () => {
+  test('sends no acknowledgement while offline', async () => {
     const { backend, adapters } = await renderAlarms([buildAlarm()]);
     act(() => adapters.network.setConnected(false));
 
@@ -134,7 +134,7 @@ describe('the Alarms tab', () => {
     expect(backend.http.getRequests(acknowledgeAlarm)).toEqual([]);
   });
 
-  it('does not claim that all is well while offline', async () => {
+  test('does not claim that all is well while offline', async () => {
     const { adapters } = await renderAlarms([]);
 
     act(() => adapters.network.setConnected(false));
@@ -146,13 +146,13 @@ describe('the Alarms tab', () => {
     const createAlarms = () =>
       Array.from({ length: 5000 }, (_, index) => buildAlarm({ id: `alarm-${index}`, tagId: `tag-${index}` }));
 
-    it('renders only about a screenful', async () => {
+    test('renders only about a screenful', async () => {
       await renderAlarms(createAlarms());
 
       expect(screen.getAllByText('High · 6.3 bar, limit 6').length).toBeLessThan(60);
     });
 
-    it('acknowledges all of them in requests of 1,000', async () => {
+    test('acknowledges all of them in requests of 1,000', async () => {
       const { backend } = await renderAlarms(createAlarms());
 
       await pressButton('Acknowledge all');
@@ -171,7 +171,7 @@ describe('alarm history', () => {
     await advanceTime(500);
   }
 
-  it('asks the server for the chosen severity', async () => {
+  test('asks the server for the chosen severity', async () => {
     const { backend } = await renderAlarms([]);
     await showHistory();
 
@@ -184,7 +184,7 @@ describe('alarm history', () => {
     );
   });
 
-  it('loads the next page at the end of the list', async () => {
+  test('loads the next page at the end of the list', async () => {
     const { backend } = await renderAlarms([]);
     backend.http.setHandler(listAlarms, ({ query }) =>
       !query.has('cursor')
@@ -197,7 +197,7 @@ describe('alarm history', () => {
     expect(await screen.findByText('Turbidity')).toBeOnTheScreen();
   });
 
-  it('refreshes once for a burst of alarms', async () => {
+  test('refreshes once for a burst of alarms', async () => {
     const { backend } = await renderAlarms([]);
     await showHistory();
     const requestCount = backend.http.getRequests(listAlarms).length;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { query } from 'json-p3';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { DriverTag } from '../../../../src/drivers/driver.js';
 import type { TagOptions } from '../../../../src/drivers/driverOptions.js';
 import { findPathProblem } from '../../../../src/drivers/mqtt/json/jsonPath.js';
@@ -18,7 +18,7 @@ function decodeMessage(
 }
 
 describe('plain payloads', () => {
-  it.each([
+  test.each([
     ['21.5', 'number', 21.5],
     [' -4e2\n', 'number', -400],
     ['1', 'number', 1],
@@ -31,18 +31,18 @@ describe('plain payloads', () => {
     expect(decodeMessage(text, {}, dataType)).toMatchObject([{ value, quality: 'good' }]);
   });
 
-  it.each([' ', '40abc', '0x28', '4,5', 'NaN', 'Infinity', '1e999', '{"a":1}'])(
+  test.each([' ', '40abc', '0x28', '4,5', 'NaN', 'Infinity', '1e999', '{"a":1}'])(
     'marks %j bad for a number',
     (text) => {
       expect(decodeMessage(text)).toMatchObject([{ value: null, quality: 'bad', cause: expect.any(String) }]);
     },
   );
 
-  it('gives no reading for the empty message that clears a retained one', () => {
+  test('gives no reading for the empty message that clears a retained one', () => {
     expect(decodeMessage('')).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['0', true],
     ['STOPPED', false],
     ['1', null],
@@ -62,30 +62,30 @@ describe('JSON payloads', () => {
     timestampPath: `$.values[?@.id=='${id}'].t`,
   });
 
-  it.each(["$['DS18B20-2'].Temperature", '$.DS18B20-2.Temperature'])(
+  test.each(["$['DS18B20-2'].Temperature", '$.DS18B20-2.Temperature'])(
     'reads Tasmota’s hyphenated key by %s',
     (valuePath) => {
       expect(decodeMessage(tasmota, { valuePath })).toMatchObject([{ value: 22.6, quality: 'good' }]);
     },
   );
 
-  it('ignores a timestamp that has no offset', () => {
+  test('ignores a timestamp that has no offset', () => {
     const options = { valuePath: "$['DS18B20-2'].Temperature", timestampPath: '$.Time' };
 
     expect(decodeMessage(tasmota, options)).toMatchObject([{ value: 22.6, deviceTimeMs: undefined }]);
   });
 
-  it('reads Shelly’s value, and its timestamp in seconds', () => {
+  test('reads Shelly’s value, and its timestamp in seconds', () => {
     const options = { valuePath: "$.params['switch:0'].apower", timestampPath: '$.params.ts' };
 
     expect(decodeMessage(shelly, options)).toMatchObject([{ value: 11.5, deviceTimeMs: 1788945292880 }]);
   });
 
-  it('gives no reading for a missing key', () => {
+  test('gives no reading for a missing key', () => {
     expect(decodeMessage(shelly, { valuePath: "$.params['switch:0'].voltage" })).toEqual([]);
   });
 
-  it.each([[[flowEntry, levelEntry]], [[levelEntry, flowEntry]]])(
+  test.each([[[flowEntry, levelEntry]], [[levelEntry, flowEntry]]])(
     'selects a Kepware entry by id, in any order',
     (values) => {
       expect(decodeMessage({ values }, createKepwareOptions('Line1.PLC.Flow'))).toMatchObject([
@@ -94,7 +94,7 @@ describe('JSON payloads', () => {
     },
   );
 
-  it('marks a Kepware entry with q false bad', () => {
+  test('marks a Kepware entry with q false bad', () => {
     const readings = decodeMessage(
       { values: [flowEntry, levelEntry] },
       createKepwareOptions('Line1.PLC.Level'),
@@ -103,7 +103,7 @@ describe('JSON payloads', () => {
     expect(readings).toMatchObject([{ value: 12, quality: 'bad' }]);
   });
 
-  it('gives each of several entries for one id its own quality and time', () => {
+  test('gives each of several entries for one id its own quality and time', () => {
     const values = [flowEntry, { ...flowEntry, v: 0, q: false, t: 1738851826000 }];
 
     expect(decodeMessage({ values }, createKepwareOptions('Line1.PLC.Flow'))).toMatchObject([
@@ -112,7 +112,7 @@ describe('JSON payloads', () => {
     ]);
   });
 
-  it('reads a cellular router’s numeric string as a number', () => {
+  test('reads a cellular router’s numeric string as a number', () => {
     const message = { input: [{ name: 'Level', data: '1533' }] };
 
     expect(decodeMessage(message, { valuePath: "$.input[?@.name=='Level'].data" })).toMatchObject([
@@ -120,11 +120,11 @@ describe('JSON payloads', () => {
     ]);
   });
 
-  it.each([{ a: null }, { a: {} }, { a: [] }, { a: '' }, '{"a":'])('marks %j bad', (message) => {
+  test.each([{ a: null }, { a: {} }, { a: [] }, { a: '' }, '{"a":'])('marks %j bad', (message) => {
     expect(decodeMessage(message, { valuePath: '$.a' })).toMatchObject([{ value: null, quality: 'bad' }]);
   });
 
-  it.each([
+  test.each([
     [192, 'good'],
     ['Good', 'good'],
     [0, 'bad'],
@@ -135,7 +135,7 @@ describe('JSON payloads', () => {
     expect(decodeMessage({ v: 1, q }, { valuePath: '$.v', qualityPath: '$.q' })).toMatchObject([{ quality }]);
   });
 
-  it.each([
+  test.each([
     [1738851825, 1738851825000],
     [1738851825000000, 1738851825000],
     ['1738851825000000000', 1738851825000],
@@ -148,11 +148,11 @@ describe('JSON payloads', () => {
     ]);
   });
 
-  it('finds a field with a descendant query', () => {
+  test('finds a field with a descendant query', () => {
     expect(decodeMessage(shelly, { valuePath: '$..apower' })).toMatchObject([{ value: 11.5 }]);
   });
 
-  it('marks a search that matches two fields bad, and chooses neither', () => {
+  test('marks a search that matches two fields bad, and chooses neither', () => {
     expect(decodeMessage({ a: { t: 1 }, b: { t: 2 } }, { valuePath: '$..t' })).toMatchObject([
       { value: null, cause: 'The path matches more than one field.' },
     ]);
@@ -160,7 +160,7 @@ describe('JSON payloads', () => {
 });
 
 describe('hostile input', () => {
-  it.each([
+  test.each([
     "$[?match(@.a, '(a+)+b')]",
     "$[?search(@, '(a*)*b')]",
     '$..a..b',
@@ -175,13 +175,13 @@ describe('hostile input', () => {
     expect(findPathProblem(path)).toEqual(expect.any(String));
   });
 
-  it('marks a search through 100,000 levels of nesting bad', () => {
+  test('marks a search through 100,000 levels of nesting bad', () => {
     const text = '['.repeat(100_000) + ']'.repeat(100_000);
 
     expect(decodeMessage(text, { valuePath: '$..a' })).toMatchObject([{ quality: 'bad' }]);
   });
 
-  it('refuses to search a large message once per tag, and still reads its exact paths', () => {
+  test('refuses to search a large message once per tag, and still reads its exact paths', () => {
     const paths = ['$.exact', ...Array.from({ length: 100 }, (_, index) => `$..field${index}`)];
     const decoder = new TopicDecoder(paths.map((valuePath) => createDriverTag({ options: { valuePath } })));
 
@@ -195,7 +195,7 @@ describe('hostile input', () => {
     );
   });
 
-  it('does not read inherited members', () => {
+  test('does not read inherited members', () => {
     expect(decodeMessage({ a: [1] }, { valuePath: '$.a.length' })).toEqual([]);
     expect(decodeMessage({}, { valuePath: '$.constructor' })).toEqual([]);
   });
@@ -223,7 +223,7 @@ describe('hostile input', () => {
     ),
   })).value;
 
-  it('never throws for any path text', () => {
+  test('never throws for any path text', () => {
     const noise = fc.string({ unit: fc.constantFrom(...`$.[]?@'"()*,:=!<&|\\a1 -`), maxLength: 30 });
     fc.assert(
       fc.property(
@@ -240,7 +240,7 @@ describe('hostile input', () => {
     );
   });
 
-  it('gives only finite values or bad readings, for any payload and accepted paths', () => {
+  test('gives only finite values or bad readings, for any payload and accepted paths', () => {
     const payload = fc.oneof(
       fc.string({ unit: 'binary' }),
       fc.json(),
@@ -262,7 +262,7 @@ describe('hostile input', () => {
     );
   });
 
-  it('selects the same fields in its single pass as the JSONPath library does', () => {
+  test('selects the same fields in its single pass as the JSONPath library does', () => {
     const exactPath = path.filter((text) => !/\*|\.\.|:|>/.test(text));
     fc.assert(
       fc.property(exactPath, document, (valuePath, value) => {
@@ -277,7 +277,7 @@ describe('hostile input', () => {
     );
   });
 
-  it('lists only paths that are accepted and select a field', () => {
+  test('lists only paths that are accepted and select a field', () => {
     fc.assert(
       fc.property(fc.json({ maxDepth: 3 }), (text) => {
         for (const field of listMessageFields(JSON.parse(text))) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import proto from 'sparkplug-payload/lib/sparkplugPayloadProto.js';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   createMetricDecoder,
   encodeMetricValue,
@@ -17,7 +17,7 @@ function decodeMetric(datatype: number, metric: TahuMetric) {
   return payload?.metrics.map((decoded) => createMetricDecoder(tag, datatype)(decoded, undefined))[0];
 }
 
-it.each([
+test.each([
   ['int8', { intValue: 244 }, -12],
   ['int16', { intValue: 65_524 }, -12],
   ['int16', { intValue: 4_294_967_284 }, -12],
@@ -31,7 +31,7 @@ it.each([
   expect(decodeMetric(DATATYPES[type], metric)).toMatchObject({ value, quality: 'good' });
 });
 
-it.each([
+test.each([
   ['double', {}],
   ['double', { isNull: true, doubleValue: 0 }],
   ['double', { doubleValue: Number.NaN }],
@@ -41,7 +41,7 @@ it.each([
   expect(decodeMetric(DATATYPES[type], metric)).toMatchObject({ quality: 'bad' });
 });
 
-it.each(['int8', 'int16', 'int32', 'int64', 'float', 'double'] as const)(
+test.each(['int8', 'int16', 'int32', 'int64', 'float', 'double'] as const)(
   'reads back −12 written as %s',
   (type) => {
     const datatype = DATATYPES[type];
@@ -52,11 +52,11 @@ it.each(['int8', 'int16', 'int32', 'int64', 'float', 'double'] as const)(
   },
 );
 
-it('refuses a value that the metric’s type cannot hold', () => {
+test('refuses a value that the metric’s type cannot hold', () => {
   expect(() => encodeMetricValue(tag, 200, DATATYPES.int8)).toThrow('from -128 to 127');
 });
 
-it('never throws for a payload with corrupted bytes', () => {
+test('never throws for a payload with corrupted bytes', () => {
   const properties = { keys: ['Quality'], values: [{ intValue: 192 }] };
   const metrics = [{ name: 'a', alias: 1, datatype: 4, longValue: 5, properties }, { floatValue: 1 }];
   const validBytes = Payload.encode({ timestamp: 1, seq: 1, metrics }).finish();

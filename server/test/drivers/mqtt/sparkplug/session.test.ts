@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createDriverTag } from '../../../support/createDriverTag.js';
 import { createUnsavedDevice, writeTag } from '../../../support/deviceActions.js';
 import { listStoredValues, recordReadings } from '../../../support/recordReadings.js';
@@ -43,7 +43,7 @@ async function startSparkplugPlant() {
   return { server, broker, edgeNode, device, temperatureTag, levelTag };
 }
 
-it('reads int_value 4294967284, sent by alias, as −12 by the birth message’s type', async () => {
+test('reads int_value 4294967284, sent by alias, as −12 by the birth message’s type', async () => {
   const { server, edgeNode, temperatureTag } = await startSparkplugPlant();
 
   await edgeNode.publishData({ alias: 1, intValue: 4_294_967_284 });
@@ -52,7 +52,7 @@ it('reads int_value 4294967284, sent by alias, as −12 by the birth message’s
   expect(reading).toMatchObject({ value: -12, quality: 'good' });
 });
 
-it.each([
+test.each([
   ['node', (edgeNode: EdgeNode) => edgeNode.publishNodeDeath(), 'broker'],
   ['device', (edgeNode: EdgeNode) => edgeNode.publishMetrics('DDEATH/Edge/Pump', []), 'device'],
 ])('goes offline at the %s’s death, and online at its birth', async (_name, publishDeath, lostPeer) => {
@@ -66,7 +66,7 @@ it.each([
   expect(status).toMatchObject({ cause: `The edge node has lost its connection to the ${lostPeer}.` });
 });
 
-it('ignores the death of an earlier session, and of another device', async () => {
+test('ignores the death of an earlier session, and of another device', async () => {
   const { server, edgeNode, levelTag } = await startSparkplugPlant();
   edgeNode.isAnswering = false;
 
@@ -77,7 +77,7 @@ it('ignores the death of an earlier session, and of another device', async () =>
   expect(await waitForValue(server, levelTag, 65)).toBeDefined();
 });
 
-it('follows the sequence from 255 to 0 without a rebirth request', async () => {
+test('follows the sequence from 255 to 0 without a rebirth request', async () => {
   const { server, edgeNode, levelTag } = await startSparkplugPlant();
   edgeNode.isAnswering = false;
 
@@ -86,7 +86,7 @@ it('follows the sequence from 255 to 0 without a rebirth request', async () => {
   expect(await waitForValue(server, levelTag, 400)).toBeDefined();
 });
 
-it('trusts no alias after a gap in the sequence, until the rebirth that it requests', async () => {
+test('trusts no alias after a gap in the sequence, until the rebirth that it requests', async () => {
   const { server, edgeNode, temperatureTag, levelTag } = await startSparkplugPlant();
   const readings = recordReadings(server);
   edgeNode.birthMetrics = [
@@ -101,7 +101,7 @@ it('trusts no alias after a gap in the sequence, until the rebirth that it reque
   expect(readings.filter(({ tag }) => tag.id === temperatureTag.id).map(({ value }) => value)).toEqual([20]);
 });
 
-it('goes offline when a rebirth request is not answered', async () => {
+test('goes offline when a rebirth request is not answered', async () => {
   const { server, broker, edgeNode, device } = await startSparkplugPlant();
   edgeNode.isAnswering = false;
 
@@ -112,7 +112,7 @@ it('goes offline when a rebirth request is not answered', async () => {
   });
 });
 
-it('confirms an unchanged metric when a later message arrives in sequence', async () => {
+test('confirms an unchanged metric when a later message arrives in sequence', async () => {
   const { server, edgeNode, temperatureTag } = await startSparkplugPlant();
   server.clock.advanceTime(50_000);
   const laterTimeMs = server.clock.getTimeMs();
@@ -127,7 +127,7 @@ it('confirms an unchanged metric when a later message arrives in sequence', asyn
   expect(reading).toMatchObject({ value: 20, quality: 'good' });
 });
 
-it('puts a historical metric in history only', async () => {
+test('puts a historical metric in history only', async () => {
   const { server, edgeNode, temperatureTag, levelTag } = await startSparkplugPlant();
 
   await edgeNode.publishData(
@@ -140,7 +140,7 @@ it('puts a historical metric in history only', async () => {
   expect((await listStoredValues(server, temperatureTag))[0]).toBe(5);
 });
 
-it('sends a command by alias, in the metric’s own type', async () => {
+test('sends a command by alias, in the metric’s own type', async () => {
   const { server, edgeNode, temperatureTag } = await startSparkplugPlant();
 
   await writeTag(server, temperatureTag, -12);
@@ -156,7 +156,7 @@ it('sends a command by alias, in the metric’s own type', async () => {
     .toEqual([{ topic: 'spBv1.0/Plant/DCMD/Edge/Pump', metrics: [metric] }]);
 });
 
-it('lists the device’s metrics in a test read', async () => {
+test('lists the device’s metrics in a test read', async () => {
   const { server, address } = await startEdgeNode();
   const device = createUnsavedDevice({ driver: 'mqtt', address, options: SPARKPLUG_OPTIONS });
 
@@ -173,7 +173,7 @@ it('lists the device’s metrics in a test read', async () => {
   });
 });
 
-it('stays online when the rebirth request for a new tag is not answered', async () => {
+test('stays online when the rebirth request for a new tag is not answered', async () => {
   const { server, edgeNode, device } = await startSparkplugPlant();
   const { rebirthRequestCount } = edgeNode;
   edgeNode.isAnswering = false;
