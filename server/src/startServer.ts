@@ -31,6 +31,7 @@ import type { ServerEventPayloads } from './serverEvents.js';
 import type { Infrastructure, Services } from './services.js';
 import type { Settings } from './settings.js';
 import { DeviceStatuses } from './telemetry/DeviceStatuses.js';
+import { SavedReadings } from './telemetry/SavedReadings.js';
 import { Telemetry } from './telemetry/Telemetry.js';
 
 export interface ServerOptions {
@@ -94,6 +95,7 @@ function wireServices(infrastructure: Infrastructure): WiredServices {
     core.sessions,
     catalog,
     core.telemetry,
+    new SavedReadings(core),
     core.gatewayHub,
     gatewayKeys,
     history,
