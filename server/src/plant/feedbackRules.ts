@@ -14,6 +14,9 @@ function findFeedbackProblem(
   // A command's outcome discloses the feedback tag's value, so both must be under the same permissions.
   if (feedbackTag?.sectionId !== device.sectionId) return 'Choose a tag in the same section.';
   if (feedbackTag.id === edit.storedTag?.id) return 'Choose another tag. A tag can’t be its own feedback.';
+  if (feedbackTag.address === edit.settings.options.commandTopic) {
+    return 'This tag reads the command topic, so the command would confirm itself. Choose another.';
+  }
   if (feedbackTag.dataType === edit.settings.dataType) return undefined;
   return edit.settings.dataType === 'bool' ? 'Choose an on/off tag.' : 'Choose a tag that is a number.';
 }
