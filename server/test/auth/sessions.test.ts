@@ -52,6 +52,23 @@ describe('sign-in', () => {
     ]);
   });
 
+  it('refuses a client address after 100 wrong guesses at different accounts', async () => {
+    const { user, signIn } = await arrangeUser();
+    for (let index = 0; index < 100; index++) await signIn(`absent${index}@example.com`, 'wrong').expect(401);
+
+    const response = await signIn(user.email, user.password);
+
+    expect(response.status).toBe(429);
+  });
+
+  it('checks the password against an Argon2id hash', async () => {
+    const { server } = await arrangeUser();
+
+    const users = await server.services.database.selectFrom('users').select('passwordHash').execute();
+
+    expect(users).toEqual([{ passwordHash: expect.stringMatching(/^\$argon2id\$/) }]);
+  });
+
   it('does not count successful sign-ins towards the limit', async () => {
     const { user, signIn } = await arrangeUser();
     for (let count = 0; count < 10; count++) await signIn(user.email, user.password);
