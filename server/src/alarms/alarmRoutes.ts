@@ -64,7 +64,7 @@ export const alarmRoutes = [
     operationId: 'acknowledgeAlarms',
     summary: 'Acknowledge the listed alarms: all of them, or none if one is not permitted',
     body: z.object({
-      alarmIds: z.array(idSchema.toLowerCase()).min(1).max(MAX_ACKNOWLEDGED_ALARM_COUNT),
+      alarmIds: z.array(idSchema).min(1).max(MAX_ACKNOWLEDGED_ALARM_COUNT),
       note: noteSchema.optional(),
     }),
     async handle({ actor, body, services }) {

@@ -19,7 +19,7 @@ export const commandRoutes = [
     path: '/commands/:commandId',
     operationId: 'getCommand',
     summary: 'Get a command. A 404 after its expiry time means that it was never written',
-    params: z.object({ commandId: idSchema.toLowerCase() }),
+    params: z.object({ commandId: idSchema }),
     result: commandSchema,
     handle: ({ actor, params, services }) => services.commands.getCommand(actor, params.commandId),
   }),

@@ -30,7 +30,7 @@ export type Command = z.infer<typeof commandSchema>;
 
 export const commandRequestSchema = z
   .object({
-    id: idSchema.toLowerCase().describe('Chosen by the client. Repeating it returns the first result'),
+    id: idSchema.describe('Chosen by the client. Repeating it returns the first result'),
     tagId: idSchema,
     requested: tagValueSchema,
     previous: tagValueSchema

@@ -5,7 +5,8 @@ const MAX_PAGE_SIZE = 500;
 const DEFAULT_PAGE_SIZE = 50;
 const LATEST_INPUT_TIME_MS = Date.UTC(3000, 0);
 
-export const idSchema = z.uuid();
+/** In lower case, because ids are compared as text in memory. */
+export const idSchema = z.uuid().toLowerCase();
 export const timeSchema = z.iso.datetime({ offset: true });
 export const versionSchema = z.int32().min(1);
 

@@ -8,8 +8,5 @@ export function commitAccessChange<Result>(
   userId: string,
   write: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  // The listeners compare ids as text, and PostgreSQL also accepts a UUID in upper case.
-  return commitAndPublish(database, write, () =>
-    events.emit('accessChanged', { userId: userId.toLowerCase() }),
-  );
+  return commitAndPublish(database, write, () => events.emit('accessChanged', { userId }));
 }

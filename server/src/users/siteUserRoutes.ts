@@ -99,13 +99,10 @@ async function storeGrants(transaction: Database, actor: Actor, update: GrantUpd
 
 function updateGrants(services: Services, actor: Actor, update: GrantUpdate): Promise<SiteUser> {
   const site = requireManagedSite(services, actor, update.siteId);
-  // Identifiers are compared as text, and PostgreSQL also accepts a UUID in upper case.
-  const userId = update.userId.toLowerCase();
+  const { userId } = update;
   rejectSelfChange(actor, userId === actor.userId);
   requireAssignableGrants(actor, site, update.grants);
-  return commitAccessChange(services, userId, (transaction) =>
-    storeGrants(transaction, actor, { ...update, userId }),
-  );
+  return commitAccessChange(services, userId, (transaction) => storeGrants(transaction, actor, update));
 }
 
 export const siteUserRoutes = [

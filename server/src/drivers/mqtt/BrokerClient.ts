@@ -6,6 +6,7 @@ import type { Clock } from '../../runtime/clock.js';
 import { splitIntoChunks } from '../../runtime/collections.js';
 import { DeviceError, type DriverDevice, type Endpoint, type WriteOutcome } from '../driver.js';
 import { PendingRequests } from '../network/PendingRequests.js';
+import { COMMAND_EXPIRED } from '../network/socketErrors.js';
 import { BROKER_CLOSED, BROKER_SILENT, describeBrokerError } from './brokerErrors.js';
 import type { BrokerAddress } from './mqttAddress.js';
 
@@ -126,7 +127,7 @@ export class BrokerClient {
     try {
       await this.completeRoundTrip();
       if (this.options.clock.getTimeMs() >= deadlineMs) {
-        return { status: 'refused', cause: 'The command couldn’t be sent in time.' };
+        return { status: 'refused', cause: COMMAND_EXPIRED };
       }
       this.publishMessage(encodeCommand());
       isPublished = true;

@@ -19,6 +19,7 @@ import {
   type WriteRequest,
 } from '../driver.js';
 import { DEFAULT_POLL_INTERVAL_MS } from '../driverOptions.js';
+import { COMMAND_EXPIRED } from '../network/socketErrors.js';
 import type { BrowsedNode, TestRead } from '../inspectionSchemas.js';
 import { ReadingBatcher } from '../ReadingBatcher.js';
 import { convertToTestRead } from '../values/decodeValue.js';
@@ -87,8 +88,7 @@ export class OpcConnection implements BrowsableConnection {
       const isAbstract = declaredType === DataType.Variant;
       const dataType = isAbstract ? (await this.addressSpace.readValue(nodeId)).value.dataType : declaredType;
       const variant = encodeVariant(tag, value, dataType);
-      if (this.context.clock.getTimeMs() >= deadlineMs)
-        throw new DeviceError('The command couldn’t be sent in time.');
+      if (this.context.clock.getTimeMs() >= deadlineMs) throw new DeviceError(COMMAND_EXPIRED);
 
       const status = await this.session.sendRequest((session) => {
         isSent = true;

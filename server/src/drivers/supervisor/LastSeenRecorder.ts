@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.js';
 import type { PlantCatalog } from '../../plant/PlantCatalog.js';
-import { type CancelTimer, type Clock, formatIsoTime } from '../../runtime/clock.js';
+import { type Clock, formatIsoTime } from '../../runtime/clock.js';
 import type { Logger } from '../../runtime/logger.js';
+import { PeriodicTask } from '../../runtime/PeriodicTask.js';
 import type { DeviceStatuses } from '../../telemetry/DeviceStatuses.js';
 import { withTimeout } from '../network/withTimeout.js';
 
@@ -19,19 +20,22 @@ interface LastSeenDependencies {
 
 /** Stores when each device was last seen, so that the time survives a restart. */
 export class LastSeenRecorder {
-  private cancelTimer: CancelTimer | undefined;
+  private readonly storeTask: PeriodicTask;
 
-  constructor(private readonly dependencies: LastSeenDependencies) {}
-
-  start(): void {
-    this.cancelTimer = this.dependencies.clock.setTimer(STORE_INTERVAL_MS, () => {
-      this.start();
-      void this.storeTimes();
+  constructor(private readonly dependencies: LastSeenDependencies) {
+    this.storeTask = new PeriodicTask(dependencies, {
+      name: 'Storing devices.last_seen_at',
+      intervalMs: STORE_INTERVAL_MS,
+      run: () => this.storeTimes(),
     });
   }
 
+  start(): void {
+    this.storeTask.start();
+  }
+
   async stop(): Promise<void> {
-    this.cancelTimer?.();
+    await this.storeTask.stop();
     await this.storeTimes();
   }
 
