@@ -56,7 +56,7 @@ test('does not publish a command whose deadline passes while the link is stalled
   server.clock.advanceTime(15_000);
   proxy.restoreLink();
 
-  expect(await outcome).toEqual({ status: 'refused', cause: 'The command couldn’t be sent in time.' });
+  expect(await outcome).toEqual({ status: 'refused', cause: 'The command expired before it could be sent.' });
   expect(clientMessages).toEqual([]);
 });
 
