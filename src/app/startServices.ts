@@ -8,7 +8,7 @@ export interface RunningServices {
 
 /** A start with a stored session opens the last site, so that its cached values show without a network. */
 async function restoreSession({ session, offlineCache, routeMemory }: Services): Promise<void> {
-  await session.restore();
+  await session.restoreSession();
   const { user } = session.store.getState();
   const siteId = await offlineCache.getLastSiteIdRecord().read();
   if (user && siteId !== null && !routeMemory.getState(user.id)) {
@@ -21,7 +21,7 @@ async function restoreSession({ session, offlineCache, routeMemory }: Services):
 export function startServices(services: Services): RunningServices {
   const { session, connection, siteCache, queryClient, routeMemory } = services;
   const { commandMonitor, pushRegistration, notificationInbox } = services;
-  const stoppers = [commandMonitor, pushRegistration, notificationInbox, connection].map((service) =>
+  const stopFunctions = [commandMonitor, pushRegistration, notificationInbox, connection].map((service) =>
     service.start(),
   );
   const unsubscribeFromSession = session.store.subscribe(({ user, expiredUser }, previous) => {
@@ -34,7 +34,7 @@ export function startServices(services: Services): RunningServices {
     restoration: restoreSession(services),
     stop() {
       unsubscribeFromSession();
-      stoppers.forEach((stopService) => stopService());
+      stopFunctions.forEach((stopService) => stopService());
       queryClient.clear();
     },
   };

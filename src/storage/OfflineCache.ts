@@ -81,8 +81,8 @@ export class OfflineCache {
   constructor(private readonly storage: CacheStorage) {}
 
   /** Erases the cache unless it already belongs to `accountKey`. */
-  async claim(accountKey: string): Promise<void> {
-    await this.enqueue(async () => {
+  async claimForAccount(accountKey: string): Promise<void> {
+    await this.enqueueOperation(async () => {
       this.isClaimed = false;
       const ownerRecord = this.createVersionedRecord('owner', z.string());
       if ((await readValueOrNull(ownerRecord)) !== accountKey) {
@@ -93,8 +93,8 @@ export class OfflineCache {
     });
   }
 
-  async erase(): Promise<void> {
-    await this.enqueue(() => {
+  async eraseRecords(): Promise<void> {
+    await this.enqueueOperation(() => {
       this.isClaimed = false;
       return this.storage.removeAllItems();
     });
@@ -124,7 +124,7 @@ export class OfflineCache {
   private createRecord<Value>(key: string, schema: z.ZodType<Value>): CacheRecord<Value> {
     const record = this.createVersionedRecord(key, schema);
     const runIfClaimed = <Result>(operation: () => Promise<Result>): Promise<Result | null> =>
-      this.enqueue(async () => (this.isClaimed ? await operation() : null));
+      this.enqueueOperation(async () => (this.isClaimed ? await operation() : null));
     return {
       read: () => runIfClaimed(() => readValueOrNull(record)),
       async write(value) {
@@ -140,7 +140,7 @@ export class OfflineCache {
     return createVersionedRecord({ storage: this.storage, key, version: CACHE_VERSION, schema });
   }
 
-  private enqueue<Result>(operation: () => Promise<Result>): Promise<Result | null> {
+  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result | null> {
     const result = this.queue.then(operation).catch(() => null);
     this.queue = result;
     return result;

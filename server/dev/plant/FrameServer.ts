@@ -8,7 +8,7 @@ import {
 export interface FrameProtocol {
   readonly getFrameLength: FrameLengthReader;
   /** Undefined sends nothing. An error closes the connection, as a PLC does on a malformed frame. */
-  answerFrame(frame: Buffer): Buffer | undefined | Promise<Buffer | undefined>;
+  respondToFrame(frame: Buffer): Buffer | undefined | Promise<Buffer | undefined>;
 }
 
 /** A loopback TCP server for a request-response protocol, which can restart on the same port. */
@@ -45,13 +45,13 @@ export class FrameServer {
     socket.on('error', () => socket.destroy());
     const splitFrames = createFrameSplitter(this.protocol.getFrameLength);
     socket.on('data', (chunk: Buffer) => {
-      for (const frame of splitFrames(chunk)) void this.answerFrame(socket, frame);
+      for (const frame of splitFrames(chunk)) void this.respondToFrame(socket, frame);
     });
   }
 
-  private async answerFrame(socket: net.Socket, frame: Buffer): Promise<void> {
+  private async respondToFrame(socket: net.Socket, frame: Buffer): Promise<void> {
     try {
-      const response = await this.protocol.answerFrame(frame);
+      const response = await this.protocol.respondToFrame(frame);
       if (response) socket.write(response);
     } catch {
       socket.destroy();

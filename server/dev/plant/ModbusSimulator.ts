@@ -41,7 +41,10 @@ export class ModbusSimulator {
   private readonly units = new Map<number, ModbusUnit>();
 
   constructor(port = 0) {
-    this.server = new FrameServer({ getFrameLength, answerFrame: (frame) => this.answerFrame(frame) }, port);
+    this.server = new FrameServer(
+      { getFrameLength, respondToFrame: (frame) => this.respondToFrame(frame) },
+      port,
+    );
   }
 
   /** As a device's `address`. */
@@ -74,7 +77,7 @@ export class ModbusSimulator {
     });
   }
 
-  private async answerFrame(frame: Buffer): Promise<Buffer | undefined> {
+  private async respondToFrame(frame: Buffer): Promise<Buffer | undefined> {
     const request = parseRequest(frame);
     appendToLog(this.requests, request);
     if (this.isFrozen || this.silentUnitIds.has(request.unitId)) return undefined;

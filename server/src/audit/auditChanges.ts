@@ -135,13 +135,17 @@ export function listChanges(
 ): AuditChange[] {
   const previousValues = new Map(flattenValues(before ?? {}));
   const values = new Map(flattenValues(after ?? {}));
-  const format = (entry: LabelledValue | undefined): string | null =>
+  const formatEntry = (entry: LabelledValue | undefined): string | null =>
     entry ? formatValue(entry.field, entry.value, context) : null;
   return [...new Set([...values.keys(), ...previousValues.keys()])]
     .filter(
       (label) =>
         JSON.stringify(previousValues.get(label)?.value) !== JSON.stringify(values.get(label)?.value),
     )
-    .map((label) => ({ label, before: format(previousValues.get(label)), after: format(values.get(label)) }))
+    .map((label) => ({
+      label,
+      before: formatEntry(previousValues.get(label)),
+      after: formatEntry(values.get(label)),
+    }))
     .filter((change) => change.before !== null || change.after !== null);
 }

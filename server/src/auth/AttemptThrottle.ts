@@ -40,13 +40,13 @@ export class AttemptThrottle {
       }
     }
 
-    let isWrongGuess = false;
+    let isFailedAttempt = false;
     try {
       const result = await attempt();
-      isWrongGuess = result === undefined;
+      isFailedAttempt = result === undefined;
       return result;
     } finally {
-      if (!isWrongGuess) await Promise.all(counters.map(({ limiter, key }) => limiter.reward(key)));
+      if (!isFailedAttempt) await Promise.all(counters.map(({ limiter, key }) => limiter.reward(key)));
     }
   }
 }

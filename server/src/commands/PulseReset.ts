@@ -46,7 +46,7 @@ export class PulseReset {
 
   handleReport({ commandId, deviceId, state }: ServerEventPayloads['commandReported']): void {
     const isOwnWrite = commandId === this.writeId && deviceId === this.target.tag.deviceId;
-    if (isOwnWrite && state === 'applied') this.finish();
+    if (isOwnWrite && state === 'applied') this.finishReset();
   }
 
   private beginAttempt(): void {
@@ -57,11 +57,11 @@ export class PulseReset {
     const { catalog, clock, supervisor } = this.options;
     const { tag, device } = this.target;
     const currentDevice = catalog.getDevice(tag.deviceId);
-    if (!currentDevice) return this.finish();
+    if (!currentDevice) return this.finishReset();
     if (!hasSameDeviceSource(device, currentDevice)) {
       // The device now names another controller, which must not receive the write. A reading of false ends this.
       this.isAwaitingValue = true;
-      return catalog.getTag(tag.id) ? this.retryAfter(CONFIRMATION_TIMEOUT_MS) : this.finish();
+      return catalog.getTag(tag.id) ? this.retryAfter(CONFIRMATION_TIMEOUT_MS) : this.finishReset();
     }
 
     const deadlineMs = clock.getTimeMs() + CONFIRMATION_TIMEOUT_MS;
@@ -71,7 +71,7 @@ export class PulseReset {
     if (outcome.status !== 'refused') this.isAwaitingValue = true;
     if (outcome.status !== 'accepted') return this.retryAfter(RETRY_DELAY_MS);
     // No reading can confirm an address that the tag no longer reads.
-    if (this.isLatestValueFalse || !this.isTagSourceUnchanged()) return this.finish();
+    if (this.isLatestValueFalse || !this.isTagSourceUnchanged()) return this.finishReset();
     this.cancelTimer = clock.setTimer(deadlineMs - clock.getTimeMs(), () => this.retryAfter(RETRY_DELAY_MS));
   }
 
@@ -87,10 +87,10 @@ export class PulseReset {
 
   private handleValue(value: TagValue): void {
     this.isLatestValueFalse = value === false;
-    if (this.isLatestValueFalse && this.isAwaitingValue) this.finish();
+    if (this.isLatestValueFalse && this.isAwaitingValue) this.finishReset();
   }
 
-  private finish(): void {
+  private finishReset(): void {
     if (this.isClosed) return;
     this.close();
     this.options.alarms.clearPulseResetAlarm(this.target.tag);

@@ -22,7 +22,7 @@ const MAX_HOLD_MINUTES = roundUp(MAX_STALE_TIMEOUT_SECONDS / 60, ROLLUP_MINUTES)
 const DEFAULT_WINDOW_READING_COUNT = 10_000;
 
 /** In one snapshot, a reading is in either a batch or a minute row, also while the minute job runs. */
-function readSnapshot<Result>(
+function runInSnapshot<Result>(
   database: Database,
   read: (snapshot: Database) => Promise<Result>,
 ): Promise<Result> {
@@ -44,7 +44,7 @@ export async function loadBuckets(
   const earliestMinute = range.fromMinute - MAX_HOLD_MINUTES;
   const relevantMinutes = { ...range, fromMinute: earliestMinute };
 
-  const { storedSummaries, updatedRows } = await readSnapshot(database, async (snapshot) => {
+  const { storedSummaries, updatedRows } = await runInSnapshot(database, async (snapshot) => {
     const unmovedReadings = await selectUnmovedReadings(snapshot, tagKeys);
     const relevantReadings = new Map(
       [...unmovedReadings].map(([tagKey, readings]) => [
@@ -76,7 +76,7 @@ async function loadMinuteReadings(
   tagKey: number,
   range: MinuteRange,
 ): Promise<StoredReading[]> {
-  return readSnapshot(database, async (snapshot) => {
+  return runInSnapshot(database, async (snapshot) => {
     const unmovedReadings = (await selectUnmovedReadings(snapshot, [tagKey])).get(tagKey) ?? [];
     const movedReadings = await selectMovedReadings(snapshot, tagKey, range);
     return sortByTime(movedReadings.concat(unmovedReadings.filter((reading) => isInMinutes(reading, range))));

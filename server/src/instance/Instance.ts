@@ -32,7 +32,7 @@ export class Instance implements PlantLockListener {
     return this.transitionQueue.runTask(async () => {
       if (this.isStopped || (isContinuous && this.active)) return;
       // Another instance may have changed the database, so nothing in memory is kept.
-      await this.deactivate();
+      await this.stopServices();
       const wired = this.wireServices();
       await this.moduleStack.startModules(wired.modules);
       this.active = wired;
@@ -41,15 +41,15 @@ export class Instance implements PlantLockListener {
   }
 
   onHeldElsewhere(): Promise<void> {
-    return this.transitionQueue.runTask(() => this.deactivate());
+    return this.transitionQueue.runTask(() => this.stopServices());
   }
 
   stop(): Promise<void> {
     this.isStopped = true;
-    return this.transitionQueue.runTask(() => this.deactivate());
+    return this.transitionQueue.runTask(() => this.stopServices());
   }
 
-  private async deactivate(): Promise<void> {
+  private async stopServices(): Promise<void> {
     if (!this.active) return;
     this.active = undefined;
     await this.moduleStack.stopModules();

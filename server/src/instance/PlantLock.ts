@@ -38,7 +38,7 @@ export class PlantLock {
 
   /** Resolves after the first attempt, as holder or as standby. */
   async start(listener: PlantLockListener): Promise<void> {
-    await this.poll(listener);
+    await this.pollLock(listener);
     this.pollLoop = this.pollUntilStopped(listener);
   }
 
@@ -52,7 +52,7 @@ export class PlantLock {
     while (!this.stopController.signal.aborted) {
       try {
         await sleep(POLL_INTERVAL_MS, undefined, { signal: this.stopController.signal });
-        await this.poll(listener);
+        await this.pollLock(listener);
       } catch (error) {
         if (this.stopController.signal.aborted) return;
         if (this.isAcquired)
@@ -62,7 +62,7 @@ export class PlantLock {
     }
   }
 
-  private async poll(listener: PlantLockListener): Promise<void> {
+  private async pollLock(listener: PlantLockListener): Promise<void> {
     const client = (this.client ??= await this.connect());
     if (this.isAcquired) await this.renewLease(client);
     else await this.tryAcquire(client, listener);

@@ -61,7 +61,7 @@ const GAUGES: MetricDefinition[] = [
 export class MetricsServer {
   private readonly registry = new Registry();
   private readonly server: Server = createServer(
-    (request, response) => void this.respond(request.url, response),
+    (request, response) => void this.handleRequest(request.url, response),
   );
 
   /** `getServices` gives undefined on the standby, where every figure of the plant is 0. */
@@ -99,7 +99,7 @@ export class MetricsServer {
     return stopListening(this.server);
   }
 
-  private async respond(path: string | undefined, response: ServerResponse): Promise<void> {
+  private async handleRequest(path: string | undefined, response: ServerResponse): Promise<void> {
     if (path !== '/metrics') return void response.writeHead(404).end();
     response.writeHead(200, { 'Content-Type': this.registry.contentType }).end(await this.registry.metrics());
   }

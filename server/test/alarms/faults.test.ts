@@ -8,14 +8,14 @@ import {
   HIGH_THRESHOLD,
   waitForNotifications,
 } from '../support/alarmFixtures.js';
-import { loseNextCommitAnswer } from '../support/loseNextCommitAnswer.js';
+import { dropNextCommitResponse } from '../support/dropNextCommitResponse.js';
 import { ServerProcess } from '../support/ServerProcess.js';
 import type { TestServer } from '../support/TestServer.js';
 
 const arrangeProxiedPlant = () => arrangeAlarmPlant({}, { hasDatabaseProxy: true });
 
-async function cutDatabase(server: TestServer) {
-  server.databaseProxy.cutLink();
+async function disconnectDatabase(server: TestServer) {
+  server.databaseProxy.disconnectLink();
   await expect.poll(() => server.services.plantLock.isHeld()).toBe(false);
 }
 
@@ -89,7 +89,7 @@ describe('another instance', () => {
       PORT: '0',
     });
     onTestFinished(async () => void (await standby.stop('SIGKILL')));
-    await cutDatabase(server);
+    await disconnectDatabase(server);
     server.publishValue(tag, 6.3);
     await expect.poll(() => standby.isReady()).toBe(true);
 
@@ -110,7 +110,7 @@ describe('a database outage', () => {
     await socket.subscribeToSite(site.id);
     const listEventTypes = () =>
       socket.messages.map(({ type }) => type).filter((type) => type.startsWith('alarm.'));
-    await cutDatabase(server);
+    await disconnectDatabase(server);
     for (const value of [6.3, 5, 6.4]) server.publishValue(tag, value);
     await expect.poll(() => server.logLines.join()).toContain('Storing alarms failed');
     const eventTypesDuringOutage = listEventTypes();
@@ -125,7 +125,7 @@ describe('a database outage', () => {
 
   test('stores and notifies an alarm once when the commit’s answer is lost', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
-    loseNextCommitAnswer(server.services.database);
+    dropNextCommitResponse(server.services.database);
     server.publishValue(tag, 6.3);
     await expect(flushAlarms(server)).rejects.toThrow('Connection terminated');
 
@@ -140,7 +140,7 @@ describe('a database outage', () => {
     const { server, site, operator, publishValues } = await arrangeAlarmPlant();
     const [alarm] = await publishValues(6.3);
     await waitForNotifications(server);
-    loseNextCommitAnswer(server.services.database);
+    dropNextCommitResponse(server.services.database);
 
     await operator.api.post(`/alarms/${alarm.id}/acknowledge`).expect(503);
 
@@ -153,7 +153,7 @@ describe('a database outage', () => {
     const { server, tag } = await arrangeProxiedPlant();
     const sendPush = server.pushSender.send.bind(server.pushSender);
     vi.spyOn(server.pushSender, 'send').mockImplementationOnce(async (...parameters) => {
-      await cutDatabase(server);
+      await disconnectDatabase(server);
       await sendPush(...parameters);
     });
     server.publishValue(tag, 6.3);
@@ -168,7 +168,7 @@ describe('a database outage', () => {
   test('bounds the queue by holding an alarm raised, and clears it with the first reading afterwards', async () => {
     const { server, site, tag } = await arrangeProxiedPlant();
     await server.services.database.deleteFrom('roleGrants').execute();
-    await cutDatabase(server);
+    await disconnectDatabase(server);
     for (let index = 0; index < MAX_QUEUED_GROUP_COUNT + 5000; index += 1)
       server.publishValue(tag, index % 2 ? 5 : 6.3);
 

@@ -7,7 +7,7 @@ async function startProxiedPlant() {
   const { databaseProxy, services } = plant.server;
   const setLinkState = async (isUp: boolean) => {
     if (isUp) databaseProxy.restoreLink();
-    else databaseProxy.cutLink();
+    else databaseProxy.disconnectLink();
     await expect.poll(() => services.plantLock.isHeld()).toBe(isUp);
   };
   return { ...plant, setLinkState };

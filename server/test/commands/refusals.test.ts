@@ -46,11 +46,11 @@ const REFUSAL_CASES: RefusalCase[] = [
     status: 404,
     reason: 'doesn’t exist',
     async send({ server, site, setpointTag, createRequest }) {
-      const outsider = await server.createUserWithRole(
+      const otherSectionUser = await server.createUserWithRole(
         'operator',
         await server.createSection(site, 'Dosing'),
       );
-      return outsider.api.post('/commands').send(createRequest(setpointTag, 40, 30));
+      return otherSectionUser.api.post('/commands').send(createRequest(setpointTag, 40, 30));
     },
   },
   {

@@ -14,7 +14,7 @@ test(
     const { socket, waitForRound } = await watchRounds();
     await publishRounds(10);
 
-    server.databaseProxy.cutLink();
+    server.databaseProxy.disconnectLink();
     await publishRounds(ROUNDS_IN_TEN_SECONDS);
     await publishRounds(ROUNDS_IN_TEN_SECONDS, ALARM_COUNT);
     await waitForRound(await publishRounds(ROUNDS_IN_TEN_SECONDS));

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { loseNextCommitAnswer } from '../support/loseNextCommitAnswer.js';
+import { dropNextCommitResponse } from '../support/dropNextCommitResponse.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 describe('a commit whose response is lost', () => {
@@ -7,7 +7,7 @@ describe('a commit whose response is lost', () => {
     const server = await startTestServer();
     const { site, tag } = await server.createPlant();
     const engineer = await server.createUserWithRole('engineer', site);
-    loseNextCommitAnswer(server.services.database);
+    dropNextCommitResponse(server.services.database);
 
     await engineer.api.delete(`/tags/${tag.id}`).expect(503);
 
@@ -20,7 +20,7 @@ describe('a commit whose response is lost', () => {
     const manager = await server.createUserWithRole('manager', site);
     const operator = await server.createUserWithRole('operator', site);
     await operator.api.get(`/tags/${tag.id}`).expect(200);
-    loseNextCommitAnswer(server.services.database);
+    dropNextCommitResponse(server.services.database);
 
     await manager.api.delete(`/sites/${site.id}/users/${operator.id}`).expect(503);
 

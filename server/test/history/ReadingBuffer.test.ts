@@ -32,7 +32,7 @@ test('stopping stores the buffered readings', async () => {
 test('30 s of readings at 10,000 a second are all stored after an outage', async () => {
   const { server, tag } = await startPlant({ hasDatabaseProxy: true });
   const { history } = server.services;
-  server.databaseProxy.cutLink();
+  server.databaseProxy.disconnectLink();
   for (let second = 0; second < 30; second++) {
     ingestValues(server, tag, createSequence(10_000, 0, START_MS + second * 1000));
     await expect(history.flushReadings()).rejects.toThrow();

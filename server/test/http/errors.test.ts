@@ -41,7 +41,7 @@ describe('refusals', () => {
   test('answers with 503 while the database is unreachable', async () => {
     const server = await startTestServer({ hasDatabaseProxy: true });
     const user = await server.createUser();
-    server.databaseProxy.cutLink();
+    server.databaseProxy.disconnectLink();
 
     const response = await user.api.get('/me');
 

@@ -35,7 +35,7 @@ describe('two instances on one database', () => {
   test('turns an instance into the standby if it was replaced during its outage', async () => {
     const server = await startTestServer({ hasDatabaseProxy: true });
     const standby = await startSecondInstance(server);
-    server.databaseProxy.cutLink();
+    server.databaseProxy.disconnectLink();
     await expect.poll(() => standby.isReady()).toBe(true);
 
     server.databaseProxy.restoreLink();
@@ -48,7 +48,7 @@ describe('one instance', () => {
   test('keeps its live values across a database outage', async () => {
     const server = await startTestServer({ hasDatabaseProxy: true });
     const { tag } = await server.createPlant();
-    server.databaseProxy.cutLink();
+    server.databaseProxy.disconnectLink();
     await expect.poll(() => getHealthStatus(server)).toBe(503);
     server.publishValue(tag, 4.8);
 

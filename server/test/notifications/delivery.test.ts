@@ -60,11 +60,11 @@ describe('who is notified', () => {
 
   test('sends nothing to a user of another section', async () => {
     const { server, site, operator, publishValues } = await arrangeAlarmPlant();
-    const outsider = await server.createUserWithRole(
+    const otherSectionUser = await server.createUserWithRole(
       'operator',
       await server.createSection(site, 'Dosing room'),
     );
-    await registerPhone(outsider);
+    await registerPhone(otherSectionUser);
 
     await publishValues(7.5);
 

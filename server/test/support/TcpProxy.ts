@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
-/** A loopback proxy that can cut the link to its target, to simulate an outage. */
+/** A loopback proxy that can disconnect from its target, to simulate an outage. */
 export class TcpProxy {
   port = 0;
-  private isCut = false;
+  private isDisconnected = false;
   private isStalled = false;
   private readonly sockets = new Set<net.Socket>();
   private readonly server = net.createServer({ noDelay: true }, (socket) => this.forwardConnection(socket));
@@ -17,8 +17,8 @@ export class TcpProxy {
     return this;
   }
 
-  cutLink() {
-    this.isCut = true;
+  disconnectLink() {
+    this.isDisconnected = true;
     for (const socket of this.sockets) socket.destroy();
   }
 
@@ -31,16 +31,16 @@ export class TcpProxy {
   restoreLink() {
     if (this.isStalled) for (const socket of this.sockets) socket.uncork();
     this.isStalled = false;
-    this.isCut = false;
+    this.isDisconnected = false;
   }
 
   async stop() {
-    this.cutLink();
+    this.disconnectLink();
     await new Promise((resolve) => this.server.close(resolve));
   }
 
   private forwardConnection(incoming: net.Socket) {
-    if (this.isCut) return void incoming.destroy();
+    if (this.isDisconnected) return void incoming.destroy();
     const outgoing = net.connect(this.target).setNoDelay();
     for (const [source, destination] of [
       [incoming, outgoing],

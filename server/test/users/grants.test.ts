@@ -32,10 +32,10 @@ describe('a site manager', () => {
 
   test('cannot grant a role to an account that was never invited', async () => {
     const { server, site, manager } = await arrangePeople();
-    const stranger = await server.createUser();
+    const userWithoutGrants = await server.createUser();
 
     const response = await manager.api
-      .put(`/sites/${site.id}/users/${stranger.id}/grants`)
+      .put(`/sites/${site.id}/users/${userWithoutGrants.id}/grants`)
       .send({ grants: SITE_OPERATOR });
 
     expect(response.status).toBe(404);

@@ -58,7 +58,7 @@ export function describeOpenStatus(alarm: Alarm, context: LabelContext): string 
   return alarm.earlierCount > 0 ? `${formatInteger(alarm.earlierCount + 1)} times · ${cleared}` : cleared;
 }
 
-export function isDemandingAttention({ state, shelvedUntil }: Alarm): boolean {
+export function isAlarmUrgent({ state, shelvedUntil }: Alarm): boolean {
   return state === 'active' && shelvedUntil === null;
 }
 

@@ -88,7 +88,7 @@ export class ConnectionManager {
 
   private markDisconnected(status: 'connecting' | 'offline'): void {
     this.hasMissedEvents = this.dependencies.session.store.getState().user !== null;
-    this.dependencies.siteSubscription.detach();
+    this.dependencies.siteSubscription.detachSocket();
     this.store.setState({ status });
   }
 
@@ -107,7 +107,7 @@ export class ConnectionManager {
   private handleOpen(): void {
     const { siteSubscription, queryClient } = this.dependencies;
     this.store.setState({ status: 'online' });
-    siteSubscription.attach((message) => this.socket.sendMessage(message));
+    siteSubscription.attachSocket((message) => this.socket.sendMessage(message));
     if (this.hasMissedEvents) void queryClient.invalidateQueries();
     this.hasMissedEvents = false;
   }
@@ -115,7 +115,7 @@ export class ConnectionManager {
   private handleMessage(message: ServerMessage): void {
     const { serverClock, siteSubscription, serverMessages } = this.dependencies;
     if (message.type === 'heartbeat' || message.type === 'snapshot')
-      serverClock.synchronize(message.serverTime);
+      serverClock.synchronizeTime(message.serverTime);
     if (message.type === 'heartbeat')
       this.store.setState({ isDatabaseAvailable: message.isDatabaseAvailable });
     siteSubscription.handleMessage(message);

@@ -34,7 +34,10 @@ export class CommandMonitor {
     const { serverMessages, session } = this.dependencies;
     const unsubscribers = [
       serverMessages.subscribe('command.state', ({ command }) => this.applyCommand(command)),
-      serverMessages.subscribe('snapshot', ({ commands }) => commands && this.resynchronize(commands)),
+      serverMessages.subscribe(
+        'snapshot',
+        ({ commands }) => commands && this.resynchronizeCommands(commands),
+      ),
       session.store.subscribe(({ user }) => user || this.clear()),
     ];
     return () => {
@@ -71,7 +74,7 @@ export class CommandMonitor {
   }
 
   /** A command that ended while the socket was down is missing from the snapshot. */
-  private resynchronize(openCommands: readonly Command[]): void {
+  private resynchronizeCommands(openCommands: readonly Command[]): void {
     openCommands.forEach((command) => this.applyCommand(command));
     for (const progress of this.store.getState().values()) {
       const isMissing = progress.phase === 'stored' && !openCommands.some(({ id }) => id === progress.id);

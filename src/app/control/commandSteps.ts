@@ -1,8 +1,8 @@
 import type { Command } from '../../protocol/generated';
 import type { CommandProgress } from './commandProgress';
 
-/** The server's verdict normally arrives within this time of `timeoutAt`. */
-const VERDICT_GRACE_MS = 2000;
+/** The command's outcome normally arrives within this time of `timeoutAt`. */
+const OUTCOME_GRACE_MS = 2000;
 
 export interface CommandStep {
   /** `failed` is definite. `unknown` means that the command may have run. */
@@ -19,7 +19,7 @@ export interface StepContext {
   readonly nowMs: number;
 }
 
-const NO_ANSWER_STEP: CommandStep = {
+const NO_RESPONSE_STEP: CommandStep = {
   status: 'unknown',
   title: 'Outcome unknown',
   detail: 'The server hasn’t answered. The command may have run, and will not be sent again. Still checking…',
@@ -27,7 +27,7 @@ const NO_ANSWER_STEP: CommandStep = {
 
 function describeOpenCommand(command: Command, { valueText, nowMs }: StepContext): CommandStep {
   const remainingMs = Date.parse(command.timeoutAt) - nowMs;
-  if (remainingMs < -VERDICT_GRACE_MS) return NO_ANSWER_STEP;
+  if (remainingMs < -OUTCOME_GRACE_MS) return NO_RESPONSE_STEP;
   const totalMs = Date.parse(command.timeoutAt) - Date.parse(command.createdAt);
   const remainingSeconds = Math.ceil(Math.min(totalMs, Math.max(0, remainingMs)) / 1000);
   const title = command.state === 'pending' ? 'Waiting for the device' : `Waiting for ${valueText}`;
@@ -79,7 +79,7 @@ export function listCommandSteps(progress: CommandProgress, context: StepContext
     case 'sending':
       return [{ status: 'active', title: 'Sending', detail: 'Waiting for the server' }];
     case 'unanswered':
-      return [NO_ANSWER_STEP];
+      return [NO_RESPONSE_STEP];
     case 'notSent': {
       const sentence = progress.reason.replace(/\.?$/, '.');
       return [{ status: 'failed', title: 'Not sent', detail: `${sentence} Nothing was changed.` }];

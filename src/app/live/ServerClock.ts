@@ -34,7 +34,7 @@ export class ServerClock {
     return this.sample.serverMs - this.sample.wallClockMs;
   }
 
-  synchronize(serverTime: string): void {
+  synchronizeTime(serverTime: string): void {
     this.sample = takeSample(Date.parse(serverTime));
     this.store.setState({ nowMs: this.getNowMs(), isSynchronized: true });
   }

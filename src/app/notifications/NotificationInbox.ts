@@ -39,7 +39,10 @@ export class NotificationInbox {
   start(): Unsubscribe {
     const { adapters, serverMessages } = this.dependencies;
     const unsubscribers = [
-      serverMessages.subscribe('notification', ({ notification }) => void this.present(notification)),
+      serverMessages.subscribe(
+        'notification',
+        ({ notification }) => void this.presentNotification(notification),
+      ),
       adapters.notifications.filterForegroundPushes((data) =>
         this.claimId(notificationDataSchema.safeParse(data).data?.notificationId),
       ),
@@ -56,7 +59,7 @@ export class NotificationInbox {
     this.store.setState({ inAppNotice: { text } });
   }
 
-  private async present({
+  private async presentNotification({
     id,
     title,
     body,

@@ -51,10 +51,10 @@ export class PushRegistration {
 
   /** A refresh that fails is repeated at the next connection. */
   private scheduleRefresh(): void {
-    this.pendingRefresh = this.pendingRefresh.then(() => this.refresh()).catch(() => undefined);
+    this.pendingRefresh = this.pendingRefresh.then(() => this.refreshRegistration()).catch(() => undefined);
   }
 
-  private async refresh(): Promise<void> {
+  private async refreshRegistration(): Promise<void> {
     const { adapters, session, queryClient } = this.dependencies;
     const userId = session.store.getState().user?.id;
     if (userId === undefined) return;

@@ -32,9 +32,9 @@ export function chooseTagName(
   { name, parentName }: Pick<SelectedNode, 'name' | 'parentName'>,
   takenNames: ReadonlySet<string>,
 ): string {
-  const shorten = (text: string): string => text.slice(0, MAX_NAME_LENGTH - SUFFIX_LENGTH).trim();
-  const qualifiedName = shorten(`${parentName ?? ''} ${name}`);
-  let candidate = shorten(name);
+  const truncateName = (text: string): string => text.slice(0, MAX_NAME_LENGTH - SUFFIX_LENGTH).trim();
+  const qualifiedName = truncateName(`${parentName ?? ''} ${name}`);
+  let candidate = truncateName(name);
   for (let number = 1; takenNames.has(candidate.toLowerCase()); number += 1) {
     candidate = number === 1 ? qualifiedName : `${qualifiedName} ${number}`;
   }

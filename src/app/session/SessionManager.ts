@@ -12,7 +12,7 @@ import {
 } from '../../storage/sessionRecords';
 import { readValueOrNull, type VersionedRecord } from '../../storage/versionedRecord';
 
-export interface SessionState {
+export interface SessionStoreState {
   readonly serverAddress: string | null;
   readonly user: User | null;
   /** The user whose session the server ended, until the next sign-in. */
@@ -29,7 +29,7 @@ interface ActiveSession {
 
 /** Owns the server address and the tokens. Only a refused refresh, or the user, ends a session. */
 export class SessionManager implements AccessTokenSource {
-  readonly store = createStore<SessionState>(() => ({
+  readonly store = createStore<SessionStoreState>(() => ({
     serverAddress: null,
     user: null,
     expiredUser: null,
@@ -55,7 +55,7 @@ export class SessionManager implements AccessTokenSource {
     this.serverAddressRecord = createServerAddressRecord(adapters.preferenceStorage);
   }
 
-  async restore(): Promise<void> {
+  async restoreSession(): Promise<void> {
     const [storedAddress, storedSession] = await Promise.all([
       readValueOrNull(this.serverAddressRecord),
       readValueOrNull(this.sessionRecord),
@@ -110,7 +110,7 @@ export class SessionManager implements AccessTokenSource {
     const handlers = [...this.signOutHandlers];
     this.session = null;
     this.store.setState({ user: null, expiredUser: null });
-    await Promise.all([this.persistSession(), this.offlineCache.erase()]);
+    await Promise.all([this.persistSession(), this.offlineCache.eraseRecords()]);
 
     const client = this.createClient(() => session.stored.serverAddress, {
       runAuthorized: (sendRequest) => this.runWithSession(session, sendRequest),
@@ -166,7 +166,7 @@ export class SessionManager implements AccessTokenSource {
   }
 
   private async activateSession(stored: StoredSession): Promise<void> {
-    await this.offlineCache.claim(`${stored.user.id} ${stored.serverAddress}`);
+    await this.offlineCache.claimForAccount(`${stored.user.id} ${stored.serverAddress}`);
     this.session = { stored, pendingRefresh: null };
   }
 

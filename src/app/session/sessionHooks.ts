@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 import type { User } from '../../protocol/generated';
 import { useServices } from '../useServices';
-import type { SessionState } from './SessionManager';
+import type { SessionStoreState } from './SessionManager';
 
-export function useSessionState<Selection>(select: (state: SessionState) => Selection): Selection {
+export function useSessionState<Selection>(select: (state: SessionStoreState) => Selection): Selection {
   return useStore(useServices().session.store, select);
 }
 

@@ -48,7 +48,7 @@ export class SiteCache {
     this.visit = { siteId, requestCount: 0, appliedRequestIndexes: { dashboard: 0, tree: 0 } };
     this.readings.clear();
     this.store.setState(createSiteState(siteId), true);
-    void this.restore(this.visit);
+    void this.restoreSite(this.visit);
     void this.dependencies.offlineCache.getLastSiteIdRecord().write(siteId);
     return true;
   }
@@ -67,7 +67,7 @@ export class SiteCache {
 
   /** Loads the site, its widgets and the watchlist, without the tree. */
   reloadDashboard(): Promise<void> {
-    return this.load(
+    return this.loadPart(
       'dashboard',
       (siteId) => getDashboard({ client: this.dependencies.apiClient, path: { siteId } }),
       (dashboard) => {
@@ -108,7 +108,7 @@ export class SiteCache {
 
   private reloadTree(): Promise<void> {
     const { apiClient, offlineCache } = this.dependencies;
-    return this.load(
+    return this.loadPart(
       'tree',
       (siteId) => getSiteTree({ client: apiClient, path: { siteId }, timeout: SITE_TREE_TIMEOUT_MS }),
       (tree, siteId) => {
@@ -129,7 +129,7 @@ export class SiteCache {
     this.readings.applyReadingsIfNewer(listLatestReadings(tags));
   }
 
-  private async load<Data>(
+  private async loadPart<Data>(
     part: 'dashboard' | 'tree',
     sendRequest: (siteId: string) => Promise<{ data: Data }>,
     applyData: (data: Data, siteId: string) => void,
@@ -151,7 +151,7 @@ export class SiteCache {
   }
 
   /** Fills in only what the network has not delivered yet. */
-  private async restore(visit: SiteVisit): Promise<void> {
+  private async restoreSite(visit: SiteVisit): Promise<void> {
     const { offlineCache, serverClock } = this.dependencies;
     const cached = await offlineCache.getSiteRecord(visit.siteId).read();
     if (cached && visit === this.visit) {

@@ -38,17 +38,17 @@ export class SiteSubscription {
     if (!this.siteCache.openSite(siteId)) return;
     this.pendingAlarms = [];
     // Before the socket opens, only the small response is worth loading: `attach` loads everything again.
-    if (this.sendMessage) this.resynchronize();
+    if (this.sendMessage) this.resynchronizeSite();
     else void this.siteCache.reloadDashboard();
   }
 
   /** Called for every new connection, since events may have been missed before it. */
-  attach(sendMessage: (message: ClientMessage) => void): void {
+  attachSocket(sendMessage: (message: ClientMessage) => void): void {
     this.sendMessage = sendMessage;
-    this.resynchronize();
+    this.resynchronizeSite();
   }
 
-  detach(): void {
+  detachSocket(): void {
     if (!this.sendMessage) return;
     this.sendMessage = null;
     this.subscribeTask.cancel();
@@ -104,10 +104,10 @@ export class SiteSubscription {
 
   /** A failed reload would otherwise leave an old configuration under a live connection. */
   private retryIfIncomplete(): void {
-    if (this.isIncomplete()) this.resynchronize();
+    if (this.isIncomplete()) this.resynchronizeSite();
   }
 
-  private resynchronize(): void {
+  private resynchronizeSite(): void {
     // The server sends only readings when the subscribed site stays the same.
     this.sendMessage?.({ type: 'unsubscribe' });
     this.subscribeTask.runNow();

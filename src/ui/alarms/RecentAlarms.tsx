@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useOpenAlarms } from '../../app';
 import { useAlarmHistory, useLabelContext } from '../../app/alarms/alarmHooks';
-import { describeAlarmPeriod, getStateLabel, isDemandingAttention } from '../../app/alarms/alarmLabels';
+import { describeAlarmPeriod, getStateLabel, isAlarmUrgent } from '../../app/alarms/alarmLabels';
 import type { Alarm } from '../../protocol/generated';
 import { RowGroup, SeverityIcon, ValueRow } from '../components';
 import { severityColors } from '../theme';
@@ -28,7 +28,7 @@ export function RecentAlarms(props: RecentAlarmsProps): ReactElement {
   return (
     <RowGroup title="Recent alarms">
       {alarms.map((alarm) => {
-        const color = isDemandingAttention(alarm) ? severityColors[alarm.severity].text : 'secondary';
+        const color = isAlarmUrgent(alarm) ? severityColors[alarm.severity].text : 'secondary';
         return (
           <ValueRow
             key={alarm.id}

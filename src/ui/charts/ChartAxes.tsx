@@ -89,15 +89,19 @@ interface LimitLinesProps extends LayoutProps {
   readonly limits: readonly ChartLimit[];
 }
 
-interface PlacedLimit extends ChartLimit {
+interface PositionedLimit extends ChartLimit {
   readonly label: string;
   readonly x: number;
   readonly y: number;
 }
 
 /** A label that would overlap the one above it moves to the right of that one. */
-function placeLimits({ tag, limits, layout: { left, scaleValue } }: LimitLinesProps): PlacedLimit[] {
-  const placedLimits: PlacedLimit[] = [];
+function positionLimitLabels({
+  tag,
+  limits,
+  layout: { left, scaleValue },
+}: LimitLinesProps): PositionedLimit[] {
+  const placedLimits: PositionedLimit[] = [];
   for (const limit of [...limits].sort((first, second) => second.limit - first.limit)) {
     const y = scaleValue(limit.limit);
     const above = placedLimits.at(-1);
@@ -112,7 +116,7 @@ export function LimitLines(props: LimitLinesProps): ReactElement {
   const { layout } = props;
   return (
     <G>
-      {placeLimits(props).map(({ level, severity, label, x, y }) => {
+      {positionLimitLabels(props).map(({ level, severity, label, x, y }) => {
         const color = colors[severityColors[severity].text];
         const labelProps = { x, y: y - 5, fontFamily: fontFamilies.semiBold, children: label };
         return (

@@ -13,12 +13,12 @@ interface LoadingStateProps extends ComponentProps<typeof Skeleton> {
 export function LoadingState({ error, onRetry, ...skeletonProps }: LoadingStateProps): ReactElement {
   const { connection } = useServices();
   const { isOffline } = useConnection();
-  const retry = (): void => {
+  const retryLoading = (): void => {
     connection.reconnectIfOffline();
     onRetry();
   };
-  if (isOffline) return <MessageView kind="offline" onRetry={retry} />;
+  if (isOffline) return <MessageView kind="offline" onRetry={retryLoading} />;
   if (isRefusalWithStatus(error, 403)) return <MessageView kind="notPermitted" message={error.reason} />;
-  if (error) return <MessageView kind="error" message={getErrorMessage(error)} onRetry={retry} />;
+  if (error) return <MessageView kind="error" message={getErrorMessage(error)} onRetry={retryLoading} />;
   return <Skeleton {...skeletonProps} />;
 }

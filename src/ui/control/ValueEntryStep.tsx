@@ -36,7 +36,7 @@ export function ValueEntryStep({
     errors,
   });
   const requested = parseNumber(useWatch({ control, name: 'requested' }));
-  const submit = (): void =>
+  const submitValue = (): void =>
     void handleSubmit((values) => {
       Keyboard.dismiss();
       onSubmit(values.requested);
@@ -53,7 +53,7 @@ export function ValueEntryStep({
         kind="number"
         unit={tag.unit}
         returnKeyType="next"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitValue}
       />
       <View>
         <SetpointSlider
@@ -64,7 +64,7 @@ export function ValueEntryStep({
         <WriteLimits tag={tag} />
       </View>
       {disabledReason !== null && <ErrorText message={disabledReason} hasIcon />}
-      <RaisedButton label="Review" isDisabled={disabledReason !== null} onPress={submit} />
+      <RaisedButton label="Review" isDisabled={disabledReason !== null} onPress={submitValue} />
     </>
   );
 }

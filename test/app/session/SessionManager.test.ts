@@ -16,7 +16,7 @@ async function arrangeSession() {
   await session.startSession(backend.issueSession());
   const restartSession = async () => {
     const restarted = createServices(adapters, settings).session;
-    await restarted.restore();
+    await restarted.restoreSession();
     return restarted;
   };
   return { backend, adapters, session, client, offlineCache, restartSession };

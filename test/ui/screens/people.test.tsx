@@ -13,7 +13,7 @@ import { createRefusal } from '../../fakes/FakeHttpServer';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 const siteId = 'site-1';
-const colleague: SiteUser = {
+const otherUser: SiteUser = {
   id: 'user-2',
   email: 'omar@example.com',
   displayName: 'Omar Haddad',
@@ -27,7 +27,7 @@ function createManagerBackend(sitePermissions = MANAGER_PERMISSIONS) {
     sites: [buildSite({ permissions: sitePermissions, anySectionPermissions: MANAGER_PERMISSIONS })],
     sections: [buildSection({ permissions: MANAGER_PERMISSIONS })],
   });
-  backend.http.setHandler(listSiteUsers, () => ({ items: [colleague], nextCursor: null }));
+  backend.http.setHandler(listSiteUsers, () => ({ items: [otherUser], nextCursor: null }));
   backend.http.setHandler(listInvitations, () => ({ items: [], nextCursor: null }));
   return backend;
 }
@@ -45,8 +45,8 @@ async function toggleRole(scopeName: RegExp, roleName: RegExp) {
 
 test('a section manager saves only the grants of their own section', async () => {
   const backend = createManagerBackend(OPERATOR_PERMISSIONS);
-  backend.http.setHandler(updateUserGrants, () => colleague);
-  await renderApp({ backend, route: { name: 'UserEditor', params: { siteId, userId: colleague.id } } });
+  backend.http.setHandler(updateUserGrants, () => otherUser);
+  await renderApp({ backend, route: { name: 'UserEditor', params: { siteId, userId: otherUser.id } } });
   await toggleRole(/Pump hall/, /^Engineer/);
 
   await pressButton('Save');

@@ -48,7 +48,7 @@ export class GatewayLink {
   }
 
   /** Keeps unknown addresses too, so that a tag can be tested before it is saved. */
-  rememberReadings(readings: readonly GatewayReading[]): void {
+  cacheReadings(readings: readonly GatewayReading[]): void {
     if (this.lastReadingsByAddress.size > MAX_REMEMBERED_ADDRESS_COUNT) this.lastReadingsByAddress.clear();
     for (const reading of readings) this.lastReadingsByAddress.set(reading.address, reading);
   }

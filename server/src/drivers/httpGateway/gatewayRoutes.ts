@@ -28,7 +28,7 @@ export const gatewayRoutes = [
       }
       const link = services.gatewayHub.recordCall(device);
       const receipt = await services.gatewayBatches.storeBatch(device, body);
-      if (!receipt.isDuplicate) link.rememberReadings(body.readings);
+      if (!receipt.isDuplicate) link.cacheReadings(body.readings);
       return receipt;
     },
   }),

@@ -2,7 +2,7 @@ import type { DriverTag } from '../driver.js';
 import type { TestRead } from '../inspectionSchemas.js';
 import { convertToTestRead } from '../values/decodeValue.js';
 import { listMessageFields } from './json/listMessageFields.js';
-import { parseJson, TopicDecoder } from './json/TopicDecoder.js';
+import { tryParseJson, TopicDecoder } from './json/TopicDecoder.js';
 import { PAYLOAD_TOO_LARGE } from './limits.js';
 
 const MAX_SHOWN_TEXT_LENGTH = 4000;
@@ -15,7 +15,7 @@ export interface ReceivedMessage {
 
 export function describeMessage(tag: DriverTag, { text, isRetained }: ReceivedMessage): TestRead {
   if (text === undefined) return { value: null, cause: PAYLOAD_TOO_LARGE };
-  const fields = listMessageFields(parseJson(text));
+  const fields = listMessageFields(tryParseJson(text));
   const lastMessage = { text: text.slice(0, MAX_SHOWN_TEXT_LENGTH), isRetained, fields };
   if (!tag.options.valuePath && fields.length > 0) {
     return { value: null, cause: 'Choose the field that holds the value.', lastMessage };

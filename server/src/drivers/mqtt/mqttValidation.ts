@@ -10,7 +10,7 @@ import { getSparkplugIds } from './sparkplug/sparkplugTopics.js';
 
 type Problems = Record<string, string | undefined>;
 
-function keepProblems(problems: Problems): FieldErrors {
+function convertToFieldErrors(problems: Problems): FieldErrors {
   return Object.fromEntries(
     Object.entries(problems).filter((entry): entry is [string, string] => !!entry[1]),
   );
@@ -43,7 +43,7 @@ function findSparkplugProblems(options: DeviceOptions): Problems {
 
 export function validateMqttDevice({ address, options }: DriverDevice): FieldErrors {
   const { availabilityTopic, caCertificate } = options;
-  return keepProblems({
+  return convertToFieldErrors({
     address: parseBrokerAddress(address)
       ? undefined
       : 'Enter mqtt://host or mqtts://host, with :port if needed.',
@@ -71,7 +71,7 @@ export function validateMqttTag(tag: DriverTag, device: DriverDevice): FieldErro
   const missingPathProblem = qualityPath || timestampPath ? 'Enter the path of the value too.' : undefined;
   const hasSameWords = !!trueValue && convertToWord(trueValue) === convertToWord(falseValue);
   const lacksPlaceholder = !!commandTemplate && !commandTemplate.includes(VALUE_PLACEHOLDER);
-  return keepProblems({
+  return convertToFieldErrors({
     address: findTopicProblem(tag.address),
     'options.valuePath': valuePath ? findPathProblem(valuePath) : missingPathProblem,
     'options.qualityPath': qualityPath && findPathProblem(qualityPath),

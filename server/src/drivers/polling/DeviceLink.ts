@@ -40,7 +40,7 @@ export class DeviceLink<Session> {
   constructor(private readonly options: LinkOptions<Session>) {}
 
   /** Returns the function that ends this use. The link closes with its last use. */
-  acquire(onLost: (cause: string) => void): () => void {
+  acquireLink(onLost: (cause: string) => void): () => void {
     this.lossListeners.add(onLost);
     return () => {
       this.lossListeners.delete(onLost);

@@ -50,7 +50,7 @@ export class PolledConnection<Session> implements DeviceConnection {
   private isClosed = false;
 
   constructor(private readonly dependencies: PolledConnectionDependencies<Session>) {
-    this.releaseLink = dependencies.link.acquire((cause) => {
+    this.releaseLink = dependencies.link.acquireLink((cause) => {
       this.stopPolling();
       dependencies.listener.onConnectionLost(cause);
     });

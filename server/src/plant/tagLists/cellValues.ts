@@ -23,7 +23,7 @@ export function unescapeFormula(text: string): string {
 }
 
 /** Keeps an apostrophe that belongs to the text from being taken for the writer's escape. */
-export function protectApostrophe(text: string): string {
+export function escapeLeadingApostrophe(text: string): string {
   return ESCAPED_FORMULA.test(text) ? `'${text}` : text;
 }
 

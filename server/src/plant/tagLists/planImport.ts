@@ -14,7 +14,7 @@ import { type RowLayout, RowReader } from './RowReader.js';
 import { affectsCommands, listChangedFields } from './tagCells.js';
 import type { TagImportError } from './tagListSchemas.js';
 
-const ROWS_PER_TURN = 500;
+const ROWS_PER_YIELD = 500;
 
 export type ColumnFields = readonly (TagListField | null)[];
 
@@ -40,13 +40,13 @@ function getNameKey(name: string): string {
 }
 
 /** Lets readings flow while a long list is processed. */
-async function mapInTurns<Item, Result>(
+async function mapWithYielding<Item, Result>(
   items: readonly Item[],
   convert: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
-    if (results.push(convert(item)) % ROWS_PER_TURN === 0) await yieldToEventLoop();
+    if (results.push(convert(item)) % ROWS_PER_YIELD === 0) await yieldToEventLoop();
   }
   return results;
 }
@@ -131,8 +131,8 @@ export async function planImport(
 
   const columnIndexes = new Map(fields.flatMap((field, index) => (field ? [[field, index] as const] : [])));
   const layout = { delimiter: table.delimiter, columnIndexes };
-  const rows = await mapInTurns(table.rows, createRowParser(device, layout));
+  const rows = await mapWithYielding(table.rows, createRowParser(device, layout));
   const validateEdit = await createTagValidator(services, device, rows);
-  const errorsByRow = await mapInTurns(rows, (row) => listRowErrors(row, table, layout, validateEdit));
+  const errorsByRow = await mapWithYielding(rows, (row) => listRowErrors(row, table, layout, validateEdit));
   return { rows: rows.filter((_row, index) => errorsByRow[index]?.length === 0), errors: errorsByRow.flat() };
 }

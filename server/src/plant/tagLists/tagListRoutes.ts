@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { type CsvRow, sendCsv } from '../../http/sendCsv.js';
 import { deviceParamsSchema } from '../plantSchemas.js';
-import { protectApostrophe } from './cellValues.js';
+import { escapeLeadingApostrophe } from './cellValues.js';
 import { EXPORTED_FIELDS, type ExportedField, formatHeader, recognizeHeaders } from './columns.js';
 import { createImportRefusal, describeImport } from './importViews.js';
 import { planImport } from './planImport.js';
@@ -17,7 +17,7 @@ const ALWAYS_EXPORTED_FIELDS: readonly ExportedField[] = ['name', 'address', 'ty
 function createCsvRow(cells: TagCells, fields: readonly ExportedField[]): CsvRow {
   return fields.map((field) => {
     const cell = cells[field];
-    return typeof cell === 'string' ? protectApostrophe(cell) : cell;
+    return typeof cell === 'string' ? escapeLeadingApostrophe(cell) : cell;
   });
 }
 

@@ -4,7 +4,7 @@ import { getEncapsulationFrameLength } from '../../../src/drivers/ethernetIp/Eth
 import { writeTag } from '../../support/deviceActions.js';
 import { SETPOINT, startDeviceWithTags, SWITCH } from '../../support/startDeviceWithTags.js';
 import { startFrameServer } from '../../support/startFrameServer.js';
-import { answerLogixFrame, getEmbeddedRequest } from './answerLogixFrame.js';
+import { respondToLogixFrame, getEmbeddedRequest } from './respondToLogixFrame.js';
 
 const SEND_RR_DATA = 0x6f;
 const WRITE_SERVICES = [0x4d, 0x4e];
@@ -13,11 +13,11 @@ async function startController(tagSeed: Omit<TagSeed, 'name'>) {
   const controller = { writesHex: [] as string[], onRequest: () => {} };
   const address = await startFrameServer({
     getFrameLength: getEncapsulationFrameLength,
-    answerFrame(frame) {
+    respondToFrame(frame) {
       controller.onRequest();
       const request = frame[0] === SEND_RR_DATA ? getEmbeddedRequest(frame) : undefined;
       if (request && WRITE_SERVICES.includes(request[0])) controller.writesHex.push(request.toString('hex'));
-      return answerLogixFrame(frame, 0);
+      return respondToLogixFrame(frame, 0);
     },
   });
   const options = { driver: 'ethernetIp', pollIntervalMs: 3_600_000 } as const;

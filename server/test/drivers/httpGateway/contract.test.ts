@@ -42,7 +42,7 @@ describeDriverContract('HTTP gateway', async (server) => {
     getValue: (name) => values[name] as TagValue,
     freeze: () => proxy.stallLink(),
     unfreeze: () => proxy.restoreLink(),
-    stop: async () => proxy.cutLink(),
+    stop: async () => proxy.disconnectLink(),
     restart: async () => proxy.restoreLink(),
   };
 });

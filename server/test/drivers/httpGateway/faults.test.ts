@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { flushAlarms, HIGH_THRESHOLD } from '../../support/alarmFixtures.js';
 import { editTag } from '../../support/deviceActions.js';
-import { loseNextCommitAnswer } from '../../support/loseNextCommitAnswer.js';
+import { dropNextCommitResponse } from '../../support/dropNextCommitResponse.js';
 import type { TestServer } from '../../support/TestServer.js';
 import { startGatewayPlant } from './startGatewayPlant.js';
 
@@ -26,7 +26,7 @@ async function runWhileStoring(server: TestServer, sendBatch: () => Promise<unkn
 
 test('raises the alarm of a batch whose commit’s response was lost', async () => {
   const { server, gateway, site } = await startGatewayPlant({ thresholds: [HIGH_THRESHOLD] });
-  loseNextCommitAnswer(server.services.database);
+  dropNextCommitResponse(server.services.database);
   await expect(gateway.sendReadings([HIGH_PRESSURE], 'batch-1')).rejects.toThrow('503');
 
   await gateway.sendReadings([HIGH_PRESSURE], 'batch-1');
@@ -37,7 +37,7 @@ test('raises the alarm of a batch whose commit’s response was lost', async () 
 
 test('keeps values live while the database is unreachable', async () => {
   const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
-  server.databaseProxy.cutLink();
+  server.databaseProxy.disconnectLink();
 
   await expect(gateway.sendReadings([HIGH_PRESSURE])).rejects.toThrow('503');
 
@@ -46,7 +46,7 @@ test('keeps values live while the database is unreachable', async () => {
 
 test('does not let a batch that is resent after an outage replace a newer live value', async () => {
   const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
-  server.databaseProxy.cutLink();
+  server.databaseProxy.disconnectLink();
   await expect(gateway.sendReadings([HIGH_PRESSURE], 'batch-1')).rejects.toThrow('503');
   server.databaseProxy.restoreLink();
   await gateway.sendReadings([{ address: 'pressure', value: 5 }], 'batch-2');

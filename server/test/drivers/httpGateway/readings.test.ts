@@ -89,7 +89,7 @@ test('refuses 10,001 readings and stores none', async () => {
 
 test('answers 503 while the database is unreachable, and stores the batch when it is resent', async () => {
   const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
-  server.databaseProxy.cutLink();
+  server.databaseProxy.disconnectLink();
   await expect(gateway.sendReadings([PRESSURE], 'batch-1')).rejects.toThrow('503');
 
   server.databaseProxy.restoreLink();

@@ -49,7 +49,7 @@ export async function createMqttPeer(
     freeze: () => proxy.stallLink(),
     unfreeze: () => proxy.restoreLink(),
     async stop() {
-      proxy.cutLink();
+      proxy.disconnectLink();
       await device.endAsync(true);
       await broker.stop();
     },

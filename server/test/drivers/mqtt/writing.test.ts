@@ -66,7 +66,7 @@ test('reports an unknown outcome if the link is cut after the command has left',
     {},
     {
       authorizePublish(_client, _packet, done) {
-        plant.proxy.cutLink();
+        plant.proxy.disconnectLink();
         done();
       },
     },
@@ -115,7 +115,7 @@ test('does not let a retained message confirm a command', async () => {
   await waitForState(command, 'acknowledged');
 
   // The broker resends the retained message when the server reconnects.
-  proxy.cutLink();
+  proxy.disconnectLink();
   await waitForDeviceState(server, device, 'offline');
   proxy.restoreLink();
   await waitForDeviceState(server, device, 'online');

@@ -15,7 +15,7 @@ async function connectLink() {
     maxUnansweredCount: 3,
     logger: createLogger('silent'),
   });
-  const releaseLink = link.acquire((cause) => lossCauses.push(cause));
+  const releaseLink = link.acquireLink((cause) => lossCauses.push(cause));
   await link.connect();
 
   const getSessionNumber = () => link.runRequest('poll', async ({ sessionNumber }) => sessionNumber);
@@ -63,7 +63,7 @@ test('fails the request in flight as unanswered, and the queued one as undeliver
 
 test('stays open until its last user releases it', async () => {
   const { link, sessions, releaseLink } = await connectLink();
-  const releaseSecondUse = link.acquire(() => {});
+  const releaseSecondUse = link.acquireLink(() => {});
 
   releaseLink();
   expect(sessions[0].signal.aborted).toBe(false);
@@ -75,7 +75,7 @@ test('stays open until its last user releases it', async () => {
 test('answers a device’s consecutive polls after one timeout, while four silent devices retry', async () => {
   const { link, getSessionNumber } = await connectLink();
   for (let index = 0; index < 4; index++) {
-    link.acquire(() => {});
+    link.acquireLink(() => {});
     link.runRetry(() => new Promise(() => {})).catch(() => {});
   }
   await vi.advanceTimersByTimeAsync(0);

@@ -9,8 +9,8 @@ import { startFrameServer } from '../../support/startFrameServer.js';
 import { startModbusPlant } from '../../support/startModbusPlant.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import { waitForValue } from '../../support/waitForDevice.js';
-import { answerLogixFrame } from '../ethernetIp/answerLogixFrame.js';
-import { answerS7Frame } from '../s7/answerS7Frame.js';
+import { respondToLogixFrame } from '../ethernetIp/respondToLogixFrame.js';
+import { respondToS7Frame } from '../s7/respondToS7Frame.js';
 
 const CASE_COUNT = 50;
 const VALUE_BEFORE = 1;
@@ -22,7 +22,7 @@ interface ProtocolCase {
   addresses: string[];
   getFrameLength: FrameLengthReader;
   /** Answers as a device whose tags all hold `value`. */
-  answerFrame(frame: Buffer, value: number): Buffer;
+  respondToFrame(frame: Buffer, value: number): Buffer;
 }
 
 const PROTOCOLS: ProtocolCase[] = [
@@ -31,7 +31,7 @@ const PROTOCOLS: ProtocolCase[] = [
     device: { protocol: 'modbus' },
     addresses: ['40001', '40002'],
     getFrameLength,
-    answerFrame: (frame, value) =>
+    respondToFrame: (frame, value) =>
       createReadResponse(frame, 'holding', Array(parseRequest(frame).count).fill(value)),
   },
   {
@@ -39,14 +39,14 @@ const PROTOCOLS: ProtocolCase[] = [
     device: { protocol: 'proprietary', options: { driver: 's7' } },
     addresses: ['DB1.DBB0', 'DB1.DBB1'],
     getFrameLength: getS7FrameLength,
-    answerFrame: (frame, byteValue) => answerS7Frame(frame, { byteValue }),
+    respondToFrame: (frame, byteValue) => respondToS7Frame(frame, { byteValue }),
   },
   {
     name: 'EtherNet/IP',
     device: { protocol: 'proprietary', options: { driver: 'ethernetIp' } },
     addresses: ['First', 'Second'],
     getFrameLength: getEncapsulationFrameLength,
-    answerFrame: answerLogixFrame,
+    respondToFrame: respondToLogixFrame,
   },
 ];
 
@@ -79,9 +79,9 @@ test.each(PROTOCOLS)(
       let nextFrameIndex = 0;
       const address = await startFrameServer({
         getFrameLength: protocol.getFrameLength,
-        answerFrame(request) {
+        respondToFrame(request) {
           const frameIndex = nextFrameIndex++;
-          const response = protocol.answerFrame(
+          const response = protocol.respondToFrame(
             request,
             frameIndex > corruptIndex ? VALUE_AFTER : VALUE_BEFORE,
           );

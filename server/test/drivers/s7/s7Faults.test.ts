@@ -4,12 +4,12 @@ import { createUnsavedDevice, writeTag } from '../../support/deviceActions.js';
 import { SETPOINT, startDeviceWithTags } from '../../support/startDeviceWithTags.js';
 import { startFrameServer } from '../../support/startFrameServer.js';
 import { startTestServer } from '../../support/startTestServer.js';
-import { answerS7Frame } from './answerS7Frame.js';
+import { respondToS7Frame } from './respondToS7Frame.js';
 
 const WRITE_FUNCTION = 0x05;
 
-function startPlc(answerFrame: (frame: Buffer) => Buffer) {
-  return startFrameServer({ getFrameLength: getS7FrameLength, answerFrame });
+function startPlc(respondToFrame: (frame: Buffer) => Buffer) {
+  return startFrameServer({ getFrameLength: getS7FrameLength, respondToFrame });
 }
 
 async function testConnection(address: string, options = {}) {
@@ -18,7 +18,7 @@ async function testConnection(address: string, options = {}) {
 }
 
 test('suggests checking PUT/GET and optimised block access on error 0x8104', async () => {
-  const address = await startPlc((frame) => answerS7Frame(frame, { errorCode: 0x8104 }));
+  const address = await startPlc((frame) => respondToS7Frame(frame, { errorCode: 0x8104 }));
 
   const result = await testConnection(address);
 
@@ -30,7 +30,7 @@ test('suggests checking PUT/GET and optimised block access on error 0x8104', asy
 
 test('reports a write that gets error 0x8104 as refused, not unknown', async () => {
   const address = await startPlc((frame) =>
-    answerS7Frame(frame, { errorCode: frame[17] === WRITE_FUNCTION ? 0x8104 : 0 }),
+    respondToS7Frame(frame, { errorCode: frame[17] === WRITE_FUNCTION ? 0x8104 : 0 }),
   );
   const device = { protocol: 'proprietary', address, options: { driver: 's7' } } as const;
   const { server, tags } = await startDeviceWithTags(device, [{ ...SETPOINT, address: '%MW0' }]);
@@ -54,7 +54,7 @@ test('addresses the CPU in the configured rack and slot', async () => {
   const frames: Buffer[] = [];
   const address = await startPlc((frame) => {
     frames.push(frame);
-    return answerS7Frame(frame, {});
+    return respondToS7Frame(frame, {});
   });
 
   await testConnection(address, { rack: 1, slot: 3 });

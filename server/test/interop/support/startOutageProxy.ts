@@ -10,7 +10,7 @@ export async function startOutageProxy(port: number) {
     outages: {
       freeze: () => proxy.stallLink(),
       unfreeze: () => proxy.restoreLink(),
-      stop: async () => proxy.cutLink(),
+      stop: async () => proxy.disconnectLink(),
       restart: async () => proxy.restoreLink(),
     },
   };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { openApiDocument } from './operations.js';
 
-const AWKWARD_TEXTS = [
+const EDGE_CASE_TEXTS = [
   '',
   ' ',
   '\u0000',
@@ -26,7 +26,7 @@ const AWKWARD_TIMES = [
 
 /** Values of any type, among them those that PostgreSQL or a date library rejects. */
 export const malformedValueArbitrary = fc.oneof(
-  fc.constantFrom(...AWKWARD_TEXTS, ...AWKWARD_NUMBERS, ...AWKWARD_TIMES),
+  fc.constantFrom(...EDGE_CASE_TEXTS, ...AWKWARD_NUMBERS, ...AWKWARD_TIMES),
   fc.jsonValue({ maxDepth: 1 }),
 );
 

@@ -32,13 +32,13 @@ function InvitationSteps({ link, isSignedIn }: InvitationStepsProps): ReactEleme
   });
   if (invitation) return <JoinStep invitation={invitation} />;
 
-  const submit = (): void => form.submit(setInvitation);
+  const submitCode = (): void => form.submit(setInvitation);
   return (
     <>
       <AppText color="secondary">Enter the code from your invitation email.</AppText>
       {!isSignedIn && <ServerAddressField control={form.control} name="serverAddress" />}
-      <CodeField control={form.control} name="code" label="Invitation code" onSubmitEditing={submit} />
-      <SubmitButton label="Continue" state={form} onPress={submit} />
+      <CodeField control={form.control} name="code" label="Invitation code" onSubmitEditing={submitCode} />
+      <SubmitButton label="Continue" state={form} onPress={submitCode} />
     </>
   );
 }

@@ -22,7 +22,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
     sendValues: (body) => changePassword({ client: apiClient, body }),
   });
   const { discardSheet, allowRemoval } = useDiscardGuard(form.isDirty);
-  const submit = (): void =>
+  const submitPassword = (): void =>
     form.submit(() => {
       showToast('Password changed');
       allowRemoval();
@@ -46,8 +46,8 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
           kind="password"
           autoComplete="current-password"
         />
-        <NewPasswordField control={form.control} name="password" onSubmitEditing={submit} />
-        <SubmitButton label="Change password" state={form} onPress={submit} />
+        <NewPasswordField control={form.control} name="password" onSubmitEditing={submitPassword} />
+        <SubmitButton label="Change password" state={form} onPress={submitPassword} />
       </Fieldset>
       {discardSheet}
     </PageFrame>

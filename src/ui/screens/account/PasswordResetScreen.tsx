@@ -27,7 +27,7 @@ function RequestStep({ onSent }: { readonly onSent: () => void }): ReactElement 
     defaultValues: { serverAddress: formatServerAddress(serverAddress ?? ''), email: '' },
     sendValues: (values) => sendResetCode(services, values),
   });
-  const submit = (): void => form.submit(onSent);
+  const submitEmail = (): void => form.submit(onSent);
   return (
     <>
       <AppText color="secondary">We’ll email you a code to choose a new password.</AppText>
@@ -37,9 +37,9 @@ function RequestStep({ onSent }: { readonly onSent: () => void }): ReactElement 
         name="email"
         label="Work email"
         kind="email"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitEmail}
       />
-      <SubmitButton label="Send code" state={form} onPress={submit} />
+      <SubmitButton label="Send code" state={form} onPress={submitEmail} />
     </>
   );
 }

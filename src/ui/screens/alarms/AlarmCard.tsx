@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { isDemandingAttention } from '../../../app/alarms/alarmLabels';
+import { isAlarmUrgent } from '../../../app/alarms/alarmLabels';
 import type { Alarm } from '../../../protocol/generated';
 import { AppText, Icon, IconButton, SeverityIcon } from '../../components';
 import { colors, iconSizes, metrics, severityColors, spacing } from '../../theme';
@@ -29,7 +29,7 @@ export function AlarmCard({
   onShowDetails,
   onAcknowledge,
 }: AlarmCardProps): ReactElement {
-  const isUrgent = isDemandingAttention(alarm);
+  const isUrgent = isAlarmUrgent(alarm);
   const color = isUrgent ? severityColors[alarm.severity].text : 'secondary';
   return (
     <View style={styles.edge}>

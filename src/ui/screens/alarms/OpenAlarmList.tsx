@@ -93,7 +93,7 @@ export function OpenAlarmList({
   const canAcknowledge = (alarm: Alarm): boolean =>
     alarm.ackAt === null && alarm.shelvedUntil === null && canOperate(alarm);
 
-  const acknowledge = (alarm: Alarm): Promise<void> =>
+  const acknowledgeOneAlarm = (alarm: Alarm): Promise<void> =>
     acknowledging.mutateAsync(alarm).then(
       () => showToast('Alarm acknowledged'),
       (error: unknown) => showToast(getErrorMessage(error), 'error'),
@@ -122,7 +122,7 @@ export function OpenAlarmList({
     return (
       <View style={styles.card}>
         {isOnline && canAcknowledge(alarm) ? (
-          <SwipeableAlarmCard key={alarm.id} {...cardProps} onAcknowledge={acknowledge} />
+          <SwipeableAlarmCard key={alarm.id} {...cardProps} onAcknowledge={acknowledgeOneAlarm} />
         ) : (
           <AlarmCard {...cardProps} />
         )}

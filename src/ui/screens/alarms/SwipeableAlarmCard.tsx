@@ -35,7 +35,8 @@ export function SwipeableAlarmCard({
   const swipeable = useRef<SwipeableMethods>(null);
   // A swipe with a mouse ends in a press, which must not count as a tap.
   const isSwiping = useRef(false);
-  const acknowledge = (): void => void onAcknowledge(cardProps.alarm).then(() => swipeable.current?.close());
+  const acknowledgeAndClose = (): void =>
+    void onAcknowledge(cardProps.alarm).then(() => swipeable.current?.close());
 
   return (
     <ReanimatedSwipeable
@@ -44,14 +45,14 @@ export function SwipeableAlarmCard({
       overshootRight={false}
       renderRightActions={renderAction}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableWillOpen={acknowledge}
+      onSwipeableWillOpen={acknowledgeAndClose}
       onSwipeableClose={() => (isSwiping.current = false)}
     >
       <AlarmCard
         {...cardProps}
         onPress={(alarm) => !isSwiping.current && onPress(alarm)}
         onShowDetails={(alarm) => !isSwiping.current && onShowDetails(alarm)}
-        onAcknowledge={acknowledge}
+        onAcknowledge={acknowledgeAndClose}
       />
     </ReanimatedSwipeable>
   );

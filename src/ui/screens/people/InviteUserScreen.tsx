@@ -39,7 +39,7 @@ export function InviteUserScreen({ navigation }: RootScreenProps<'InviteUser'>):
       ),
   });
   const { discardSheet, allowRemoval } = useDiscardGuard(form.isDirty);
-  const submit = (): void =>
+  const submitInvitation = (): void =>
     form.submit((_response, { email }) => {
       showToast(`Invitation sent to ${email}`);
       allowRemoval();
@@ -54,7 +54,7 @@ export function InviteUserScreen({ navigation }: RootScreenProps<'InviteUser'>):
         label="Send invitation"
         isBusy={form.isSubmitting}
         isDisabled={!isOnline}
-        onPress={submit}
+        onPress={submitInvitation}
       />
     </>
   );

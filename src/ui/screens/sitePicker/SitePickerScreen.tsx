@@ -21,7 +21,7 @@ export function SitePickerScreen({ navigation }: RootScreenProps<'SitePicker'>):
   const { siteList, isOutdated, error, refetch } = useSiteList(useIsFocused() && !isOffline);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refresh = (): void => {
+  const refreshSites = (): void => {
     setIsRefreshing(true);
     connection.reconnectIfOffline();
     void refetch().finally(() => setIsRefreshing(false));
@@ -35,7 +35,7 @@ export function SitePickerScreen({ navigation }: RootScreenProps<'SitePicker'>):
       }
       banner={<OfflineBanner updatedAtMs={siteList?.updatedAtMs ?? null} />}
       refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.label} />
+        <RefreshControl refreshing={isRefreshing} onRefresh={refreshSites} tintColor={colors.label} />
       }
       footer={
         canCreateSite && (
@@ -48,12 +48,12 @@ export function SitePickerScreen({ navigation }: RootScreenProps<'SitePicker'>):
         )
       }
     >
-      {!siteList && <LoadingState error={error} onRetry={refresh} count={3} height={100} />}
+      {!siteList && <LoadingState error={error} onRetry={refreshSites} count={3} height={100} />}
       {siteList && error !== null && !isOffline && (
         <Banner
           tone="neutral"
           message={getErrorMessage(error)}
-          action={{ label: 'Retry', onPress: refresh }}
+          action={{ label: 'Retry', onPress: refreshSites }}
         />
       )}
       {siteList?.sites.length === 0 && (

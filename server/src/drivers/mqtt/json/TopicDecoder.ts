@@ -16,7 +16,7 @@ function createBadReadings(decoders: readonly FieldDecoder[], cause: string): Dr
 }
 
 /** Undefined if `text` is not JSON. */
-export function parseJson(text: string): unknown {
+export function tryParseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
@@ -59,7 +59,7 @@ export class TopicDecoder {
     const readings = this.plainDecoders.map((decoder) => decoder.decodeField(text));
     if (this.jsonDecoders.length === 0) return readings;
 
-    const document = parseJson(text);
+    const document = tryParseJson(text);
     if (document === undefined) {
       return readings.concat(createBadReadings(this.jsonDecoders, 'The message isn’t JSON.'));
     }

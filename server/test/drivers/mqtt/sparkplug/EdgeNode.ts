@@ -28,7 +28,7 @@ export class EdgeNode {
   readonly commands: { topic: string; metrics: TahuMetric[] }[] = [];
   onCommand: (metric: TahuMetric) => void = () => undefined;
   rebirthRequestCount = 0;
-  isAnswering = true;
+  isResponding = true;
   sequence = 0;
   sessionNumber = 7;
 
@@ -78,7 +78,7 @@ export class EdgeNode {
       metrics[0].booleanValue
     ) {
       this.rebirthRequestCount++;
-      if (this.isAnswering) void this.publishBirths();
+      if (this.isResponding) void this.publishBirths();
     } else {
       this.commands.push({ topic, metrics });
       metrics.forEach(this.onCommand);

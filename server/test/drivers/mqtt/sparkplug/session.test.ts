@@ -68,7 +68,7 @@ test.each([
 
 test('ignores the death of an earlier session, and of another device', async () => {
   const { server, edgeNode, levelTag } = await startSparkplugPlant();
-  edgeNode.isAnswering = false;
+  edgeNode.isResponding = false;
 
   await edgeNode.publishNodeDeath(edgeNode.sessionNumber - 1);
   await edgeNode.publishMetrics('DDEATH/Edge/Valve', []);
@@ -79,7 +79,7 @@ test('ignores the death of an earlier session, and of another device', async () 
 
 test('follows the sequence from 255 to 0 without a rebirth request', async () => {
   const { server, edgeNode, levelTag } = await startSparkplugPlant();
-  edgeNode.isAnswering = false;
+  edgeNode.isResponding = false;
 
   for (let value = 100; value <= 400; value++) await edgeNode.publishData({ alias: 2, intValue: value });
 
@@ -103,7 +103,7 @@ test('trusts no alias after a gap in the sequence, until the rebirth that it req
 
 test('goes offline when a rebirth request is not answered', async () => {
   const { server, broker, edgeNode, device } = await startSparkplugPlant();
-  edgeNode.isAnswering = false;
+  edgeNode.isResponding = false;
 
   await broker.publishMessage('spBv1.0/Plant/DDATA/Edge/Pump', '{"not":"protobuf"}');
 
@@ -176,7 +176,7 @@ test('lists the device’s metrics in a test read', async () => {
 test('stays online when the rebirth request for a new tag is not answered', async () => {
   const { server, edgeNode, device } = await startSparkplugPlant();
   const { rebirthRequestCount } = edgeNode;
-  edgeNode.isAnswering = false;
+  edgeNode.isResponding = false;
   await server.createTag(device, { name: 'Second level', address: 'Level' });
   await expect.poll(() => edgeNode.rebirthRequestCount).toBeGreaterThan(rebirthRequestCount);
 

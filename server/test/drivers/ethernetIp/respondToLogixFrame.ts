@@ -13,7 +13,7 @@ export function getEmbeddedRequest(frame: Buffer) {
   return frame.subarray(startOffset, startOffset + frame.readUInt16LE(EMBEDDED_LENGTH_OFFSET));
 }
 
-function answerRequest(request: Buffer, value: number): Buffer {
+function respondToRequest(request: Buffer, value: number): Buffer {
   const service = request.readUInt8(0);
   const pathWordCount = request.readUInt8(1);
   const header = Buffer.of(service | 0x80, 0, 0, 0);
@@ -22,7 +22,7 @@ function answerRequest(request: Buffer, value: number): Buffer {
 
   // A batch has the same layout in both directions.
   const responses = splitBatchResponse(request.subarray(2 + 2 * pathWordCount)).map((part) =>
-    answerRequest(part, value),
+    respondToRequest(part, value),
   );
   const offsets = responses.map((response, index) => 2 + 2 * responses.length + index * response.length);
   return Buffer.concat([
@@ -33,7 +33,7 @@ function answerRequest(request: Buffer, value: number): Buffer {
 }
 
 /** A minimal stand-in for a controller, for what cpppo lacks. Every tag is a DINT holding `value`, up to 255. */
-export function answerLogixFrame(frame: Buffer, value: number) {
+export function respondToLogixFrame(frame: Buffer, value: number) {
   if (frame.readUInt16LE() === REGISTER_SESSION) return Buffer.from(frame).fill(1, 4, 5);
-  return EthernetIP.encapsulation.sendRRData(1, answerRequest(getEmbeddedRequest(frame), value));
+  return EthernetIP.encapsulation.sendRRData(1, respondToRequest(getEmbeddedRequest(frame), value));
 }

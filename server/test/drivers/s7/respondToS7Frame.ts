@@ -22,7 +22,7 @@ function createResponse(request: Buffer, body: { parameters: Buffer; data?: Buff
  * A minimal stand-in for a PLC, for the faults that snap7's server cannot produce. Every byte reads as
  * `byteValue`, and a write is acknowledged. With `errorCode`, reads and writes fail with it.
  */
-export function answerS7Frame(request: Buffer, { byteValue = 0, errorCode = 0 }) {
+export function respondToS7Frame(request: Buffer, { byteValue = 0, errorCode = 0 }) {
   if (request[5] === CONNECTION_REQUEST) return Buffer.from(request).fill(0xd0, 5, 6);
   const functionCode = request.readUInt8(17);
   if (functionCode === SETUP_FUNCTION)

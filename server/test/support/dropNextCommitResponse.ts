@@ -2,7 +2,7 @@ import { onTestFinished, vi } from 'vitest';
 import type { Database } from '../../src/database/database.js';
 
 /** The next transaction commits, and then rejects as if the connection had dropped before the answer. */
-export function loseNextCommitAnswer(database: Database) {
+export function dropNextCommitResponse(database: Database) {
   const builder = database.transaction();
   const executeTransaction = builder.execute.bind(builder);
   vi.spyOn(builder, 'execute').mockImplementation(async (callback) => {
