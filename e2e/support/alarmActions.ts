@@ -21,7 +21,7 @@ export async function swipeLeft(page: Page, card: Locator) {
   await page.mouse.up();
 }
 
-export async function openTagDetail(page: Page, tagName: string) {
+async function openTagDetail(page: Page, tagName: string) {
   await openTab(page, 'Plant');
   await page.getByRole('searchbox').fill(tagName);
   await page.getByRole('button', { name: new RegExp(`^${tagName}`) }).click();

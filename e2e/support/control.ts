@@ -4,7 +4,7 @@ import type { TestUser } from '../../server/test/support/TestServer.js';
 import { test as base, expect } from './fixtures.js';
 import { openSite, openTab } from './navigation.js';
 
-export const TEST_PIN = '402817';
+const TEST_PIN = '402817';
 
 /** Adds the `plant` fixture: a site with one simulated Modbus device. */
 export const test = base.extend<{ plant: Awaited<ReturnType<typeof createModbusPlant>> }>({

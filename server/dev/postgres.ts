@@ -16,7 +16,7 @@ export function getDevelopmentDatabaseUrl(): string {
 }
 
 /** The URL of another database on the same server. */
-export function getSiblingDatabaseUrl(databaseName: string): string {
+function getSiblingDatabaseUrl(databaseName: string): string {
   const url = new URL(getDevelopmentDatabaseUrl());
   url.pathname = databaseName;
   return url.href;

@@ -7,7 +7,7 @@ import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demoAccounts.js';
 import { insertDemoHistory } from './insertDemoHistory.js';
 import { insertDemoWidgets } from './insertDemoWidgets.js';
 
-export const DEMO_SITE_NAME = 'North Pump House';
+const DEMO_SITE_NAME = 'North Pump House';
 
 async function insertDemoAccounts(
   database: Database,

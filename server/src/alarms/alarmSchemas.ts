@@ -6,7 +6,7 @@ import { levelSchema, severitySchema } from './thresholdSchemas.js';
 export const alarmStateSchema = z.enum(['active', 'acknowledged', 'cleared']).meta({ id: 'AlarmState' });
 export type AlarmState = z.infer<typeof alarmStateSchema>;
 
-export const alarmKindSchema = z
+const alarmKindSchema = z
   .enum(['limit', 'state', 'deviation', 'communication', 'pulseReset'])
   .meta({ id: 'AlarmKind' });
 

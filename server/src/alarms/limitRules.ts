@@ -8,7 +8,7 @@ export interface CompiledLimit {
   readonly clearLimit: number;
 }
 
-export function isUpperLevel(level: Level): boolean {
+function isUpperLevel(level: Level): boolean {
   return level === 'H' || level === 'HH';
 }
 

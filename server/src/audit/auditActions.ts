@@ -23,7 +23,6 @@ export const auditActionSchema = z
     'widget.created',
     'widget.updated',
     'widget.deleted',
-    'widgets.reordered',
     'thresholds.updated',
     'communicationRule.updated',
     'alarmSettings.updated',

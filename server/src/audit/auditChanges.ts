@@ -1,3 +1,4 @@
+import { isJsonObject } from '../runtime/collections.js';
 import type { AuditChange, AuditValues } from './auditSchemas.js';
 
 export interface ValueContext {
@@ -81,10 +82,6 @@ function getFieldLabel(field: string): string {
   return FIELD_LABELS.get(field) ?? convertToWords(field);
 }
 
-function isRecord(value: unknown): value is AuditValues {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
 function formatText(field: string, text: string, context: ValueContext): string {
   if (ENUM_FIELDS.has(field)) return ENUM_LABELS.get(text) ?? convertToWords(text);
   if (field.endsWith('TagId')) return context.getTagName(text) ?? 'Another tag';
@@ -122,8 +119,8 @@ function flattenValues(values: AuditValues, parentLabel?: string): [string, Labe
     if (OMITTED_FIELDS.has(field)) return [];
     const label = parentLabel ? `${parentLabel} ${getFieldLabel(field).toLowerCase()}` : getFieldLabel(field);
     if (field === 'thresholds' && Array.isArray(value))
-      return value.filter(isRecord).flatMap(flattenThreshold);
-    return isRecord(value) ? flattenValues(value, label) : [[label, { field, value }]];
+      return value.filter(isJsonObject).flatMap(flattenThreshold);
+    return isJsonObject(value) ? flattenValues(value, label) : [[label, { field, value }]];
   });
 }
 

@@ -36,7 +36,6 @@ const SENTENCES: Record<AuditAction, (parts: SentenceParts) => string> = {
   'widget.created': ({ who, what }) => `${who} added the widget ${what}`,
   'widget.updated': ({ who, what }) => `${who} changed the widget ${what}`,
   'widget.deleted': ({ who, what }) => `${who} deleted the widget ${what}`,
-  'widgets.reordered': ({ who, what }) => `${who} moved the widget ${what}`,
   'thresholds.updated': ({ who, what }) => `${who} changed the thresholds of ${what}`,
   'communicationRule.updated': ({ who, what }) => `${who} changed the offline alarm of ${what}`,
   'alarmSettings.updated': ({ who, what }) => `${who} changed the alarm escalation of ${what}`,

@@ -14,9 +14,9 @@ const MAX_STAGE_COUNT = 20;
 
 export const widgetParamsSchema = z.object({ widgetId: idSchema });
 
-export const widgetTypeSchema = z.enum(['kpi', 'lamp', 'sparkline', 'flow']).meta({ id: 'WidgetType' });
+const widgetTypeSchema = z.enum(['kpi', 'lamp', 'sparkline', 'flow']).meta({ id: 'WidgetType' });
 
-export const flowSymbolSchema = z
+const flowSymbolSchema = z
   .object({
     shape: z.enum(['tank', 'pump', 'valve', 'gauge', 'motor', 'filter']),
     tagId: idSchema,

@@ -5,7 +5,7 @@ import { idSchema, refusalSchema, timeSchema } from '../http/commonSchemas.js';
 import { notificationSchema } from '../notifications/notificationSchemas.js';
 import { deviceStatusSchema, liveReadingSchema } from '../telemetry/readingSchemas.js';
 
-export const MAX_SUBSCRIBED_TAG_COUNT = 20_000;
+const MAX_SUBSCRIBED_TAG_COUNT = 20_000;
 
 export const clientMessageSchema = z
   .discriminatedUnion('type', [

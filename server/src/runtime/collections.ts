@@ -21,3 +21,7 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+export function isJsonObject(value: unknown): value is Readonly<Record<string, unknown>> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}

@@ -25,7 +25,7 @@ import { createTestEnvironment } from './createTestEnvironment.js';
 import { startDatabaseProxy, type TcpProxy } from './TcpProxy.js';
 import { TestSocket } from './TestSocket.js';
 
-export const TEST_PASSWORD = 'correct horse battery';
+const TEST_PASSWORD = 'correct horse battery';
 const passwordHash = await hashPassword(TEST_PASSWORD);
 
 export interface TestServerOptions {

@@ -28,7 +28,7 @@ export async function waitForNotifications(server: TestServer) {
 }
 
 /** The test device is a gateway that never calls, so it goes offline when a test advances the clock. */
-export async function disableCommunicationAlarm(server: TestServer, device: { id: string; siteId: string }) {
+async function disableCommunicationAlarm(server: TestServer, device: { id: string; siteId: string }) {
   const communicationRule = JSON.stringify({ ...DEFAULT_COMMUNICATION_RULE, isEnabled: false });
   await server.services.database
     .updateTable('devices')

@@ -1,5 +1,5 @@
+import { isJsonObject } from '../../runtime/collections.js';
 import { convertToWord } from './json/fieldValues.js';
-import { isJsonObject } from './json/jsonPath.js';
 import { tryParseJson } from './json/TopicDecoder.js';
 
 const ONLINE_WORDS = ['online', 'connected', 'up', 'ready', 'on', 'true', '1'];

@@ -2,7 +2,7 @@ import type { StatusCode } from 'node-opcua-client';
 import { CONNECTION_CLOSED, describeSocketError, NO_ANSWER } from '../network/socketErrors.js';
 import { DeviceError } from '../driver.js';
 
-export const UNKNOWN_NODE = 'The OPC UA server has no node with this ID.';
+const UNKNOWN_NODE = 'The OPC UA server has no node with this ID.';
 export const UNKNOWN_NAMESPACE = 'The OPC UA server doesn’t have this node’s namespace.';
 export const UNSUPPORTED_TYPE = 'This node doesn’t hold a single number or on/off value.';
 

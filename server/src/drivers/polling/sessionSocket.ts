@@ -10,7 +10,7 @@ export interface SessionLifetime {
   readonly onClosed: (cause: string) => void;
 }
 
-export function bindSocket(socket: net.Socket, { signal, onClosed }: SessionLifetime): void {
+function bindSocket(socket: net.Socket, { signal, onClosed }: SessionLifetime): void {
   socket.setNoDelay();
   socket.on('error', (error) => onClosed(describeSocketError(error)));
   socket.on('close', () => onClosed(CONNECTION_CLOSED));

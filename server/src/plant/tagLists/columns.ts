@@ -21,14 +21,7 @@ export const TEXT_OPTION_FIELDS = [
 ] as const;
 
 /** Kepware's way to give a scale and an offset. Imported, never exported. */
-export const SCALING_FIELDS = [
-  'scalingMode',
-  'rawLow',
-  'rawHigh',
-  'scaledLow',
-  'scaledHigh',
-  'negate',
-] as const;
+const SCALING_FIELDS = ['scalingMode', 'rawLow', 'rawHigh', 'scaledLow', 'scaledHigh', 'negate'] as const;
 
 /** In the order of an export. Write access, feedback and pulses are deliberately not part of a tag list. */
 export const EXPORTED_FIELDS = [

@@ -2,7 +2,7 @@ import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { ApiError } from '../../http/ApiError.js';
 import { recognizeHeaders } from './columns.js';
 
-export const MAX_ROW_COUNT = 20_000;
+const MAX_ROW_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 200;
 const DELIMITERS = [',', ';', '\t'];
 /** The header is looked for in this much of the file's start. */

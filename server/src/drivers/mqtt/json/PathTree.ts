@@ -1,5 +1,5 @@
-import { getOrCreate } from '../../../runtime/collections.js';
-import { isJsonObject, type PathStep } from './jsonPath.js';
+import { getOrCreate, isJsonObject } from '../../../runtime/collections.js';
+import type { PathStep } from './jsonPath.js';
 
 /** `entry` is what the path's last key filter selected, or the document if it has none. */
 type MatchHandler<Target> = (target: Target, value: unknown, entry: unknown) => void;

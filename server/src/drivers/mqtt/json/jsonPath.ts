@@ -1,4 +1,5 @@
 import { jsonpath, JSONPathEnvironment, type JSONPathQuery, type JSONValue } from 'json-p3';
+import { isJsonObject } from '../../../runtime/collections.js';
 
 const { selectors, expressions } = jsonpath;
 
@@ -85,10 +86,6 @@ export function compilePath(path: string): CompiledPath {
 
 export function isKeyFilter(step: PathStep): step is KeyFilter {
   return typeof step === 'object';
-}
-
-export function isJsonObject(value: unknown): value is Readonly<Record<string, unknown>> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 /** Undefined if a member is missing. */

@@ -1,5 +1,5 @@
 import { MAX_TEST_READ_FIELD_COUNT } from '../limits.js';
-import { isJsonObject } from './jsonPath.js';
+import { isJsonObject } from '../../../runtime/collections.js';
 
 const MAX_PATH_LENGTH = 256;
 const MAX_FIELD_TEXT_LENGTH = 80;

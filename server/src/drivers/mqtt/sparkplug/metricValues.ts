@@ -30,7 +30,7 @@ export function isSupportedDatatype(datatype = 0): boolean {
 }
 
 /** `datatype` comes from the birth message. Undefined if the metric carries no value of that type. */
-export function getRawValue(metric: Metric, datatype = 0): TagValue | undefined {
+function getRawValue(metric: Metric, datatype = 0): TagValue | undefined {
   if (metric.isNull) return undefined;
   if (datatype === BOOLEAN_DATATYPE) return metric.booleanValue;
   const numericType = NUMERIC_TYPES_BY_DATATYPE[datatype];
