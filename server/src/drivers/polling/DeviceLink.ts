@@ -9,8 +9,6 @@ import type { SessionLifetime } from './sessionSocket.js';
 
 const CONNECT_TIMEOUT_MS = 4000;
 const RESPONSE_TIMEOUT_MS = 2000;
-/** After an unanswered retry, the other devices have the connection for as long as the retry held it. */
-const RETRY_GAP_MS = RESPONSE_TIMEOUT_MS;
 /** Many devices close a connection that has been idle. That is no outage. */
 const MIN_IDLE_CLOSE_MS = 5000;
 
@@ -69,17 +67,26 @@ export class DeviceLink<Session> {
     });
   }
 
-  /** A poll of a device whose last poll failed. These run one at a time, so that silent devices cannot fill the link. */
+  /**
+   * A poll of a device whose last poll failed. These run one at a time, and after a failure the other devices
+   * have the link for as long as the retry held it, so that silent devices take at most half of its time.
+   */
   runRetry<Result>(sendRequest: (session: Session) => Promise<Result>): Promise<Result> {
-    const result = this.retryQueue.runTask(() => this.runRequest('poll', sendRequest));
-    void this.retryQueue.runTask(() => result.catch((error: unknown) => this.waitAfterRetry(error)));
+    let sendTimeMs: number | undefined;
+    const result = this.retryQueue.runTask(() =>
+      this.runRequest('poll', (session) => {
+        sendTimeMs = performance.now();
+        return sendRequest(session);
+      }),
+    );
+    void this.retryQueue.runTask(() => result.catch(() => this.waitAfterRetry(sendTimeMs)));
     return result;
   }
 
-  private async waitAfterRetry(error: unknown): Promise<void> {
-    const isUnanswered = error instanceof RequestError && error.failure === 'unanswered';
+  private async waitAfterRetry(sendTimeMs: number | undefined): Promise<void> {
     const isShared = this.lossListeners.size > 1;
-    if (isUnanswered && isShared) await new Promise((resolve) => setTimeout(resolve, RETRY_GAP_MS).unref());
+    if (!isShared || sendTimeMs === undefined) return;
+    await new Promise((resolve) => setTimeout(resolve, performance.now() - sendTimeMs).unref());
   }
 
   private handleFailure(error: unknown, priority: RequestPriority): RequestError {

@@ -89,3 +89,15 @@ test('answers a device’s consecutive polls after one timeout, while four silen
 
   expect(answeredCount).toBe(10);
 });
+
+test('does not hold up the next retry after one that failed at once', async () => {
+  const { link } = await connectLink();
+  link.acquireLink(() => {});
+  const sendNextRetry = vi.fn(async () => {});
+  link.runRetry(() => Promise.reject(new Error('Invalid response'))).catch(() => {});
+
+  void link.runRetry(sendNextRetry);
+  await vi.advanceTimersByTimeAsync(10);
+
+  expect(sendNextRetry).toHaveBeenCalledOnce();
+});
