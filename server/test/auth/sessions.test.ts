@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { ACCESS_TOKEN_LIFETIME_MS, SESSION_LIFETIME_MS } from '../../src/auth/SessionService.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -15,7 +15,7 @@ async function arrangeUser() {
 }
 
 describe('sign-in', () => {
-  it('gives a token that identifies the user', async () => {
+  test('gives a token that identifies the user', async () => {
     const { user, signIn, getCurrentUser } = await arrangeUser();
 
     const { body } = await signIn(user.email, user.password);
@@ -23,13 +23,13 @@ describe('sign-in', () => {
     expect((await getCurrentUser(body.accessToken)).body).toMatchObject({ id: user.id });
   });
 
-  it('ignores case and surrounding spaces in the email', async () => {
+  test('ignores case and surrounding spaces in the email', async () => {
     const { user, signIn } = await arrangeUser();
 
     expect((await signIn(' Operator@Example.com ', user.password)).status).toBe(200);
   });
 
-  it('refuses a wrong password and an absent account with the same response', async () => {
+  test('refuses a wrong password and an absent account with the same response', async () => {
     const { user, signIn } = await arrangeUser();
 
     const responses = [await signIn(user.email, 'wrong'), await signIn('absent@example.com', 'wrong')];
@@ -41,7 +41,7 @@ describe('sign-in', () => {
     expect(responses).toMatchObject([refusal, refusal]);
   });
 
-  it('checks only ten of many parallel guesses', async () => {
+  test('checks only ten of many parallel guesses', async () => {
     const { user, signIn } = await arrangeUser();
 
     const responses = await Promise.all(Array.from({ length: 15 }, () => signIn(user.email, 'wrong')));
@@ -52,7 +52,7 @@ describe('sign-in', () => {
     ]);
   });
 
-  it('refuses a client address after 100 wrong guesses at different accounts', async () => {
+  test('refuses a client address after 100 wrong guesses at different accounts', async () => {
     const { user, signIn } = await arrangeUser();
     for (let index = 0; index < 100; index++) await signIn(`absent${index}@example.com`, 'wrong').expect(401);
 
@@ -61,7 +61,7 @@ describe('sign-in', () => {
     expect(response.status).toBe(429);
   });
 
-  it('checks the password against an Argon2id hash', async () => {
+  test('checks the password against an Argon2id hash', async () => {
     const { server } = await arrangeUser();
 
     const users = await server.services.database.selectFrom('users').select('passwordHash').execute();
@@ -69,14 +69,14 @@ describe('sign-in', () => {
     expect(users).toEqual([{ passwordHash: expect.stringMatching(/^\$argon2id\$/) }]);
   });
 
-  it('does not count successful sign-ins towards the limit', async () => {
+  test('does not count successful sign-ins towards the limit', async () => {
     const { user, signIn } = await arrangeUser();
     for (let count = 0; count < 10; count++) await signIn(user.email, user.password);
 
     expect((await signIn(user.email, user.password)).status).toBe(200);
   });
 
-  it('stores no token in clear', async () => {
+  test('stores no token in clear', async () => {
     const { server, user } = await arrangeUser();
 
     const stored = JSON.stringify(
@@ -88,7 +88,7 @@ describe('sign-in', () => {
 });
 
 describe('refresh', () => {
-  it('is needed once the access token has expired', async () => {
+  test('is needed once the access token has expired', async () => {
     const { server, user } = await arrangeUser();
     await user.api.get('/me');
 
@@ -97,7 +97,7 @@ describe('refresh', () => {
     expect((await user.api.get('/me')).status).toBe(401);
   });
 
-  it('can be repeated if its response was lost', async () => {
+  test('can be repeated if its response was lost', async () => {
     const { user, refreshSession, getCurrentUser } = await arrangeUser();
     await refreshSession(user.refreshToken);
 
@@ -106,7 +106,7 @@ describe('refresh', () => {
     expect((await getCurrentUser(body.accessToken)).status).toBe(200);
   });
 
-  it('refuses the previous token once its successor is in use', async () => {
+  test('refuses the previous token once its successor is in use', async () => {
     const { user, refreshSession, getCurrentUser } = await arrangeUser();
     const { body } = await refreshSession(user.refreshToken);
     await getCurrentUser(body.accessToken);
@@ -114,7 +114,7 @@ describe('refresh', () => {
     expect((await refreshSession(user.refreshToken)).status).toBe(401);
   });
 
-  it('is refused after the session has expired', async () => {
+  test('is refused after the session has expired', async () => {
     const { server, user, refreshSession } = await arrangeUser();
 
     server.clock.advanceTime(SESSION_LIFETIME_MS);
@@ -124,7 +124,7 @@ describe('refresh', () => {
 });
 
 describe('sign-out', () => {
-  it('invalidates both tokens', async () => {
+  test('invalidates both tokens', async () => {
     const { user, refreshSession } = await arrangeUser();
 
     await user.api.post('/auth/sign-out');
@@ -137,7 +137,7 @@ describe('sign-out', () => {
 });
 
 describe('password verification', () => {
-  it('refuses a wrong password on its field, without ending the session', async () => {
+  test('refuses a wrong password on its field, without ending the session', async () => {
     const { user } = await arrangeUser();
 
     const response = await user.api.post('/auth/verify-password').send({ password: 'wrong' });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { ModbusSimulator } from '../../dev/plant/ModbusSimulator.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { TestSocket } from '../support/TestSocket.js';
@@ -57,7 +57,7 @@ async function arrangeGateway() {
 }
 
 describe('the plant', () => {
-  it('names its fields as the data model does', async () => {
+  test('names its fields as the data model does', async () => {
     const { site, section, device, tag } = await arrangePlant();
 
     expect({ site, section, device, tag }).toMatchObject({
@@ -68,7 +68,7 @@ describe('the plant', () => {
     });
   });
 
-  it('lists as items with a cursor', async () => {
+  test('lists as items with a cursor', async () => {
     const { getItem, site, section, device, tag } = await arrangePlant();
     const paths = ['/sites', `/sites/${site.id}/sections`, `/devices/${device.id}/tags`];
 
@@ -79,7 +79,7 @@ describe('the plant', () => {
     );
   });
 
-  it('saves a tag without an address', async () => {
+  test('saves a tag without an address', async () => {
     const { createItem, device } = await arrangePlant();
     const body = { name: 'Level', unit: 'm', dataType: 'number', kind: 'measure', writable: false };
 
@@ -88,7 +88,7 @@ describe('the plant', () => {
     expect(tag).toMatchObject({ ...body, address: null, latestReading: null });
   });
 
-  it.each(['text/csv', 'application/octet-stream', 'application/x-www-form-urlencoded'])(
+  test.each(['text/csv', 'application/octet-stream', 'application/x-www-form-urlencoded'])(
     'imports a tag list that is sent as %s',
     async (contentType) => {
       const { api, getItem, device } = await arrangePlant();
@@ -103,7 +103,7 @@ describe('the plant', () => {
     },
   );
 
-  it('stores no change whose audit entry cannot be stored', async () => {
+  test('stores no change whose audit entry cannot be stored', async () => {
     const { server, api, site } = await arrangePlant();
     const { database } = server.services;
     await sql`
@@ -118,7 +118,7 @@ describe('the plant', () => {
 });
 
 describe('a Modbus device without options', () => {
-  it('applies a command to unit 1 as uint16', async () => {
+  test('applies a command to unit 1 as uint16', async () => {
     const simulator = await new ModbusSimulator().start();
     onTestFinished(() => simulator.stop());
     simulator.getUnit(1).setNumber('40001', 30);
@@ -136,7 +136,7 @@ describe('a Modbus device without options', () => {
 });
 
 describe('a gateway', () => {
-  it('raises an alarm that can be listed, acknowledged and found in the audit log', async () => {
+  test('raises an alarm that can be listed, acknowledged and found in the audit log', async () => {
     const { api, getItem, sendValue, site, section, tag } = await arrangeGateway();
     await api.put(`/tags/${tag.id}/thresholds`).send(THRESHOLDS).expect(200);
     await sendValue(63);
@@ -162,18 +162,28 @@ describe('a gateway', () => {
     expect(newestEntry).toMatchObject({ userId: body.ackBy, action: 'alarm.acknowledged', target: alarm.id });
   });
 
-  it.each(['toLowerCase', 'toUpperCase'])('confirms a command, with its id after %s', async (methodName) => {
-    const { getItem, sendCommand, sendValue, gateway } = await arrangeGateway();
-    await sendValue(30);
-    await sendCommand(40, 30);
-    const [{ id }] = (await gateway.get('/gateway/commands').expect(200)).body.items;
+  test.each(['toLowerCase', 'toUpperCase'])(
+    'confirms a command, with its id after %s',
+    async (methodName) => {
+      const { getItem, sendCommand, sendValue, gateway } = await arrangeGateway();
+      await sendValue(30);
+      await sendCommand(40, 30);
+      const [{ id }] = (await gateway.get('/gateway/commands').expect(200)).body.items;
 
-    await gateway.post(`/gateway/commands/${id[methodName]()}/state`).send({ state: 'applied' }).expect(204);
+      await gateway
+        .post(`/gateway/commands/${id[methodName]()}/state`)
+        .send({ state: 'applied' })
+        .expect(204);
 
-    expect(await getItem(`/commands/${id}`)).toMatchObject({ requested: 40, previous: 30, state: 'applied' });
-  });
+      expect(await getItem(`/commands/${id}`)).toMatchObject({
+        requested: 40,
+        previous: 30,
+        state: 'applied',
+      });
+    },
+  );
 
-  it('sends its readings to a socket', async () => {
+  test('sends its readings to a socket', async () => {
     const { server, accessToken, sendValue, site, tag } = await arrangeGateway();
     const socket = await TestSocket.connect(server.url, accessToken);
     await socket.subscribeToSite(site.id);
@@ -185,7 +195,7 @@ describe('a gateway', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['raw', 1],
     ['1m', 1440],
     ['15m', 96],
@@ -200,7 +210,7 @@ describe('a gateway', () => {
     expect(items[0]).toMatchObject({ ts: '2026-03-01T00:00:00.000Z', value: 30, quality: 'good' });
   });
 
-  it('has its history exported in site time', async () => {
+  test('has its history exported in site time', async () => {
     const { api, sendValue, tag } = await arrangeGateway();
     await sendValue(30, { ts: DAY_RANGE.from });
 

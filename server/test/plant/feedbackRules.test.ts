@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { validateFeedbackTag } from '../../src/plant/feedbackRules.js';
 import { startTestServer } from '../support/startTestServer.js';
 
-it('refuses a feedback tag of another device that reads the command topic', async () => {
+test('refuses a feedback tag of another device that reads the command topic', async () => {
   const server = await startTestServer();
   const { section, tag } = await server.createPlant({ tag: { address: 'pump/set' } });
   const device = await server.createDevice(section, { name: 'Pump' });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { listStoredValues } from '../support/recordReadings.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -12,7 +12,7 @@ async function arrangeSlowTag() {
 }
 
 describe('the latest reading of a slow-reporting tag', () => {
-  it('survives a restart with its time of receipt', async () => {
+  test('survives a restart with its time of receipt', async () => {
     const { server, getLatestReading } = await arrangeSlowTag();
     const expected = await getLatestReading();
 
@@ -21,7 +21,7 @@ describe('the latest reading of a slow-reporting tag', () => {
     expect(await getLatestReading()).toEqual({ ...expected, value: 22.6, quality: 'good' });
   });
 
-  it('is stale after a stop that outlasted its timeout', async () => {
+  test('is stale after a stop that outlasted its timeout', async () => {
     const { server, getLatestReading } = await arrangeSlowTag();
     await server.suspend();
     server.clock.advanceTime(361_000);
@@ -31,7 +31,7 @@ describe('the latest reading of a slow-reporting tag', () => {
     expect(await getLatestReading()).toMatchObject({ value: 22.6, quality: 'stale' });
   });
 
-  it('is not replaced by an older reading after a restart', async () => {
+  test('is not replaced by an older reading after a restart', async () => {
     const { server, tag, getLatestReading } = await arrangeSlowTag();
     await server.restart();
 
@@ -40,7 +40,7 @@ describe('the latest reading of a slow-reporting tag', () => {
     expect(await getLatestReading()).toMatchObject({ value: 22.6 });
   });
 
-  it('is stored in history once', async () => {
+  test('is stored in history once', async () => {
     const { server, tag } = await arrangeSlowTag();
 
     await server.restart();
@@ -48,7 +48,7 @@ describe('the latest reading of a slow-reporting tag', () => {
     expect(await listStoredValues(server, tag)).toEqual([22.6]);
   });
 
-  it('is not restored for a tag whose edit was committed during the stop', async () => {
+  test('is not restored for a tag whose edit was committed during the stop', async () => {
     const { server, tag, getLatestReading } = await arrangeSlowTag();
     await server.services.database
       .updateTable('tags')

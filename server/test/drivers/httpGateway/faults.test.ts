@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { flushAlarms, HIGH_THRESHOLD } from '../../support/alarmFixtures.js';
 import { editTag } from '../../support/deviceActions.js';
 import { dropNextCommitResponse } from '../../support/dropNextCommitResponse.js';
@@ -75,7 +75,11 @@ test('raises the alarm of a batch that was being stored at shutdown', async () =
   await runWhileStoring(
     server,
     () => Promise.allSettled([gateway.sendReadings([HIGH_PRESSURE])]),
-    () => void (shutdown = server.suspend()),
+    async () => {
+      const stopBatches = vi.spyOn(server.services.gatewayBatches, 'stop');
+      shutdown = server.suspend();
+      await expect.poll(() => stopBatches).toHaveBeenCalled();
+    },
   );
   await shutdown;
 
