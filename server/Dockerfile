@@ -16,4 +16,4 @@ COPY --from=build /app/dist dist
 USER node
 EXPOSE 4000
 # Not `npm start`: the server must receive SIGTERM itself, to flush its readings.
-CMD ["node", "dist/main.js"]
+CMD ["node", "--max-old-space-size=1024", "dist/main.js"]

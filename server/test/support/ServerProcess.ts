@@ -6,8 +6,8 @@ import { fileURLToPath } from 'node:url';
 export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export const SOURCE_ENTRY = ['--import', 'tsx', 'src/main.ts'];
-/** Needs `npm run build`. */
-export const BUILT_ENTRY = ['dist/main.js'];
+/** As `npm start` runs it. Needs `npm run build`. */
+export const BUILT_ENTRY = ['--max-old-space-size=1024', 'dist/main.js'];
 
 /**
  * The production entry as a child process, for tests that send it signals. To run it on a TestServer's data and
