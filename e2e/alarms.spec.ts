@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createModbusPlant } from '../server/test/support/modbusPlant.js';
+import { createModbusPlant } from '../server/test/support/createModbusPlant.js';
 import { waitForValue } from '../server/test/support/waitForDevice.js';
 import { getAlarmCard, openThresholdEditor, swipeLeft } from './support/alarmActions.js';
 import { test as base, expect } from './support/fixtures.js';

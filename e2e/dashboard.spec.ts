@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createModbusPlant } from '../server/test/support/modbusPlant.js';
+import { createModbusPlant } from '../server/test/support/createModbusPlant.js';
 import type { TestServer } from '../server/test/support/TestServer.js';
 import { expect, test } from './support/fixtures.js';
 import { openSite, openTab } from './support/navigation.js';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createModbusPlant } from '../../server/test/support/modbusPlant.js';
+import { createModbusPlant } from '../../server/test/support/createModbusPlant.js';
 import type { TestUser } from '../../server/test/support/TestServer.js';
 import { test as base, expect } from './fixtures.js';
 import { openSite, openTab } from './navigation.js';

@@ -1,10 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import {
-  arrangeAlarmPlant,
-  HIGH_THRESHOLD,
-  listAuditEntries,
-  waitForNotifications,
-} from '../support/alarmFixtures.js';
+import { arrangeAlarmPlant, HIGH_THRESHOLD, waitForNotifications } from '../support/alarmFixtures.js';
+import { listAuditEntries } from '../support/listAuditEntries.js';
 
 describe('acknowledging', () => {
   test('records the user and the note, with an audit entry', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import type { TagSeed } from '../../dev/insertPlant.js';
-import { arrangeAlarmPlant, HIGH_THRESHOLD, listAuditEntries } from '../support/alarmFixtures.js';
+import { arrangeAlarmPlant, HIGH_THRESHOLD } from '../support/alarmFixtures.js';
+import { listAuditEntries } from '../support/listAuditEntries.js';
 
 const STATE_RULE = { kind: 'state', alarmValue: true, severity: 'critical', delaySeconds: 0 };
 const DEVIATION_RULE = {

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import type { AuditEntry } from '../../src/audit/auditSchemas.js';
 import { type NewAuditEntry, writeAuditEntries } from '../../src/audit/writeAuditEntries.js';
 import type { TestUser } from '../support/TestServer.js';
-import { arrangePeople } from '../users/arrangePeople.js';
+import { arrangePeople } from '../users/userFixtures.js';
 
 async function arrangeLog() {
   const people = await arrangePeople();

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { ServerProcess } from '../support/ServerProcess.js';
 import { waitForValue } from '../support/waitForDevice.js';
-import { createOperator, startCommandPlant } from './commandPlant.js';
+import { createOperator, startCommandPlant } from './commandFixtures.js';
 
 test('makes one write for fifty simultaneous commands by five users', async () => {
   const { server, site, simulator, setpointTag, waitForState } = await startCommandPlant();

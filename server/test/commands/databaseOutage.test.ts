@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { startCommandPlant } from './commandPlant.js';
+import { startCommandPlant } from './commandFixtures.js';
 
 async function startProxiedPlant() {
   const plant = await startCommandPlant({ hasDatabaseProxy: true });

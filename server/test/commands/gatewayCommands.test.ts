@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { startGateway } from '../support/startGateway.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { createOperator, RUN_COMMAND } from './commandPlant.js';
+import { createOperator, RUN_COMMAND } from './commandFixtures.js';
 
 async function startGatewayPlant() {
   const server = await startTestServer();

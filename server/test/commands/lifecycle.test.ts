@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { editTag } from '../support/deviceActions.js';
 import { waitForValue } from '../support/waitForDevice.js';
-import { RUN_COMMAND, startCommandPlant } from './commandPlant.js';
+import { RUN_COMMAND, startCommandPlant } from './commandFixtures.js';
 
 const ONE_HOUR_MS = 3_600_000;
 

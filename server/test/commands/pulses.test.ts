@@ -4,7 +4,7 @@ import type { TagOptions } from '../../src/drivers/driverOptions.js';
 import { editDevice, editTag } from '../support/deviceActions.js';
 import { ServerProcess } from '../support/ServerProcess.js';
 import { waitForDeviceState, waitForValue } from '../support/waitForDevice.js';
-import { RUN_COMMAND, startCommandPlant } from './commandPlant.js';
+import { RUN_COMMAND, startCommandPlant } from './commandFixtures.js';
 
 const BUTTON_ADDRESS = '00002';
 /** Long enough for a test to act during the pulse, and then to end it by advancing the clock. */

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import type { TagSeed } from '../../dev/insertPlant.js';
 import { waitForDeviceState, waitForValue } from '../support/waitForDevice.js';
-import { RUN_COMMAND, startCommandPlant } from './commandPlant.js';
+import { RUN_COMMAND, startCommandPlant } from './commandFixtures.js';
 
 type Plant = Awaited<ReturnType<typeof startCommandPlant>>;
 

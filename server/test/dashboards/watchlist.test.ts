@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { arrangeDashboard } from './arrangeDashboard.js';
+import { arrangeDashboard } from './dashboardFixtures.js';
 
 describe('watchlist', () => {
   test('lists a tag once after it is added twice', async () => {

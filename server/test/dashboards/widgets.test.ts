@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { arrangeDashboard, createFlowInput, createKpiInput } from './arrangeDashboard.js';
+import { arrangeDashboard, createFlowInput, createKpiInput } from './dashboardFixtures.js';
 
 describe('creating a widget', () => {
   test('appends it to the dashboard', async () => {

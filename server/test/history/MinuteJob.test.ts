@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { createDailyWave, fillHistory } from '../../dev/fillHistory.js';
+import { startPlant } from '../support/startPlant.js';
 import {
   countStoredReadings,
   createSequence,
@@ -10,7 +11,6 @@ import {
   HOUR_MS,
   MINUTE_MS,
   START_MS,
-  startPlant,
   storeValues,
 } from './historyFixtures.js';
 

@@ -1,13 +1,8 @@
 import type { KyselyPlugin } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { MAX_BUFFERED_READING_COUNT, ReadingBuffer } from '../../src/history/ReadingBuffer.js';
-import {
-  countStoredReadings,
-  createSequence,
-  ingestValues,
-  START_MS,
-  startPlant,
-} from './historyFixtures.js';
+import { startPlant } from '../support/startPlant.js';
+import { countStoredReadings, createSequence, ingestValues, START_MS } from './historyFixtures.js';
 
 test('a reading is stored without an explicit flush', async () => {
   const { server, tag } = await startPlant();

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { startPlant } from '../support/startPlant.js';
 import {
   fetchReadings,
   formatRange,
   HOUR_MS,
   MINUTE_MS,
   START_MS,
-  startPlant,
   storeValues,
   type TimedValue,
 } from './historyFixtures.js';

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { DriverReading } from '../../src/telemetry/reading.js';
-import { startTestServer } from '../support/startTestServer.js';
-import type { TestServer, TestServerOptions, TestUser } from '../support/TestServer.js';
+import type { TestServer, TestUser } from '../support/TestServer.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
@@ -11,12 +10,6 @@ export const START_MS = Date.UTC(2024, 0, 15, 10);
 
 /** A null value is a bad reading. */
 export type TimedValue = readonly [timeMs: number, value: DriverReading['value']];
-
-export async function startPlant(options?: TestServerOptions) {
-  const server = await startTestServer(options);
-  const plant = await server.createPlant();
-  return { server, ...plant, engineer: await server.createUserWithRole('engineer', plant.site) };
-}
 
 export function ingestValues(server: TestServer, tag: { id: string }, values: readonly TimedValue[]) {
   server.services.telemetry.ingestReadings(

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { startPlant } from '../support/startPlant.js';
 import {
   createSequence,
   DAY_MS,
@@ -7,7 +8,6 @@ import {
   HOUR_MS,
   MINUTE_MS,
   START_MS,
-  startPlant,
   storeValues,
   type TimedValue,
 } from './historyFixtures.js';

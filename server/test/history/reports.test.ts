@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
+import { startPlant } from '../support/startPlant.js';
 import {
   createSequence,
   DAY_MS,
@@ -8,7 +9,6 @@ import {
   HOUR_MS,
   MINUTE_MS,
   START_MS,
-  startPlant,
   storeValues,
 } from './historyFixtures.js';
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createDailyWave, fillHistory } from '../../dev/fillHistory.js';
-import { DAY_MS, HOUR_MS, startPlant, storeValues } from './historyFixtures.js';
+import { startPlant } from '../support/startPlant.js';
+import { DAY_MS, HOUR_MS, storeValues } from './historyFixtures.js';
 
 test.each([
   ['1h', 61],

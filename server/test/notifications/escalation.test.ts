@@ -1,10 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import {
-  arrangeAlarmPlant,
-  listAuditEntries,
-  registerPhone,
-  waitForNotifications,
-} from '../support/alarmFixtures.js';
+import { arrangeAlarmPlant, registerPhone, waitForNotifications } from '../support/alarmFixtures.js';
+import { listAuditEntries } from '../support/listAuditEntries.js';
 
 const REPEAT_TITLE = 'Still not acknowledged: Outlet pressure';
 const ESCALATION_TITLE = 'Escalated: Outlet pressure';

@@ -1,7 +1,9 @@
 import { describe, expect, test, vi } from 'vitest';
 import { decryptCredentials } from '../../src/drivers/credentials.js';
+import { listAuditEntries } from '../support/listAuditEntries.js';
+import { startPlant } from '../support/startPlant.js';
 import type { TestServer } from '../support/TestServer.js';
-import { listAuditEntries, startPlant, startRecordingPeer } from './plantFixtures.js';
+import { startRecordingPeer } from './startRecordingPeer.js';
 
 // No test asks a real name server.
 vi.mock('node:dns/promises', () => ({

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { listAuditEntries } from '../support/listAuditEntries.js';
+import { startPlant } from '../support/startPlant.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { listAuditEntries, startPlant } from './plantFixtures.js';
 
 const NEW_SITE = { name: 'North Pump House', timezone: 'Europe/London' };
 

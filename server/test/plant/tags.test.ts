@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { listAuditEntries } from '../support/listAuditEntries.js';
 import { startModbusPlant } from '../support/startModbusPlant.js';
+import { startPlant } from '../support/startPlant.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { waitForValue } from '../support/waitForDevice.js';
-import { listAuditEntries, startPlant } from './plantFixtures.js';
 
 const RUN_COMMAND = { name: 'Start pump', unit: '', dataType: 'bool', kind: 'runCommand', writable: true };
 

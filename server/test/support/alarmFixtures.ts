@@ -63,12 +63,3 @@ export async function arrangeAlarmPlant(tag: Partial<TagSeed> = {}, options?: Te
 
   return { server, ...plant, operator, listStoredAlarms, publishValues };
 }
-
-export function listAuditEntries(server: TestServer, action: string) {
-  return server.services.database
-    .selectFrom('auditEntries')
-    .selectAll()
-    .where('action', '=', action)
-    .orderBy('sequence')
-    .execute();
-}

@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 import type { DeviceSeed } from '../../dev/insertPlant.js';
-import { createModbusPlant } from './modbusPlant.js';
+import { createModbusPlant } from './createModbusPlant.js';
 import type { TestServer } from './TestServer.js';
 
 /** As createModbusPlant, with a simulator that stops when the current test ends. */

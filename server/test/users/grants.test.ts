@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { arrangePeople, SITE_OPERATOR } from './arrangePeople.js';
+import { arrangePeople, SITE_OPERATOR } from './userFixtures.js';
 
 describe('a site manager', () => {
   test('limits an operator to one section, effective on their next request', async () => {

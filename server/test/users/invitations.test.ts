@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { arrangePeople, extractCode, NEW_PASSWORD, SITE_OPERATOR } from './arrangePeople.js';
+import { arrangePeople, extractCode, NEW_PASSWORD, SITE_OPERATOR } from './userFixtures.js';
 
 const EIGHT_DAYS_MS = 8 * 24 * 3_600_000;
 

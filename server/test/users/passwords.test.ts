@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { startTestServer } from '../support/startTestServer.js';
-import { extractCode, NEW_PASSWORD } from './arrangePeople.js';
+import { extractCode, NEW_PASSWORD } from './userFixtures.js';
 
 const WAIT_OPTIONS = { timeout: 15_000 };
 

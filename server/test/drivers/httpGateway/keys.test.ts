@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { GatewayClient } from '../../../dev/GatewayClient.js';
 import { writeTag } from '../../support/deviceActions.js';
+import { listAuditEntries } from '../../support/listAuditEntries.js';
 import { SWITCH } from '../../support/startDeviceWithTags.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import { waitForDeviceState } from '../../support/waitForDevice.js';
@@ -34,7 +35,7 @@ test('keeps the key out of the database and the log', async () => {
   await pollWithKey(key).expect(200);
 
   const keyRows = await database.selectFrom('gatewayKeys').selectAll().execute();
-  const auditRows = await database.selectFrom('auditEntries').selectAll().execute();
+  const auditRows = await listAuditEntries(server);
   expect(JSON.stringify([keyRows, auditRows, server.logLines])).not.toContain(key);
 });
 

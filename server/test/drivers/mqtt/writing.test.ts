@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createOperator } from '../../commands/commandPlant.js';
+import { createOperator } from '../../commands/commandFixtures.js';
 import { writeTag } from '../../support/deviceActions.js';
 import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
 import { PUMP_TAG, startMqttPlant } from './startMqttPlant.js';

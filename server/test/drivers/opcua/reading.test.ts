@@ -5,6 +5,7 @@ import { parseNodeAddress } from '../../../src/drivers/opcua/opcAddress.js';
 import { getCurrentQuality } from '../../../src/telemetry/reading.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 import { writeTag } from '../../support/deviceActions.js';
+import { listAuditEntries } from '../../support/listAuditEntries.js';
 import { startDeviceWithTags } from '../../support/startDeviceWithTags.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import { waitForDeviceState, waitForReading, waitForValue } from '../../support/waitForDevice.js';
@@ -42,7 +43,7 @@ test('resumes from the same node, and writes to no other, after two namespace in
 test('audits the replacement of a namespace index by its URI', async () => {
   const { server } = await startOpcPlant({ dataType: 'Double', value: 1 }, { address: 'ns=2;s=Speed' });
 
-  const entries = await server.services.database.selectFrom('auditEntries').selectAll().execute();
+  const entries = await listAuditEntries(server);
 
   expect(entries).toMatchObject([
     {

@@ -1,6 +1,6 @@
 import { StatusCodes } from 'node-opcua';
 import { expect, test } from 'vitest';
-import { createOperator } from '../../commands/commandPlant.js';
+import { createOperator } from '../../commands/commandFixtures.js';
 import { writeTag } from '../../support/deviceActions.js';
 import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
 import { startOpcPlant } from './startOpcPlant.js';

@@ -1,6 +1,7 @@
 import type { DeviceSeed } from '../../../dev/insertPlant.js';
 import { getTagSettings } from '../../../src/plant/tagSettings.js';
-import { startPlant, startRecordingPeer } from '../plantFixtures.js';
+import { startPlant } from '../../support/startPlant.js';
+import { startRecordingPeer } from '../startRecordingPeer.js';
 
 const DEVICE_SEEDS = {
   modbus: (address) => ({ protocol: 'modbus', address }),

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import type { TagSeed } from '../../../dev/insertPlant.js';
-import { listAuditEntries } from '../plantFixtures.js';
+import { listAuditEntries } from '../../support/listAuditEntries.js';
 import { startImportTarget } from './importFixtures.js';
 
 const SETPOINT: TagSeed = {

@@ -1,3 +1,4 @@
+import { listAuditEntries } from '../support/listAuditEntries.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 export function createKpiInput(tag: { id: string }, title = 'Outlet pressure') {
@@ -24,7 +25,7 @@ export async function arrangeDashboard() {
       (await postWidget(input).expect(201)).body,
     getDashboard: async (user = engineer) =>
       (await user.api.get(`/sites/${plant.site.id}/dashboard`).expect(200)).body,
-    listAuditEntries: () => server.services.database.selectFrom('auditEntries').selectAll().execute(),
+    listAuditEntries: () => listAuditEntries(server),
     async archiveTag(tag: { id: string; deviceId: string }) {
       const { database, catalog } = server.services;
       await database.updateTable('tags').set({ archivedAt: new Date() }).where('id', '=', tag.id).execute();

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import type { DeviceSeed } from '../../dev/insertPlant.js';
 import type { Command, CommandState } from '../../src/commands/commandSchemas.js';
 import type { TagValue } from '../../src/telemetry/readingSchemas.js';
+import { listAuditEntries } from '../support/listAuditEntries.js';
 import { startModbusPlant } from '../support/startModbusPlant.js';
 import { startTestServer } from '../support/startTestServer.js';
 import type { TestServer, TestServerOptions } from '../support/TestServer.js';
@@ -31,14 +32,8 @@ export async function createOperator(server: TestServer, site: { id: string }) {
     return getCommand(command);
   }
 
-  const listAuditEntries = () =>
-    server.services.database
-      .selectFrom('auditEntries')
-      .selectAll()
-      .where('action', 'like', 'command.%')
-      .orderBy('sequence')
-      .execute();
-  const listAuditActions = async () => (await listAuditEntries()).map((entry) => entry.action);
+  const listCommandAuditEntries = () => listAuditEntries(server, 'command.%');
+  const listAuditActions = async () => (await listCommandAuditEntries()).map((entry) => entry.action);
 
   return {
     operator,
@@ -47,7 +42,7 @@ export async function createOperator(server: TestServer, site: { id: string }) {
     sendCommand,
     getCommand,
     waitForState,
-    listAuditEntries,
+    listAuditEntries: listCommandAuditEntries,
     listAuditActions,
   };
 }
