@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getStateTagId } from '../../app/control/controlRules';
 import { isValueOn } from '../../app/dashboard/flowState';
 import { formatTagValue } from '../../app/formatting';
 import { Sparkline } from '../charts/Sparkline';
@@ -80,7 +81,7 @@ export function SparklineContent({ title, display }: TagWidgetProps): ReactEleme
           <TagQualityLine display={display} />
         </View>
         <View style={styles.fill}>
-          <Sparkline tagId={display.tag.id} isStale={!display.isCurrent} />
+          <Sparkline tagId={getStateTagId(display.tag)} isStale={!display.isCurrent} />
         </View>
       </View>
     </>

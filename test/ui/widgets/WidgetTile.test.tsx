@@ -101,3 +101,32 @@ describe('a flow', () => {
     expect(screen.getByText('Some readings missing')).toBeOnTheScreen();
   });
 });
+
+describe('a run command with a feedback tag', () => {
+  const tags = [
+    buildTag({ dataType: 'bool', kind: 'runCommand', options: { feedbackTagId: 'tag-2' } }),
+    buildTag({ id: 'tag-2', name: 'Contactor', dataType: 'bool' }),
+  ];
+  const stages = [{ symbols: [{ shape: 'pump' as const, tagId: 'tag-1', label: 'P-101' }] }];
+
+  test.each(['lamp', 'flow'] as const)(
+    'a %s shows Stopped while only the command bit is on',
+    async (type) => {
+      const readings = [buildReading({ value: true }), buildReading({ tagId: 'tag-2', value: false })];
+
+      await renderInSite(<WidgetTile widget={buildWidget({ type, stages })} />, {
+        backend: new FakeBackend({ tags, readings }),
+      });
+
+      expect(screen.getByText('Stopped')).toBeOnTheScreen();
+    },
+  );
+
+  test('a lamp shows neither state while the feedback has no reading', async () => {
+    await renderInSite(<WidgetTile widget={buildWidget({ type: 'lamp' })} />, {
+      backend: new FakeBackend({ tags, readings: [buildReading({ value: true })] }),
+    });
+
+    expect(screen.queryByText(/Running|Stopped/)).toBeNull();
+  });
+});

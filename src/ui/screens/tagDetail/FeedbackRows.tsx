@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import type { TagDisplay } from '../../../app/dashboard/tagDisplay';
+import { useConnection, useLiveReading } from '../../../app';
+import { createTagDisplay, type TagDisplay } from '../../../app/dashboard/tagDisplay';
 import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
 import { formatTagValueWithUnit, QUALITY_LABELS } from '../../../app/formatting';
 import type { Tag } from '../../../protocol/generated';
@@ -18,9 +19,17 @@ function describeReading({ tag, reading, isCurrent }: TagDisplay): Partial<Compo
 /** The tag that confirms this tag's commands and, where that supplies the live value, the command bit itself. */
 export function FeedbackRows({ tag }: { readonly tag: Tag }): ReactElement | null {
   const navigation = useRootNavigation();
-  const own = useTagDisplay(tag.id);
+  const { isOffline } = useConnection();
+  const commandReading = useLiveReading(tag.id);
   const feedback = useTagDisplay(tag.options.feedbackTagId);
-  if (!own || !feedback) return null;
+  if (!feedback) return null;
+  // The tag's state labels describe the machine, so the bit is shown as plain On or Off.
+  const commandBit = createTagDisplay({
+    tag: { ...tag, kind: 'measure', options: {} },
+    reading: commandReading,
+    alarms: [],
+    isOffline,
+  });
   return (
     <RowGroup>
       <ValueRow
@@ -29,13 +38,7 @@ export function FeedbackRows({ tag }: { readonly tag: Tag }): ReactElement | nul
         description="Feedback"
         onPress={() => navigation.push('TagDetail', { siteId: tag.siteId, tagId: feedback.tag.id })}
       />
-      {tag.dataType === 'bool' && (
-        // The tag's state labels describe the machine, so the bit is shown as plain On or Off.
-        <ValueRow
-          {...describeReading({ ...own, tag: { ...tag, kind: 'measure', options: {} } })}
-          label="Command bit"
-        />
-      )}
+      {tag.dataType === 'bool' && <ValueRow {...describeReading(commandBit)} label="Command bit" />}
     </RowGroup>
   );
 }

@@ -36,9 +36,8 @@ function showOutcomeToast(tag: Tag, progress: CommandProgress): void {
 
 /** A component of its own, so that a reading re-renders the tile and not the screen. */
 function LiveValue({ tag }: { readonly tag: Tag }): ReactElement | null {
-  const ownDisplay = useTagDisplay(tag.id);
-  const { reading = null, isCurrent = false } = useTagDisplay(getStateTagId(tag)) ?? {};
-  return ownDisplay ? <LiveValueTile display={{ ...ownDisplay, reading, isCurrent }} /> : null;
+  const display = useTagDisplay(tag.id);
+  return display ? <LiveValueTile display={display} /> : null;
 }
 
 function TagDetail({
