@@ -12,29 +12,46 @@ export interface ZonedDateTime {
 }
 
 const MINUTE_MS = 60_000;
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const FALLBACK_TIME_ZONE = 'UTC';
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByTimeZone.get(timeZone);
-  if (formatter === undefined) {
-    formatter = new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      second: '2-digit',
-      hour12: false,
-    });
-    formattersByTimeZone.set(timeZone, formatter);
+interface ZoneFormatter {
+  /** The requested time zone, or `FALLBACK_TIME_ZONE`. */
+  readonly timeZone: string;
+  readonly formatter: Intl.DateTimeFormat;
+}
+
+const formattersByTimeZone = new Map<string, ZoneFormatter>();
+
+function createZoneFormatter(timeZone: string): ZoneFormatter {
+  const formatter = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    second: '2-digit',
+    hour12: false,
+  });
+  return { timeZone, formatter };
+}
+
+function getZoneFormatter(timeZone: string): ZoneFormatter {
+  let zoneFormatter = formattersByTimeZone.get(timeZone);
+  if (zoneFormatter) return zoneFormatter;
+  try {
+    zoneFormatter = createZoneFormatter(timeZone);
+  } catch {
+    // Hermes uses the phone's time zone database, which can be older than the server's, and throws for a newer id.
+    zoneFormatter = createZoneFormatter(FALLBACK_TIME_ZONE);
   }
-  return formatter;
+  formattersByTimeZone.set(timeZone, zoneFormatter);
+  return zoneFormatter;
 }
 
 /** Uses only numeric `format` output: Hermes's `formatToParts` and `timeZoneName` differ between platforms. */
 export function getZonedDateTime(instant: Instant, timeZone: string): ZonedDateTime {
-  const text = getFormatter(timeZone).format(new Date(instant));
+  const text = getZoneFormatter(timeZone).formatter.format(new Date(instant));
   const [day = 1, month = 1, year = 0, hour = 0, minute = 0, second = 0] = (text.match(/\d+/g) ?? []).map(
     Number,
   );
@@ -59,12 +76,13 @@ export function formatTimeZoneName(timeZone: string): string {
   return /^(UTC|GMT)/.test(city) ? timeZone.replace('Etc/UTC', 'UTC') : `${city} time`;
 }
 
-/** Returns the name of `timeZone` when its clock differs from the phone's at `instant`, otherwise null. */
+/** The name of the time zone that times are displayed in, or null when it is the phone's clock at `instant`. */
 export function getTimeZoneNote(
   instant: Instant,
   timeZone: string,
   phoneTimeZone = getPhoneTimeZone(),
 ): string | null {
+  if (getZoneFormatter(timeZone).timeZone !== timeZone) return FALLBACK_TIME_ZONE;
   const hasSameOffset =
     getUtcOffsetMinutes(instant, timeZone) === getUtcOffsetMinutes(instant, phoneTimeZone);
   return hasSameOffset ? null : formatTimeZoneName(timeZone);

@@ -66,3 +66,13 @@ describe('getTimeZoneNote', () => {
     expect(getTimeZoneNote(0, 'Europe/Paris', 'Europe/Berlin')).toBeNull();
   });
 });
+
+describe('a time zone that the phone does not know', () => {
+  test('formats times in UTC', () => {
+    expect(formatTime('2026-10-25T09:37:00Z', 'America/Unknown_City')).toBe('09:37');
+  });
+
+  test('is noted as UTC', () => {
+    expect(getTimeZoneNote(0, 'America/Unknown_City', 'UTC')).toBe('UTC');
+  });
+});
