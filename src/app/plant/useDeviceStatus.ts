@@ -15,10 +15,10 @@ export interface DeviceStatusText {
 }
 
 export function useDeviceStatus({ online, offlineCause, offlineSince }: Device): DeviceStatusText {
-  const { isOffline } = useConnection();
+  const { isOnline } = useConnection();
   const { timezone } = useSite();
   const nowMs = useServerTime(MINUTE_MS);
-  if (isOffline) return { status: 'unknown', summary: 'Status unknown' };
+  if (!isOnline) return { status: 'unknown', summary: 'Status unknown' };
   if (online) return { status: 'online', summary: 'Online' };
   if (offlineCause === null) return { status: 'unknown', summary: 'Waiting for the device' };
   if (offlineSince === null) return { status: 'offline', summary: 'Offline', cause: offlineCause };

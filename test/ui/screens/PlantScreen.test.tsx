@@ -23,6 +23,17 @@ test('an offline device shows the cause', async () => {
   expect(screen.getByText('The device doesn’t answer.')).toBeOnTheScreen();
 });
 
+test('a device is not shown as online while the app is still connecting', async () => {
+  const { backend, adapters } = await renderApp({ route });
+  act(() => adapters.appState.setForeground(false));
+  backend.socket.mode = 'silent';
+
+  act(() => adapters.appState.setForeground(true));
+  await advanceTime(100);
+
+  expect(screen.getByText('Status unknown')).toBeOnTheScreen();
+});
+
 test('only a few of 10,000 tags are rendered', async () => {
   const tags = Array.from({ length: 10_000 }, (_, index) =>
     buildTag({ id: `tag-${index}`, name: `Sensor ${index}` }),
