@@ -6,9 +6,9 @@ import { MAX_NOTE_LENGTH } from '../../app/alarms/ruleSchemas';
 import { getErrorMessage } from '../../protocol/apiErrors';
 import { acknowledgeAlarm, unshelveAlarm, type Alarm } from '../../protocol/generated';
 import {
-  BottomSheet,
   ErrorText,
   Fieldset,
+  FormSheet,
   RaisedButton,
   showToast,
   TextField,
@@ -78,8 +78,8 @@ export function AlarmSheet({ alarm: selectedAlarm, onClose }: AlarmSheetProps): 
   );
 
   return (
-    <BottomSheet
-      isOpen
+    <FormSheet
+      isDirty={canAcknowledge && note !== ''}
       title={alarm.sourceName}
       subtitle={alarm.sectionName}
       onClose={onClose}
@@ -98,6 +98,6 @@ export function AlarmSheet({ alarm: selectedAlarm, onClose }: AlarmSheetProps): 
         />
       )}
       {error && <ErrorText hasIcon message={getErrorMessage(error)} />}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -10,11 +10,11 @@ import { getErrorMessage } from '../../protocol/apiErrors';
 import { shelveAlarm, type Alarm } from '../../protocol/generated';
 import {
   AppText,
-  BottomSheet,
   ErrorText,
   Fieldset,
   FormChoiceRow,
   FormTextField,
+  FormSheet,
   RaisedButton,
   RowGroup,
 } from '../components';
@@ -43,8 +43,8 @@ export function ShelveSheet({ alarm, onCancel, onShelved }: ShelveSheetProps): R
     void form.handleSubmit((values) => shelving.mutate(values, { onSuccess: onShelved }))();
 
   return (
-    <BottomSheet
-      isOpen
+    <FormSheet
+      isDirty={form.formState.isDirty}
       title="Shelve this alarm"
       subtitle={alarm.sourceName}
       onClose={onCancel}
@@ -80,6 +80,6 @@ export function ShelveSheet({ alarm, onCancel, onShelved }: ShelveSheetProps): R
         />
       </Fieldset>
       {shelving.error && <ErrorText hasIcon message={getErrorMessage(shelving.error)} />}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -82,7 +82,8 @@ function PlottedChart(props: TrendChartProps): ReactElement {
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS maps only this name, and not `role="slider"`, to the trait that enables VoiceOver's swipes.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={lastIndex}

@@ -50,4 +50,5 @@ export * from './rows/ValueRow';
 export * from './sheets/BottomSheet';
 export * from './sheets/ChoiceSheet';
 export * from './sheets/ConfirmationSheet';
+export * from './sheets/FormSheet';
 export * from './sheets/useDisclosure';

@@ -36,7 +36,8 @@ import { useAppLinks } from './useAppLinks';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const SCREEN_OPTIONS = { headerShown: false };
+/** From iOS 26 the back swipe starts anywhere by default, where it competes with a chart's cursor. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function SignedOutStack(): ReactElement {
   return (

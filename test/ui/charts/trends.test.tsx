@@ -19,7 +19,7 @@ function createBackend(means: (number | null)[], tags: Tag[] = [buildTag()]) {
 }
 
 function getChartValue() {
-  return screen.getByRole('slider').props['aria-valuetext'] as string;
+  return screen.getByRole('adjustable').props['aria-valuetext'] as string;
 }
 
 describe('TagTrend', () => {
@@ -28,7 +28,7 @@ describe('TagTrend', () => {
 
     fireEvent.press(screen.getByRole('radio', { name: '7 d' }));
 
-    expect(await screen.findByRole('slider', { name: 'Outlet pressure, last 7 d' })).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable', { name: 'Outlet pressure, last 7 d' })).toBeOnTheScreen();
     expect(backend.http.getRequests(listTrends).map(({ query }) => query.get('range'))).toEqual(['1h', '7d']);
   });
 
@@ -40,7 +40,7 @@ describe('TagTrend', () => {
 
   test('continues with the live readings, and keeps their peak', async () => {
     const { backend } = await renderInSite(<TagTrend tagId="tag-1" />, { backend: createBackend([4, 4]) });
-    await screen.findByRole('slider');
+    await screen.findByRole('adjustable');
 
     for (const value of [9, 5]) {
       await advanceTime(1000);
@@ -53,7 +53,7 @@ describe('TagTrend', () => {
 
   test('does not draw a live reading of bad quality', async () => {
     const { backend } = await renderInSite(<TagTrend tagId="tag-1" />, { backend: createBackend([4, 4]) });
-    await screen.findByRole('slider');
+    await screen.findByRole('adjustable');
 
     act(() => backend.socket.replayReadings({ value: 999, quality: 'bad' }));
 
@@ -64,7 +64,7 @@ describe('TagTrend', () => {
   test('lets a screen reader move the cursor', async () => {
     await renderInSite(<TagTrend tagId="tag-1" />, { backend: createBackend([3, 4.5, 6]) });
 
-    fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+    fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 
@@ -84,7 +84,7 @@ describe('TagTrend', () => {
     const { adapters, backend, services } = await renderInSite(<TagTrend tagId="tag-1" />, {
       backend: createBackend([4.5]),
     });
-    await screen.findByRole('slider');
+    await screen.findByRole('adjustable');
     services.siteCache.persist();
     await advanceTime(1000);
     screen.unmount();
@@ -104,7 +104,7 @@ describe('TagTrend', () => {
 
     fireEvent.press(retryButton);
 
-    expect(await screen.findByRole('slider')).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable')).toBeOnTheScreen();
   });
 });
 

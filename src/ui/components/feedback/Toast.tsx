@@ -25,7 +25,7 @@ interface Toast {
 
 const useToastStore = create<{ readonly toast: Toast | null }>(() => ({ toast: null }));
 
-/** Replaces the current toast. An open sheet covers it, so show a sheet's errors inside the sheet. */
+/** Replaces the current toast. Show a sheet's own errors inside the sheet. */
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   useToastStore.setState({ toast: { message, tone } });
 }
@@ -33,12 +33,16 @@ export function showToast(message: string, tone: Toast['tone'] = 'success'): voi
 /** Render it once, after the navigator. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
-  return toast && <ToastView toast={toast} />;
+  return toast && <TimedToast toast={toast} />;
 }
 
-function ToastView({ toast }: { readonly toast: Toast }): ReactElement {
-  const insets = useSafeAreaInsets();
-  const { icon, color } = TONES[toast.tone];
+/** A modal covers `ToastHost`, so a sheet repeats an error toast, which can be an alarm, above itself. */
+export function SheetToastHost(): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  return toast?.tone === 'error' ? <ToastView toast={toast} isCopy /> : null;
+}
+
+function TimedToast({ toast }: { readonly toast: Toast }): ReactElement {
   useAnnouncement(toast.message);
   useEffect(() => {
     const timer = setTimeout(() => {
@@ -48,8 +52,14 @@ function ToastView({ toast }: { readonly toast: Toast }): ReactElement {
       clearTimeout(timer);
     };
   }, [toast]);
+  return <ToastView toast={toast} />;
+}
+
+function ToastView({ toast, isCopy }: { readonly toast: Toast; readonly isCopy?: boolean }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { icon, color } = TONES[toast.tone];
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View aria-hidden={isCopy} style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <View role="status" style={styles.toast}>
         <Icon icon={icon} color={color} size={18} />
         <AppText variant="bodyMedium" color="background" style={styles.message}>

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 
-import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
+import { DiscardSheet } from '../sheets/DiscardSheet';
 
 interface DiscardGuard {
   /** Render it anywhere in the screen. */
@@ -26,13 +26,8 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   }, []);
 
   const discardSheet = (
-    <ConfirmationSheet
-      isDestructive
+    <DiscardSheet
       isOpen={blockedAction !== null}
-      title="Discard your changes?"
-      message="What you changed here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
       onConfirm={() => {
         setBlockedAction(null);
         if (blockedAction !== null) navigation.dispatch(blockedAction);

@@ -1,15 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, metrics, spacing } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 
 export interface PageBodyProps {
   readonly children: ReactNode;
@@ -53,14 +47,12 @@ export function PageBody({
     <View style={styles.body}>
       {banner}
       {isScrollable ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}

@@ -4,7 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../theme';
+import { SheetToastHost } from '../feedback/Toast';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { ParentSheetIdContext, useSheetQueue } from './useSheetQueue';
 
 interface BottomSheetProps extends SheetPanelProps {
@@ -13,7 +15,9 @@ interface BottomSheetProps extends SheetPanelProps {
 
 /** `children` are mounted only while it is open. To open a sheet over this one, render it in `children`. */
 export function BottomSheet({ isOpen, ...panelProps }: BottomSheetProps): ReactElement | null {
-  return isOpen ? <SheetModal {...panelProps} /> : null;
+  // A tapped notification can cover a screen whose sheet is open. That sheet must not block the new screen's.
+  const isScreenFocused = useIsScreenFocused();
+  return isOpen && isScreenFocused ? <SheetModal {...panelProps} /> : null;
 }
 
 function SheetModal(props: SheetPanelProps): ReactElement | null {
@@ -48,6 +52,7 @@ function SheetModal(props: SheetPanelProps): ReactElement | null {
             <SheetPanel {...props} />
           </ParentSheetIdContext>
         </KeyboardAvoidingView>
+        <SheetToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

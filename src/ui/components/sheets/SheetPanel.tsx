@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, metrics, spacing } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { IconButton } from '../basics/IconButton';
+import { FormScrollView } from '../layout/FormScrollView';
 
 export interface SheetPanelProps {
   readonly title: string;
@@ -81,15 +82,9 @@ export function SheetPanel({
       {isFullHeight ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView
-          tabIndex={0}
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView bounces={false} style={styles.scroll} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>

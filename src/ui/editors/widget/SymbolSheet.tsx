@@ -13,8 +13,8 @@ import {
 import type { FlowSymbol } from '../../../protocol/generated';
 import {
   AppText,
-  BottomSheet,
   FormInputRow,
+  FormSheet,
   RaisedButton,
   RowGroup,
   TextLink,
@@ -51,7 +51,7 @@ export function SymbolSheet({
     defaultValues: symbol ?? { shape: defaultShape, tagId: '', label: '' },
   });
   const [shape, tagId] = useWatch({ control, name: ['shape', 'tagId'] });
-  const options = { shouldValidate: formState.isSubmitted };
+  const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
   const getDefaultLabel = (id: string): string =>
     tagsById.get(id)?.name.slice(0, MAX_SYMBOL_LABEL_LENGTH) ?? '';
 
@@ -63,7 +63,7 @@ export function SymbolSheet({
   const selectShape = (selectedShape: Shape): void => {
     const dataType = SELECTABLE_DATA_TYPES[selectedShape];
     if (dataType && tagsById.get(tagId)?.dataType !== dataType) selectTag('');
-    setValue('shape', selectedShape);
+    setValue('shape', selectedShape, options);
   };
 
   const footer = (
@@ -76,7 +76,7 @@ export function SymbolSheet({
     </>
   );
   return (
-    <BottomSheet isOpen title={title} onClose={onClose} footer={footer}>
+    <FormSheet isDirty={formState.isDirty} title={title} onClose={onClose} footer={footer}>
       <View role="radiogroup" aria-label="Symbol" style={styles.shapes}>
         {SHAPES.map((candidate) => (
           <Touchable
@@ -109,7 +109,7 @@ export function SymbolSheet({
           hint="Keep it short, such as P-101."
         />
       </RowGroup>
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

@@ -92,6 +92,8 @@ function ReportView(): ReactElement {
         ListFooterComponent={footer}
         onEndReached={error ? undefined : loadNextPage}
         onEndReachedThreshold={3}
+        // The tag picker's sheet is in the header, so this list would consume the first tap after a search.
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_POSITION_ANCHORING}
         refreshControl={refreshControl}
         tabIndex={0}

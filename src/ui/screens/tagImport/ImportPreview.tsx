@@ -105,7 +105,7 @@ export function ImportPreview({ flow, preview, isDisabled }: ImportPreviewProps)
         ListHeaderComponent={header}
         contentContainerStyle={listPadding}
       />
-      {mappingSheet.isOpen && !isDisabled && (
+      {mappingSheet.isOpen && (
         <ColumnMappingSheet
           columns={preview.columns}
           onApply={flow.setColumnFields}

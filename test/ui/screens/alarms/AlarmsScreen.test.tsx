@@ -88,6 +88,17 @@ describe('the Alarms tab', () => {
     expect(backend.http.getRequests(acknowledgeAlarm)).toMatchObject([{ body: { note: 'On my way' } }]);
   });
 
+  test('keeps a typed note when its sheet is dismissed by mistake', async () => {
+    await renderAlarms([buildAlarm()]);
+    await pressButton(/^Details and actions/);
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'On my way');
+
+    await pressButton('Dismiss');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('On my way');
+  });
+
   test('leaves an alarm that arrives during the confirmation out of "Acknowledge all"', async () => {
     const { backend } = await renderAlarms([buildAlarm()]);
     await pressButton('Acknowledge all');

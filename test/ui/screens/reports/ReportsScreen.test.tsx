@@ -38,7 +38,7 @@ async function chooseTags(...names: string[]) {
   await pressControl('button', /^Tags/);
   for (const name of names) await pressControl('checkbox', new RegExp(name));
   await pressControl('button', 'Done');
-  await screen.findAllByRole('slider');
+  await screen.findAllByRole('adjustable');
 }
 
 test('nothing can be exported before a tag is chosen', async () => {
@@ -82,8 +82,8 @@ test('tags with different units get different charts', async () => {
 
   await chooseTags('Outlet pressure', 'Outlet flow', 'Inlet pressure');
 
-  expect(await screen.findByRole('slider', { name: 'Chart of 2 tags, bar' })).toBeOnTheScreen();
-  expect(screen.getByRole('slider', { name: 'Chart of Outlet flow, m³/h' })).toBeOnTheScreen();
+  expect(await screen.findByRole('adjustable', { name: 'Chart of 2 tags, bar' })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: 'Chart of Outlet flow, m³/h' })).toBeOnTheScreen();
 });
 
 test('over the row limit, the finest interval that fits is offered', async () => {
