@@ -23,6 +23,7 @@ export const browserNotifications: NotificationsAdapter = {
     return Promise.resolve();
   },
 
+  dismissNotifications: () => undefined,
   filterForegroundPushes: () => () => undefined,
 
   subscribeToTaps(listener) {

@@ -67,6 +67,6 @@ export function createServices(adapters: PlatformAdapters, settings: AppSettings
     routeMemory: new RouteMemory(),
     commandMonitor: new CommandMonitor({ adapters, session, serverClock, serverMessages }),
     pushRegistration: new PushRegistration({ adapters, session, connection, queryClient }),
-    notificationInbox: new NotificationInbox({ adapters, serverMessages }),
+    notificationInbox: new NotificationInbox({ adapters, session, serverMessages }),
   };
 }

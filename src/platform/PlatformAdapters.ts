@@ -86,6 +86,8 @@ export interface NotificationsAdapter {
   /** Null when no push service is available. */
   readonly getPushToken: () => Promise<PushToken | null>;
   readonly presentNotification: (notification: LocalNotification) => Promise<void>;
+  /** Removes the app's notifications from the system's list. */
+  readonly dismissNotifications: () => void;
   /** Decides whether the system shows a push that arrives while the app is open. */
   readonly filterForegroundPushes: (shouldPresent: (data: unknown) => boolean) => Unsubscribe;
   /** Reports the tap that started the app, if any, and each later one. */

@@ -9,6 +9,7 @@ export class FakeNotifications implements NotificationsAdapter {
     Promise<void>,
     Parameters<NotificationsAdapter['presentNotification']>
   >(() => Promise.resolve());
+  readonly dismissNotifications = jest.fn();
   readonly openSystemSettings = jest.fn();
   private shouldPresentPush?: (data: unknown) => boolean;
   private tapListener?: (data: unknown) => void;

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { PlatformAdapters, Unsubscribe } from '../../platform/PlatformAdapters';
-import type { AlarmNotification } from '../../protocol/generated';
+import type { Alarm, AlarmNotification } from '../../protocol/generated';
 import type { ServerMessageBus } from '../events/ServerMessageBus';
+import { formatCount } from '../formatting';
+import type { SessionManager } from '../session/SessionManager';
 
 const MAX_REMEMBERED_ID_COUNT = 500;
 
@@ -26,6 +28,7 @@ export interface InboxState {
 
 interface NotificationInboxDependencies {
   readonly adapters: PlatformAdapters;
+  readonly session: SessionManager;
   readonly serverMessages: ServerMessageBus;
 }
 
@@ -33,16 +36,32 @@ interface NotificationInboxDependencies {
 export class NotificationInbox {
   readonly store = createStore<InboxState>(() => ({ tappedTarget: null, inAppNotice: null }));
   private presentedIds: readonly string[] = [];
+  /** The open site's alarms that this phone has received since the app last came to the foreground. */
+  private knownAlarms: { readonly siteId: string; readonly ids: Set<string> } | null = null;
 
   constructor(private readonly dependencies: NotificationInboxDependencies) {}
 
   start(): Unsubscribe {
-    const { adapters, serverMessages } = this.dependencies;
+    const { adapters, session, serverMessages } = this.dependencies;
     const unsubscribers = [
       serverMessages.subscribe(
         'notification',
         ({ notification }) => void this.presentNotification(notification),
       ),
+      serverMessages.subscribe('alarm.raised', ({ alarm }) => this.knownAlarms?.ids.add(alarm.id)),
+      serverMessages.subscribe(
+        'snapshot',
+        ({ siteId, alarms }) => alarms && this.announceMissedAlarms(siteId, alarms),
+      ),
+      adapters.appState.subscribeToForeground((isForeground) => {
+        if (!isForeground) this.knownAlarms = null;
+      }),
+      session.store.subscribe(({ user, expiredUser }, previous) => {
+        if (user || !previous.user) return;
+        this.knownAlarms = null;
+        // The phone may go to the next shift. After an expiry the same user still gets their alarms here.
+        if (!expiredUser) adapters.notifications.dismissNotifications();
+      }),
       adapters.notifications.filterForegroundPushes((data) =>
         this.claimId(notificationDataSchema.safeParse(data).data?.notificationId),
       ),
@@ -54,7 +73,26 @@ export class NotificationInbox {
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  showInApp(text: string): void {
+  /** For alarms whose notification the socket did not deliver. */
+  announceAlarms(alarms: readonly Alarm[]): void {
+    const newAlarms = alarms.filter(({ id }) => !this.knownAlarms?.ids.has(id));
+    for (const { id } of newAlarms) this.knownAlarms?.ids.add(id);
+    const [first, second] = newAlarms;
+    if (second) this.showInApp(formatCount(newAlarms.length, 'new alarm'));
+    else if (first) this.showInApp(`${first.sourceName}\n${first.summary}`);
+  }
+
+  /** The server does not repeat a notification that it sent while the socket was down. */
+  private announceMissedAlarms(siteId: string, alarms: readonly Alarm[]): void {
+    if (this.knownAlarms?.siteId === siteId) {
+      this.announceAlarms(
+        alarms.filter(({ ackAt, shelvedUntil }) => ackAt === null && shelvedUntil === null),
+      );
+    }
+    this.knownAlarms = { siteId, ids: new Set(alarms.map(({ id }) => id)) };
+  }
+
+  private showInApp(text: string): void {
     this.dependencies.adapters.haptics.signalFailure();
     this.store.setState({ inAppNotice: { text } });
   }

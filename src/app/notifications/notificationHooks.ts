@@ -2,7 +2,6 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { listAlarms, type Alarm } from '../../protocol/generated';
 import type { Services } from '../createServices';
-import { formatCount } from '../formatting';
 import { replaceAlarms } from '../site/siteState';
 import { useServices } from '../useServices';
 import type { PushState } from './PushRegistration';
@@ -20,9 +19,7 @@ function applyPolledAlarms(services: Services, alarms: readonly Alarm[], newAlar
   siteCache.store.setState((state) =>
     replaceAlarms([...(state.alarms ?? []), ...alarms.filter(({ siteId }) => siteId === state.siteId)]),
   );
-  const [first, second] = newAlarms;
-  if (second) notificationInbox.showInApp(formatCount(newAlarms.length, 'new alarm'));
-  else if (first) notificationInbox.showInApp(`${first.sourceName}\n${first.summary}`);
+  notificationInbox.announceAlarms(newAlarms);
 }
 
 function startPolling(services: Services): () => void {

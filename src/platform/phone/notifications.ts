@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { NotificationsAdapter } from '../PlatformAdapters';
 
+const PUSH_TOKEN_TIMEOUT_MS = 10_000;
 /** The server's push requests name the same channels. */
 const CHANNEL_IDS = { critical: 'critical-alarms', standard: 'alarms' };
 
@@ -20,6 +21,19 @@ async function createChannels(): Promise<void> {
     description: 'Warnings, information and your personal limits',
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
+  });
+}
+
+/** iOS never answers on a network without a route to Apple's push service, such as an isolated plant network. */
+function requestPushToken(): Promise<Notifications.DevicePushToken> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No push token within PUSH_TOKEN_TIMEOUT_MS=${PUSH_TOKEN_TIMEOUT_MS}`)),
+      PUSH_TOKEN_TIMEOUT_MS,
+    );
+    void Notifications.getDevicePushTokenAsync()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
   });
 }
 
@@ -45,7 +59,7 @@ export const notifications: NotificationsAdapter = {
 
   async getPushToken() {
     try {
-      const pushToken = await Notifications.getDevicePushTokenAsync();
+      const pushToken = await requestPushToken();
       return { platform: pushToken.type === 'ios' ? 'ios' : 'android', token: String(pushToken.data) };
     } catch {
       // Expo Go, and an Android build without the organisation's Firebase file, have no push service.
@@ -60,6 +74,8 @@ export const notifications: NotificationsAdapter = {
         Platform.OS === 'android' ? { channelId: CHANNEL_IDS[isCritical ? 'critical' : 'standard'] } : null,
     });
   },
+
+  dismissNotifications: () => void Notifications.dismissAllNotificationsAsync().catch(() => undefined),
 
   filterForegroundPushes(shouldPresent) {
     Notifications.setNotificationHandler({

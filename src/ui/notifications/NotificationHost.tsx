@@ -1,25 +1,43 @@
+import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../app';
 import { useAlarmPolling } from '../../app/notifications/notificationHooks';
+import type { NotificationTarget } from '../../app/notifications/NotificationInbox';
 import { showToast } from '../components';
-import { useRootNavigation } from '../navigation/routes';
+import { useRootNavigation, type RootStackParamList } from '../navigation/routes';
+
+function getTargetRoute({ siteId, deviceId, tagId }: NotificationTarget): {
+  name: keyof RootStackParamList;
+  params: object;
+} {
+  if (tagId) return { name: 'TagDetail', params: { siteId, tagId } };
+  if (deviceId) return { name: 'DeviceDetail', params: { siteId, deviceId } };
+  return { name: 'Site', params: { siteId, screen: 'Alarms' } };
+}
 
 /** Mounted while a user is signed in. Opens what a tapped notification is about, and shows in-app notices. */
 export function NotificationHost(): null {
-  const { store } = useServices().notificationInbox;
+  const { notificationInbox, siteCache } = useServices();
+  const { store } = notificationInbox;
   const navigation = useRootNavigation();
   const { tappedTarget, inAppNotice } = useStore(store);
   useAlarmPolling();
 
   useEffect(() => {
     if (!tappedTarget) return;
-    const { siteId, deviceId, tagId } = tappedTarget;
     store.setState({ tappedTarget: null });
-    if (tagId) navigation.navigate('TagDetail', { siteId, tagId });
-    else if (deviceId) navigation.navigate('DeviceDetail', { siteId, deviceId });
-    else navigation.navigate('Site', { siteId, screen: 'Alarms' }, { pop: true });
-  }, [navigation, store, tappedTarget]);
+    const { siteId } = tappedTarget;
+    const route = getTargetRoute(tappedTarget);
+    const isTabs = route.name === 'Site';
+    if (siteId === siteCache.store.getState().siteId) {
+      navigation.dispatch(CommonActions.navigate(route.name, route.params, { pop: isTabs }));
+    } else {
+      // Opening another site unmounts this one's screens. Removing them lets an edited form ask first.
+      const siteRoutes = isTabs ? [route] : [{ name: 'Site', params: { siteId } }, route];
+      navigation.dispatch(CommonActions.reset({ routes: [{ name: 'SitePicker' }, ...siteRoutes] }));
+    }
+  }, [navigation, siteCache, store, tappedTarget]);
 
   useEffect(() => {
     if (!inAppNotice) return;

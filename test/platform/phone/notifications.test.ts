@@ -6,6 +6,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6, MAX: 7 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(() => Promise.resolve({ granted: true })),
@@ -20,7 +21,10 @@ function buildNotification(trigger: object | null, data: object | null): Notific
   return { request: { trigger, content: { data } } } as Notifications.Notification;
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 test('creates both Android channels before reading the permission', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
@@ -74,4 +78,22 @@ test.each([
   expect(await handler?.handleNotification(buildNotification(trigger, {}))).toMatchObject({
     shouldShowBanner: isShown,
   });
+});
+
+test('has no push token when the system does not answer within the timeout', async () => {
+  jest.useFakeTimers();
+  library.getDevicePushTokenAsync.mockReturnValue(new Promise(() => undefined));
+
+  const pushToken = notifications.getPushToken();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await pushToken).toBeNull();
+});
+
+test('dismisses every delivered notification', () => {
+  library.dismissAllNotificationsAsync.mockResolvedValue();
+
+  notifications.dismissNotifications();
+
+  expect(library.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { listAlarms, registerPhone, unregisterPhone, type Alarm } from '../../../src/protocol/generated';
-import { buildAlarm } from '../../fakes/builders';
+import { buildAlarm, buildSite, ENGINEER_PERMISSIONS } from '../../fakes/builders';
 import { createFakeAdapters } from '../../fakes/fakeAdapters';
 import { FAKE_PASSWORD, FakeBackend } from '../../fakes/FakeBackend';
 import { pressButton } from '../../support/pinPad';
@@ -10,8 +11,7 @@ const TARGET = { siteId: 'site-1', deviceId: 'device-1', tagId: 'tag-1' };
 const NOTIFICATION = { id: 'n-1', title: 'Outlet pressure', body: 'High', isCritical: false, ...TARGET };
 const TAG_SUBTITLE = 'Pump hall › Pump PLC';
 
-function createPhone({ isGranted = true } = {}) {
-  const backend = new FakeBackend();
+function createPhone({ isGranted = true, backend = new FakeBackend() } = {}) {
   const adapters = createFakeAdapters(backend);
   const activeAlarms: Alarm[] = [];
   adapters.notifications.isGranted = isGranted;
@@ -100,6 +100,49 @@ describe('presentation', () => {
 
     expect(screen.getByText('Outlet pressure High')).toBeOnTheScreen();
   });
+
+  test('shows it above an open sheet when notifications are declined', async () => {
+    const phone = createPhone({ isGranted: false });
+    await renderApp({ ...phone, route: { name: 'Settings' } });
+    await pressButton('Sign out');
+
+    await phone.sendNotification();
+
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    expect(sheet.getByText('Outlet pressure High', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('announces an alarm that was raised while the socket was down', async () => {
+    const phone = createPhone();
+    await renderApp({ ...phone, route: { name: 'Site', params: { siteId: 'site-1' } } });
+    act(() => phone.adapters.network.setConnected(false));
+    phone.backend.data.alarms = [buildAlarm({ summary: 'High' })];
+
+    act(() => phone.adapters.network.setConnected(true));
+    await advanceTime(200);
+
+    expect(screen.getByText('Outlet pressure High')).toBeOnTheScreen();
+  });
+
+  test('does not announce a known alarm again on reconnecting', async () => {
+    const phone = createPhone({ backend: new FakeBackend({ alarms: [buildAlarm({ summary: 'High' })] }) });
+    await renderApp({ ...phone, route: { name: 'Site', params: { siteId: 'site-1' } } });
+    act(() => phone.adapters.network.setConnected(false));
+
+    act(() => phone.adapters.network.setConnected(true));
+    await advanceTime(200);
+
+    expect(phone.adapters.haptics.signalFailure).not.toHaveBeenCalled();
+  });
+
+  test('sign-out removes the delivered notifications', async () => {
+    const phone = createPhone();
+    const { services } = await renderApp(phone);
+
+    await act(() => services.session.signOut());
+
+    expect(phone.system.dismissNotifications).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('a tap', () => {
@@ -122,6 +165,29 @@ describe('a tap', () => {
     await pressButton('Sign in');
 
     expect(await screen.findByText(TAG_SUBTITLE)).toBeOnTheScreen();
+  });
+
+  test('hides a sheet of the screen that it covers', async () => {
+    const phone = createPhone();
+    await renderApp({ ...phone, route: { name: 'Site', params: { siteId: 'site-1' } } });
+    await pressButton(/site menu/);
+
+    act(() => phone.system.tapNotification(TARGET));
+    await advanceTime(200);
+
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+
+  test('for another site asks before it discards an edited form', async () => {
+    const sites = [buildSite({ permissions: ENGINEER_PERMISSIONS }), buildSite({ id: 'site-2' })];
+    const phone = createPhone({ backend: new FakeBackend({ sites }) });
+    await renderApp({ ...phone, route: { name: 'SectionEditor', params: { siteId: 'site-1' } } });
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Intake');
+
+    act(() => phone.system.tapNotification({ siteId: 'site-2' }));
+    await advanceTime(200);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test.each([
