@@ -38,6 +38,15 @@ export async function runMaintenanceQuery<Row extends pg.QueryResultRow>(
   }
 }
 
+/** Not `with (force)`, which a role without superuser rights may not use while autovacuum is running. */
+async function dropDatabase(name: string): Promise<void> {
+  await runMaintenanceQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await runMaintenanceQuery(`drop database ${name}`);
+}
+
 export interface TemporaryDatabase {
   name: string;
   url: string;
@@ -50,6 +59,6 @@ export async function createTemporaryDatabase(templateName = 'template0'): Promi
   return {
     name,
     url: getSiblingDatabaseUrl(name),
-    drop: async () => void (await runMaintenanceQuery(`drop database ${name} with (force)`)),
+    drop: () => dropDatabase(name),
   };
 }
