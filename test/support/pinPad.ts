@@ -3,11 +3,6 @@ import { advanceTime } from './renderApp';
 
 export const TEST_PIN = '402817';
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
-
 export async function enterPin(pin = TEST_PIN): Promise<void> {
   const keys = new Map([...new Set(pin)].map((digit) => [digit, screen.getByLabelText(digit)]));
   for (const digit of pin) fireEvent.press(keys.get(digit) ?? screen.root);

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { BiometricResult } from '../../../src/platform/PlatformAdapters';
 import { sendCommand, verifyPassword } from '../../../src/protocol/generated';
 import { createRefusal } from '../../fakes/FakeHttpServer';
-import { enterPin, pressButton } from '../../support/pinPad';
+import { enterPin } from '../../support/pinPad';
 import { advanceTime } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 import { PUMP, renderControl, reviewValue } from './renderControl';
 
 test('a value out of range is blocked before the PIN', async () => {

@@ -6,8 +6,9 @@ import { createFakeAdapters } from '../../fakes/fakeAdapters';
 import { FakeBackend } from '../../fakes/FakeBackend';
 import { FakeCommands } from '../../fakes/FakeCommands';
 import type { FakeData } from '../../fakes/fakeData';
-import { pressButton, TEST_PIN } from '../../support/pinPad';
+import { TEST_PIN } from '../../support/pinPad';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 export const SETPOINT = {
   name: 'Pressure setpoint',

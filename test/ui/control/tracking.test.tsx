@@ -1,8 +1,9 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { sendCommand } from '../../../src/protocol/generated';
 import { createRefusal } from '../../fakes/FakeHttpServer';
-import { enterPin, pressButton } from '../../support/pinPad';
+import { enterPin } from '../../support/pinPad';
 import { advanceTime } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 import { renderControl, reviewValue } from './renderControl';
 
 function getSheet() {

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useCsvExport } from '../../../src/app/exports/useCsvExport';
 import { EXPORT_IDLE_TIMEOUT_MS } from '../../../src/config/timeouts';
 import { TextLink } from '../../../src/ui/components';
 import { ExportSheet } from '../../../src/ui/exports/ExportSheet';
 import type { FakeExports } from '../../fakes/FakeExports';
 import { advanceTime, renderInSite } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const ONE_OF_THREE_ROWS = { headers: { 'x-row-count': '3' }, chunks: ['header\r\n', 'row\r\n'] };
 
@@ -17,11 +18,6 @@ function ExportButton() {
       <ExportSheet csvExport={csvExport} />
     </>
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
 
 async function startExport(response: FakeExports['response']) {

@@ -4,8 +4,8 @@ import { listAlarms, registerPhone, unregisterPhone, type Alarm } from '../../..
 import { buildAlarm, buildSite, ENGINEER_PERMISSIONS } from '../../fakes/builders';
 import { createFakeAdapters } from '../../fakes/fakeAdapters';
 import { FAKE_PASSWORD, FakeBackend } from '../../fakes/FakeBackend';
-import { pressButton } from '../../support/pinPad';
 import { advanceTime, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const TARGET = { siteId: 'site-1', deviceId: 'device-1', tagId: 'tag-1' };
 const NOTIFICATION = { id: 'n-1', title: 'Outlet pressure', body: 'High', isCritical: false, ...TARGET };

@@ -4,6 +4,7 @@ import { buildTag, ENGINEER_PERMISSIONS, OPERATOR_PERMISSIONS } from '../../../f
 import { FakeBackend } from '../../../fakes/FakeBackend';
 import { createRefusal } from '../../../fakes/FakeHttpServer';
 import { advanceTime, renderApp } from '../../../support/renderApp';
+import { pressControl } from '../../../support/userActions';
 
 const HIGH = { level: 'H', limit: 6, deadband: 0.2, severity: 'warning', delaySeconds: 0 } as const;
 const HIGH_HIGH = { ...HIGH, level: 'HH', limit: 7, severity: 'critical' } as const;
@@ -29,11 +30,6 @@ async function renderEditor(overrides: Partial<Tag> = {}) {
 
 async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(100);
-}
-
-async function pressControl(role: 'button' | 'switch' | 'radio', name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(100);
 }
 

@@ -11,6 +11,7 @@ import { FakeBackend } from '../../../fakes/FakeBackend';
 import type { FakeData } from '../../../fakes/fakeData';
 import { createRefusal } from '../../../fakes/FakeHttpServer';
 import { advanceTime, renderApp } from '../../../support/renderApp';
+import { pressButton } from '../../../support/userActions';
 
 async function renderAlarms(alarms: Alarm[], data: Partial<FakeData> = {}) {
   const backend = new FakeBackend({ alarms, ...data });
@@ -24,11 +25,6 @@ async function renderAlarms(alarms: Alarm[], data: Partial<FakeData> = {}) {
   });
   await advanceTime(500);
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
 
 async function acknowledgeByAccessibilityAction() {

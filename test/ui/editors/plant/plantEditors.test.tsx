@@ -1,9 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createTag, deleteTag, testConnection, testRead, updateTag } from '../../../src/protocol/generated';
-import { buildDevice, buildTag, OPERATOR_PERMISSIONS } from '../../fakes/builders';
-import { FakeBackend } from '../../fakes/FakeBackend';
-import { createLostResponse, createRefusal } from '../../fakes/FakeHttpServer';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import {
+  createTag,
+  deleteTag,
+  testConnection,
+  testRead,
+  updateTag,
+} from '../../../../src/protocol/generated';
+import { buildDevice, buildTag, OPERATOR_PERMISSIONS } from '../../../fakes/builders';
+import { FakeBackend } from '../../../fakes/FakeBackend';
+import { createLostResponse, createRefusal } from '../../../fakes/FakeHttpServer';
+import { renderApp } from '../../../support/renderApp';
+import { pressButton } from '../../../support/userActions';
 
 const NEW_TAG_ROUTE = { name: 'TagEditor', params: { siteId: 'site-1', deviceId: 'device-1' } } as const;
 const EDIT_TAG_ROUTE = { name: 'TagEditor', params: { ...NEW_TAG_ROUTE.params, tagId: 'tag-1' } } as const;
@@ -11,11 +18,6 @@ const DEVICE_ROUTE = {
   name: 'DeviceEditor',
   params: { ...NEW_TAG_ROUTE.params, sectionId: 'section-1' },
 } as const;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
 
 function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);

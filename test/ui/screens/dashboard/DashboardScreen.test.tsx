@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { DashboardScreen } from '../../../src/ui/screens/dashboard/DashboardScreen';
+import { DashboardScreen } from '../../../../src/ui/screens/dashboard/DashboardScreen';
 import {
   buildAlarm,
   buildSection,
@@ -9,9 +9,9 @@ import {
   buildTag,
   buildWidget,
   OPERATOR_PERMISSIONS,
-} from '../../fakes/builders';
-import { FakeBackend } from '../../fakes/FakeBackend';
-import { advanceTime, renderApp } from '../../support/renderApp';
+} from '../../../fakes/builders';
+import { FakeBackend } from '../../../fakes/FakeBackend';
+import { advanceTime, renderApp } from '../../../support/renderApp';
 
 const route = { name: 'Site', params: { siteId: 'site-1' } } as const;
 

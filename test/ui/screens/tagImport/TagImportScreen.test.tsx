@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { importTags, type TagImport } from '../../../src/protocol/generated';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { screen } from '@testing-library/react-native';
+import { importTags, type TagImport } from '../../../../src/protocol/generated';
+import { renderApp } from '../../../support/renderApp';
+import { pressControl } from '../../../support/userActions';
 
 const route = { name: 'TagImport', params: { siteId: 'site-1', deviceId: 'device-1' } } as const;
 
@@ -30,11 +31,6 @@ const PREVIEW: TagImport = {
   unchangedCount: 0,
   warnings: [],
 };
-
-async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
-}
 
 async function chooseFile(preview: TagImport, byteCount = 20) {
   const { backend, adapters } = await renderApp({ route });

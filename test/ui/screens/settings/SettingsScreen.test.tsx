@@ -1,17 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getPhoneTimeZone } from '../../../src/app/formatting';
-import { PinVault } from '../../../src/app/pin/PinVault';
+import { getPhoneTimeZone } from '../../../../src/app/formatting';
+import { PinVault } from '../../../../src/app/pin/PinVault';
 import {
   getNotificationSettings,
   sendTestNotification,
   setQuietHours,
   verifyPassword,
   type NotificationSettings,
-} from '../../../src/protocol/generated';
-import { FAKE_PASSWORD, FakeBackend } from '../../fakes/FakeBackend';
-import { createLostResponse, createRefusal } from '../../fakes/FakeHttpServer';
-import { enterPin, pressButton, TEST_PIN } from '../../support/pinPad';
-import { advanceTime, renderApp } from '../../support/renderApp';
+} from '../../../../src/protocol/generated';
+import { FAKE_PASSWORD, FakeBackend } from '../../../fakes/FakeBackend';
+import { createLostResponse, createRefusal } from '../../../fakes/FakeHttpServer';
+import { enterPin, TEST_PIN } from '../../../support/pinPad';
+import { advanceTime, renderApp } from '../../../support/renderApp';
+import { pressButton } from '../../../support/userActions';
 
 async function renderSettings(overrides: Partial<NotificationSettings> = {}) {
   const settings = {

@@ -6,11 +6,12 @@ import {
   previewInvitation,
   updateUserGrants,
   type SiteUser,
-} from '../../../src/protocol/generated';
-import { buildSection, buildSite, MANAGER_PERMISSIONS, OPERATOR_PERMISSIONS } from '../../fakes/builders';
-import { FakeBackend } from '../../fakes/FakeBackend';
-import { createRefusal } from '../../fakes/FakeHttpServer';
-import { advanceTime, renderApp } from '../../support/renderApp';
+} from '../../../../src/protocol/generated';
+import { buildSection, buildSite, MANAGER_PERMISSIONS, OPERATOR_PERMISSIONS } from '../../../fakes/builders';
+import { FakeBackend } from '../../../fakes/FakeBackend';
+import { createRefusal } from '../../../fakes/FakeHttpServer';
+import { renderApp } from '../../../support/renderApp';
+import { pressButton } from '../../../support/userActions';
 
 const siteId = 'site-1';
 const otherUser: SiteUser = {
@@ -30,11 +31,6 @@ function createManagerBackend(sitePermissions = MANAGER_PERMISSIONS) {
   backend.http.setHandler(listSiteUsers, () => ({ items: [otherUser], nextCursor: null }));
   backend.http.setHandler(listInvitations, () => ({ items: [], nextCursor: null }));
   return backend;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(500);
 }
 
 async function toggleRole(scopeName: RegExp, roleName: RegExp) {

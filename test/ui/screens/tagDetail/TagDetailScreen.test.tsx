@@ -6,9 +6,9 @@ import {
   buildTag,
   MANAGER_PERMISSIONS,
   OPERATOR_PERMISSIONS,
-} from '../../fakes/builders';
-import { advanceTime } from '../../support/renderApp';
-import { PUMP, renderControl, SETPOINT } from '../control/renderControl';
+} from '../../../fakes/builders';
+import { advanceTime } from '../../../support/renderApp';
+import { PUMP, renderControl, SETPOINT } from '../../control/renderControl';
 
 function getButton(name: string) {
   return screen.getByRole('button', { name });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { listAuditEntries, signIn } from '../../../src/protocol/generated';
-import { buildUser } from '../../fakes/builders';
-import { FAKE_PASSWORD, FakeBackend } from '../../fakes/FakeBackend';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { listAuditEntries, signIn } from '../../../../src/protocol/generated';
+import { buildUser } from '../../../fakes/builders';
+import { FAKE_PASSWORD, FakeBackend } from '../../../fakes/FakeBackend';
+import { advanceTime, renderApp } from '../../../support/renderApp';
 
 async function submitCredentials(email = 'engineer@example.com', password = FAKE_PASSWORD) {
   fireEvent.changeText(screen.getByLabelText('Work email'), email);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildSite, buildUser } from '../../fakes/builders';
-import { FakeBackend } from '../../fakes/FakeBackend';
-import { renderApp } from '../../support/renderApp';
+import { buildSite, buildUser } from '../../../fakes/builders';
+import { FakeBackend } from '../../../fakes/FakeBackend';
+import { renderApp } from '../../../support/renderApp';
 
 test('a site shows the user’s role and its alarm counts', async () => {
   const site = buildSite({

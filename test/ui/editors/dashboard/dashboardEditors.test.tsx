@@ -1,15 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { moveWidget, updateWidget } from '../../../src/protocol/generated';
-import { buildSite, buildWidget, OPERATOR_PERMISSIONS } from '../../fakes/builders';
-import { FakeBackend } from '../../fakes/FakeBackend';
-import { createRefusal } from '../../fakes/FakeHttpServer';
-import { advanceTime, renderApp } from '../../support/renderApp';
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
-}
+import { moveWidget, updateWidget } from '../../../../src/protocol/generated';
+import { buildSite, buildWidget, OPERATOR_PERMISSIONS } from '../../../fakes/builders';
+import { FakeBackend } from '../../../fakes/FakeBackend';
+import { createRefusal } from '../../../fakes/FakeHttpServer';
+import { renderApp } from '../../../support/renderApp';
+import { pressButton } from '../../../support/userActions';
 
 describe('Edit dashboard', () => {
   const route = { name: 'DashboardEditor', params: { siteId: 'site-1' } } as const;

@@ -1,8 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { moveTag } from '../../../src/protocol/generated';
-import { buildDevice, buildSection, buildSite, buildTag, OPERATOR_PERMISSIONS } from '../../fakes/builders';
-import { FakeBackend } from '../../fakes/FakeBackend';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { moveTag } from '../../../../src/protocol/generated';
+import {
+  buildDevice,
+  buildSection,
+  buildSite,
+  buildTag,
+  OPERATOR_PERMISSIONS,
+} from '../../../fakes/builders';
+import { FakeBackend } from '../../../fakes/FakeBackend';
+import { advanceTime, renderApp } from '../../../support/renderApp';
 
 const route = { name: 'Site', params: { siteId: 'site-1', screen: 'Plant' } } as const;
 
