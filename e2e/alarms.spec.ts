@@ -1,17 +1,8 @@
 import type { Page } from '@playwright/test';
-import { createModbusPlant } from '../server/test/support/createModbusPlant.js';
 import { waitForValue } from '../server/test/support/waitForDevice.js';
-import { getAlarmCard, openThresholdEditor, swipeLeft } from './support/alarmActions.js';
-import { test as base, expect } from './support/fixtures.js';
+import { getAlarmCard, openThresholdEditor, swipeLeft } from './support/alarms.js';
+import { expect, test } from './support/fixtures.js';
 import { openSite, openTab } from './support/navigation.js';
-
-const test = base.extend<{ plant: Awaited<ReturnType<typeof createModbusPlant>> }>({
-  async plant({ server }, provide) {
-    const plant = await createModbusPlant(server);
-    await provide(plant);
-    await plant.simulator.stop();
-  },
-});
 
 const HIGH_THRESHOLD = { level: 'H', limit: 6, deadband: 0.2, severity: 'warning' };
 

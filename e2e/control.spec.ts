@@ -1,6 +1,7 @@
 import { startGateway } from '../server/test/support/startGateway.js';
-import { enterPin, getButton, openTag, reviewValue, setUpPin, test } from './support/control.js';
-import { expect } from './support/fixtures.js';
+import { enterPin, openTag, reviewValue, setUpPin } from './support/control.js';
+import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/inputs.js';
 
 test('acceptance check 7: 95 is blocked, and 40 with the PIN is applied to a float32 register', async ({
   page,

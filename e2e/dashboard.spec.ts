@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { createModbusPlant } from '../server/test/support/createModbusPlant.js';
 import type { TestServer } from '../server/test/support/TestServer.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/inputs.js';
 import { openSite, openTab } from './support/navigation.js';
 
 const TEXT_COLOR = 'rgb(253, 246, 227)';
@@ -30,10 +30,6 @@ async function arrangeSite(server: TestServer, widgetTitles: string[] = []) {
   return { ...plant, engineer, widgets, listWidgetTitles };
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function chooseTag(page: Page, tagName: string) {
   await page.getByRole('button', { name: /^Tag\b/ }).click();
   await page.getByRole('radio', { name: tagName }).click();
@@ -42,35 +38,31 @@ async function chooseTag(page: Page, tagName: string) {
 test('acceptance check 3: a KPI follows its tag, and turns grey and stale 60 s after readings stop', async ({
   page,
   server,
+  plant,
 }) => {
   test.setTimeout(180_000);
-  const plant = await createModbusPlant(server);
-  try {
-    const engineer = await server.createUserWithRole('engineer', plant.site);
-    const widget = { type: 'kpi', title: 'Outlet pressure', tagIds: [plant.pressureTag.id] };
-    await engineer.api.post(`/sites/${plant.site.id}/widgets`).send(widget).expect(201);
-    plant.setPressure(4.8);
-    await openSite(page, engineer, plant.site);
-    const tile = page.getByRole('button', { name: 'Outlet pressure' });
-    await expect(tile).toContainText('4.8');
+  const engineer = await server.createUserWithRole('engineer', plant.site);
+  const widget = { type: 'kpi', title: 'Outlet pressure', tagIds: [plant.pressureTag.id] };
+  await engineer.api.post(`/sites/${plant.site.id}/widgets`).send(widget).expect(201);
+  plant.setPressure(4.8);
+  await openSite(page, engineer, plant.site);
+  const tile = page.getByRole('button', { name: 'Outlet pressure' });
+  await expect(tile).toContainText('4.8');
 
-    plant.setPressure(5.2);
-    await expect(tile.getByText('5.2')).toHaveCSS('color', TEXT_COLOR, { timeout: 5000 });
+  plant.setPressure(5.2);
+  await expect(tile.getByText('5.2')).toHaveCSS('color', TEXT_COLOR, { timeout: 5000 });
 
-    plant.simulator.isFrozen = true;
-    await expect(tile).toContainText(/Good · 5\d s ago/, { timeout: 70_000 });
-    await expect(tile).toContainText('Stale · 1 min ago', { timeout: 20_000 });
-    await expect(tile.getByText('5.2')).toHaveCSS('color', STALE_TEXT_COLOR);
-  } finally {
-    await plant.simulator.stop();
-  }
+  plant.simulator.isFrozen = true;
+  await expect(tile).toContainText(/Good · 5\d s ago/, { timeout: 70_000 });
+  await expect(tile).toContainText('Stale · 1 min ago', { timeout: 20_000 });
+  await expect(tile.getByText('5.2')).toHaveCSS('color', STALE_TEXT_COLOR);
 });
 
 test('an engineer builds an empty dashboard from the site’s tags', async ({ page, server }) => {
   const { site, engineer } = await arrangeSite(server);
   await openSite(page, engineer, site);
 
-  await pressButton(page, 'Build from tags');
+  await getButton(page, 'Build from tags').click();
 
   await expect(page.getByRole('button', { name: /Not connected yet/ })).toHaveCount(3);
 });
@@ -79,12 +71,12 @@ test('an engineer adds a KPI widget', async ({ page, server }) => {
   const { site, tag, engineer } = await arrangeSite(server);
   server.publishValue(tag, 4.8);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
-  await pressButton(page, 'KPI number');
+  await getButton(page, 'Edit dashboard').click();
+  await getButton(page, 'KPI number').click();
 
   await chooseTag(page, 'Outlet pressure');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Done');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Done').click();
 
   await expect(page.getByRole('button', { name: 'Outlet pressure, 4.8 bar' })).toBeVisible();
 });
@@ -92,17 +84,17 @@ test('an engineer adds a KPI widget', async ({ page, server }) => {
 test('an engineer draws a process flow', async ({ page, server }) => {
   const { site, engineer } = await arrangeSite(server);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
-  await pressButton(page, 'Process flow');
+  await getButton(page, 'Edit dashboard').click();
+  await getButton(page, 'Process flow').click();
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Transfer line');
   for (const tagName of ['Wet well level', 'Pump P-101']) {
-    await pressButton(page, 'Add a stage');
+    await getButton(page, 'Add a stage').click();
     await chooseTag(page, tagName);
-    await pressButton(page, 'Add');
+    await getButton(page, 'Add').click();
   }
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Done');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Done').click();
 
   await expect(page.getByRole('button', { name: 'Wet well level' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Pump P-101' })).toBeVisible();
@@ -111,7 +103,7 @@ test('an engineer draws a process flow', async ({ page, server }) => {
 test('dragging a tile stores the new order', async ({ page, server }) => {
   const { site, engineer, listWidgetTitles } = await arrangeSite(server, ['First', 'Second']);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
+  await getButton(page, 'Edit dashboard').click();
   const tile = page.getByRole('button', { name: 'Move First' });
   await tile.hover();
   const getTileWidth = async () => (await tile.boundingBox())?.width ?? 0;
@@ -132,10 +124,10 @@ test('dragging a tile stores the new order', async ({ page, server }) => {
 test('a tile can be moved without dragging', async ({ page, server }) => {
   const { site, engineer, listWidgetTitles } = await arrangeSite(server, ['First', 'Second', 'Third']);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
+  await getButton(page, 'Edit dashboard').click();
 
-  await pressButton(page, 'Move Third');
-  await pressButton(page, 'Move to the top');
+  await getButton(page, 'Move Third').click();
+  await getButton(page, 'Move to the top').click();
 
   await expect.poll(listWidgetTitles).toEqual(['Third', 'First', 'Second']);
 });
@@ -143,10 +135,10 @@ test('a tile can be moved without dragging', async ({ page, server }) => {
 test('an engineer deletes a widget after confirming', async ({ page, server }) => {
   const { site, engineer, listWidgetTitles } = await arrangeSite(server, ['First', 'Second']);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
+  await getButton(page, 'Edit dashboard').click();
 
-  await pressButton(page, 'Delete First');
-  await pressButton(page, 'Delete');
+  await getButton(page, 'Delete First').click();
+  await getButton(page, 'Delete').click();
 
   await expect(page.getByRole('button', { name: 'Move First' })).toBeHidden();
   expect(await listWidgetTitles()).toEqual(['Second']);
@@ -155,16 +147,16 @@ test('an engineer deletes a widget after confirming', async ({ page, server }) =
 test('a concurrent edit is refused, and Reload shows the other version', async ({ page, server }) => {
   const { site, engineer, widgets } = await arrangeSite(server, ['First']);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
-  await pressButton(page, 'Edit First');
+  await getButton(page, 'Edit dashboard').click();
+  await getButton(page, 'Edit First').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Mine');
   await engineer.api
     .put(`/widgets/${widgets[0]?.id}`)
     .send({ ...widgets[0], title: 'Theirs' })
     .expect(200);
 
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Reload');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Reload').click();
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Theirs');
 });
@@ -174,7 +166,7 @@ test('a tag on the watchlist shows its live value', async ({ page, server }) => 
   await openSite(page, engineer, site);
   await openTab(page, 'Watchlist');
 
-  await pressButton(page, 'Add a tag');
+  await getButton(page, 'Add a tag').click();
   await page.getByRole('radio', { name: 'Outlet pressure' }).click();
   server.publishValue(tag, 4.8);
 
@@ -184,8 +176,8 @@ test('a tag on the watchlist shows its live value', async ({ page, server }) => 
 test('dragging a sheet down by its title closes it', async ({ page, server }) => {
   const { site, engineer } = await arrangeSite(server, ['First', 'Second']);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
-  await pressButton(page, 'Move First');
+  await getButton(page, 'Edit dashboard').click();
+  await getButton(page, 'Move First').click();
   await page.getByRole('heading', { name: 'Move First' }).hover();
 
   await page.mouse.down();
@@ -208,8 +200,8 @@ test('on a large dashboard, a tile moves to a chosen position', async ({ page, s
   const titles = Array.from({ length: 41 }, (_, index) => `Widget ${index + 1}`);
   const { site, engineer, listWidgetTitles } = await arrangeSite(server, titles);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
-  await pressButton(page, 'Move Widget 1');
+  await getButton(page, 'Edit dashboard').click();
+  await getButton(page, 'Move Widget 1').click();
 
   await page.getByRole('button', { name: /^Position/ }).click();
   await page.getByRole('searchbox').fill('30');

@@ -1,20 +1,9 @@
 import type { Page } from '@playwright/test';
-import { createModbusPlant } from '../server/test/support/createModbusPlant.js';
 import type { TestServer } from '../server/test/support/TestServer.js';
-import { expect, test as baseTest } from './support/fixtures.js';
+import { expect, type ModbusPlant, test } from './support/fixtures.js';
 import { openSite } from './support/navigation.js';
 
 const OFFLINE_BANNER = /^Offline — last update \d\d:\d\d/;
-
-type ModbusPlant = Awaited<ReturnType<typeof createModbusPlant>>;
-
-const test = baseTest.extend<{ plant: ModbusPlant }>({
-  async plant({ server }, provide) {
-    const plant = await createModbusPlant(server);
-    await provide(plant);
-    await plant.simulator.stop();
-  },
-});
 
 /** Opens a Dashboard with one tile, for the plant's setpoint of 30 bar. */
 async function openDashboard(page: Page, server: TestServer, { site, setpointTag }: ModbusPlant) {

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { TestServer } from '../server/test/support/TestServer.js';
 import { expect, test } from './support/fixtures.js';
 import { openSite, openTab, signIn } from './support/navigation.js';
-import { openSiteMenuItem, readLatestMail, resetApp, toggleRole } from './support/peopleSteps.js';
+import { openSiteMenuItem, readLatestMail, resetApp, toggleRole } from './support/people.js';
 
 async function arrangeSite(server: TestServer) {
   const { site } = await server.createPlant();

@@ -1,14 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { expect } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
+import { chooseFile, fillFields, pressButton } from './support/inputs.js';
 import { signIn } from './support/navigation.js';
-import {
-  chooseFile,
-  fillFields,
-  openNewDevice,
-  openPlantAsEngineer,
-  pressButton,
-  test,
-} from './support/plantSetup.js';
+import { openNewDevice, openPlantAsEngineer } from './support/plant.js';
 
 test('acceptance check 2: an engineer with no sites creates a site, a section, a device and a tag', async ({
   page,

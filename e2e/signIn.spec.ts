@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { openSite, signIn } from './support/navigation.js';
-import { openSiteMenuItem, readLatestMail } from './support/peopleSteps.js';
+import { openSiteMenuItem, readLatestMail } from './support/people.js';
 
 const NEW_PASSWORD = 'a new long password';
 

@@ -2,7 +2,7 @@ import type { Route } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { signIn } from '../support/navigation.js';
-import { readLatestMail } from '../support/peopleSteps.js';
+import { readLatestMail } from '../support/people.js';
 
 const LONG_NAME = 'Upper Thames Valley Advanced Water Treatment Works and Regional Pumping Station';
 

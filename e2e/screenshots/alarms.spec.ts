@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Role } from '../../server/src/access/accessSchemas.js';
 import type { TestServer } from '../../server/test/support/TestServer.js';
-import { dragLeft, getAlarmCard, openThresholdEditor } from '../support/alarmActions.js';
+import { dragLeft, getAlarmCard, openThresholdEditor } from '../support/alarms.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { openSite, openTab } from '../support/navigation.js';

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../../server/test/support/TestServer.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { enterPin, getButton, openTag, reviewValue, setUpPin, test } from '../support/control.js';
-import { expect } from '../support/fixtures.js';
+import { enterPin, openTag, reviewValue, setUpPin } from '../support/control.js';
+import { expect, test } from '../support/fixtures.js';
+import { getButton } from '../support/inputs.js';
 import { signIn } from '../support/navigation.js';
 
 const LONG_NAME = 'Secondary clarifier return activated sludge pump discharge header flow setpoint';

@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
 import type { TagSeed } from '../../server/dev/insertPlant.js';
 import type { TestServer } from '../../server/test/support/TestServer.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
+import { getButton } from '../support/inputs.js';
 import { openSite, openTab } from '../support/navigation.js';
 
 const LONG_NAME = 'Secondary clarifier return activated sludge pump discharge header flow totaliser';
@@ -110,10 +110,6 @@ async function arrangeStation(server: TestServer, widgetSeeds: WidgetSeed[]) {
   return { site, engineer, getTag, publishTag };
 }
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 test('Dashboard: live, bad, stale and offline', async ({ page, server, context }) => {
   const { site, engineer, getTag } = await arrangeStation(server, STATION_WIDGETS);
   await openSite(page, engineer, site);
@@ -189,14 +185,14 @@ test('Edit dashboard and its sheets', async ({ page, server }) => {
     ['lamp', 'secondPump'],
   ]);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
+  await getButton(page, 'Edit dashboard').click();
   await captureScreen(page, 'dashboard-editor');
 
-  await pressButton(page, 'Move Chlorine residual');
+  await getButton(page, 'Move Chlorine residual').click();
   await captureScreen(page, 'dashboard-editor-move');
 
-  await pressButton(page, 'Dismiss');
-  await pressButton(page, 'Delete Chlorine residual');
+  await getButton(page, 'Dismiss').click();
+  await getButton(page, 'Delete Chlorine residual').click();
   await captureScreen(page, 'dashboard-editor-delete');
 });
 
@@ -206,7 +202,7 @@ test('Edit dashboard with 200 widgets', async ({ page, server }) => {
     Array.from({ length: 200 }, () => ['kpi', 'chlorine']),
   );
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
+  await getButton(page, 'Edit dashboard').click();
   await expect(page.getByText('A dashboard holds at most 200 widgets.')).toBeVisible();
   await captureScreen(page, 'dashboard-editor-full');
 });
@@ -215,12 +211,12 @@ test('KPI editor', async ({ page, server, context }) => {
   const { site, engineer, publishTag } = await arrangeStation(server, []);
   publishTag('chlorine');
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
-  await pressButton(page, 'KPI number');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Edit dashboard').click();
+  await getButton(page, 'KPI number').click();
+  await getButton(page, 'Save').click();
   await captureScreen(page, 'widget-editor-errors');
 
-  await pressButton(page, /^Tag\b/);
+  await getButton(page, /^Tag\b/).click();
   await captureScreen(page, 'tag-picker');
 
   await page.getByRole('radio', { name: 'Chlorine residual' }).click();
@@ -230,20 +226,20 @@ test('KPI editor', async ({ page, server, context }) => {
   await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
   await captureScreen(page, 'widget-editor-offline');
 
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await captureScreen(page, 'widget-editor-discard');
 });
 
 test('Flow editor', async ({ page, server }) => {
   const { site, engineer } = await arrangeStation(server, STATION_WIDGETS);
   await openSite(page, engineer, site);
-  await pressButton(page, 'Edit dashboard');
+  await getButton(page, 'Edit dashboard').click();
   await captureScreen(page, 'dashboard-editor-flow');
 
-  await pressButton(page, 'Edit Transfer line');
+  await getButton(page, 'Edit Transfer line').click();
   await captureScreen(page, 'flow-editor');
 
-  await pressButton(page, /^P-101/);
+  await getButton(page, /^P-101/).click();
   await captureScreen(page, 'flow-editor-symbol');
 });
 
@@ -255,7 +251,7 @@ test('Watchlist', async ({ page, server }) => {
 
   for (const key of ['pressure', 'firstPump', 'total'] as const) {
     publishTag(key);
-    await pressButton(page, 'Add a tag');
+    await getButton(page, 'Add a tag').click();
     await page.getByRole('searchbox').fill(TAGS[key].name);
     await page.getByRole('radio', { name: TAGS[key].name }).click();
     await expect(page.getByRole('button', { name: `Remove ${TAGS[key].name} from watchlist` })).toBeVisible();

@@ -4,7 +4,7 @@ import type { TestServer } from '../../server/test/support/TestServer.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { openSite } from '../support/navigation.js';
-import { openSiteMenuItem, toggleRole } from '../support/peopleSteps.js';
+import { openSiteMenuItem, toggleRole } from '../support/people.js';
 
 async function openAsAdministrator(page: Page, server: TestServer) {
   const { site, section, tag } = await server.createPlant();

@@ -2,16 +2,10 @@ import type { Page } from '@playwright/test';
 import type { ModbusSimulator } from '../../server/dev/plant/ModbusSimulator.js';
 import type { TestServer } from '../../server/test/support/TestServer.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { expect } from '../support/fixtures.js';
+import { expect, test } from '../support/fixtures.js';
+import { chooseFile, fillFields, pressButton } from '../support/inputs.js';
 import { openSite, openTab, signIn } from '../support/navigation.js';
-import {
-  chooseFile,
-  fillFields,
-  openNewDevice,
-  openPlantAsEngineer,
-  pressButton,
-  test,
-} from '../support/plantSetup.js';
+import { openNewDevice, openPlantAsEngineer } from '../support/plant.js';
 
 const LONG_NAME = 'Secondary clarifier return activated sludge pump discharge header flow totaliser';
 const SETPOINT = {

@@ -1,23 +1,10 @@
 import type { Page } from '@playwright/test';
-import { createModbusPlant } from '../../server/test/support/createModbusPlant.js';
 import type { TestUser } from '../../server/test/support/TestServer.js';
-import { test as base, expect } from './fixtures.js';
+import { expect } from './fixtures.js';
+import { getButton } from './inputs.js';
 import { openSite, openTab } from './navigation.js';
 
 const TEST_PIN = '402817';
-
-/** Adds the `plant` fixture: a site with one simulated Modbus device. */
-export const test = base.extend<{ plant: Awaited<ReturnType<typeof createModbusPlant>> }>({
-  async plant({ server }, provide) {
-    const plant = await createModbusPlant(server);
-    await provide(plant);
-    await plant.simulator.stop();
-  },
-});
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Signs in and opens the tag from the watchlist. */
 export async function openTag(
