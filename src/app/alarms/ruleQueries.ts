@@ -16,7 +16,13 @@ function useEditorQuery<Data>(
   sendRequest: (client: ApiClient) => Promise<{ data: Data }>,
 ): UseQueryResult<Data> {
   const { apiClient } = useServices();
-  return useQuery({ queryKey, queryFn: async () => (await sendRequest(apiClient)).data, gcTime: 0 });
+  return useQuery({
+    queryKey,
+    queryFn: async () => (await sendRequest(apiClient)).data,
+    gcTime: 0,
+    // The refetch after a reconnection would replace the form that the user is editing.
+    staleTime: 'static',
+  });
 }
 
 export function useNotifyPref(tagId: string): UseQueryResult<NotifyPref> {

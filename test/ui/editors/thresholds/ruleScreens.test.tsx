@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   getAlarmSettings,
   getCommunicationRule,
@@ -44,6 +44,22 @@ describe('Alarm reminders', () => {
     expect(backend.http.getRequests(setAlarmSettings)).toMatchObject([
       { body: { repeatMinutes: 5, escalationMinutes: 30, version: 2 } },
     ]);
+  });
+
+  test('keeps typed text when the app reconnects after someone else’s edit', async () => {
+    const { backend, adapters } = await renderApp({ backend: createBackend(), route });
+    fireEvent.changeText(await screen.findByLabelText('Escalate after'), '30');
+    backend.http.setHandler(getAlarmSettings, () => ({
+      repeatMinutes: 5,
+      escalationMinutes: 20,
+      version: 3,
+    }));
+
+    act(() => adapters.appState.setForeground(false));
+    act(() => adapters.appState.setForeground(true));
+    await advanceTime(500);
+
+    expect(screen.getByLabelText('Escalate after')).toHaveDisplayValue('30');
   });
 
   test('blocks an escalation that is not later than the repeat', async () => {
