@@ -7,6 +7,7 @@ import {
   type ExportAuditEntriesData,
   type ExportOrganizationAuditEntriesData,
 } from '../../protocol/generated';
+import { DAY_MS } from '../formatting';
 import { useServices } from '../useServices';
 
 export interface AuditFilter {
@@ -22,8 +23,6 @@ export const EMPTY_AUDIT_FILTER: AuditFilter = {
   user: null,
   dayCount: null,
 };
-
-const DAY_MS = 24 * 3_600_000;
 
 function buildAuditQuery(
   { category, sectionId, user, dayCount }: AuditFilter,

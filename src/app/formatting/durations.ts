@@ -1,7 +1,7 @@
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** Formats a duration in its largest unit, rounded down: `12 s`, `4 min`, `2 h`, `7 d`. Days start at 48 h. */
 export function formatDuration(durationMs: number): string {

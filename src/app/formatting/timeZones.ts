@@ -1,3 +1,5 @@
+import { MINUTE_MS } from './durations';
+
 /** Epoch milliseconds, or ISO 8601 text. */
 export type Instant = number | string;
 
@@ -11,7 +13,6 @@ export interface ZonedDateTime {
   readonly second: number;
 }
 
-const MINUTE_MS = 60_000;
 const FALLBACK_TIME_ZONE = 'UTC';
 
 interface ZoneFormatter {

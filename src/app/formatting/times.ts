@@ -1,7 +1,7 @@
+import { DAY_MS } from './durations';
 import { getTimeZoneNote, getZonedDateTime, type Instant, type ZonedDateTime } from './timeZones';
 
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-const DAY_MS = 86_400_000;
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

@@ -1,8 +1,6 @@
 import type { LiveReading } from '../../protocol/generated';
+import { MINUTE_MS, SECOND_MS } from '../formatting';
 import type { ClockState } from './ServerClock';
-
-const SECOND_MS = 1000;
-const MINUTE_MS = 60_000;
 
 /** A reading as it is displayed: `quality` includes staleness. */
 export interface LiveValue extends LiveReading {

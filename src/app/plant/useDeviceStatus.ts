@@ -1,10 +1,8 @@
 import type { Device } from '../../protocol/generated';
 import { useConnection } from '../connection/useConnection';
-import { formatDateTime, formatRelativeDate, formatTimeWithZone } from '../formatting';
+import { formatDateTime, formatRelativeDate, formatTimeWithZone, MINUTE_MS } from '../formatting';
 import { useServerTime } from '../live/useServerTime';
 import { useSite } from '../site/siteHooks';
-
-const MINUTE_MS = 60_000;
 
 export interface DeviceStatusText {
   readonly status: 'online' | 'offline' | 'unknown';

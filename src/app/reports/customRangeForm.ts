@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { DAY_MS, MINUTE_MS } from '../formatting';
 import type { TimeRange } from '../history/trendPoints';
-import { convertFromWallClock, convertToWallClock, DAY_MS } from './reportRange';
+import { convertFromWallClock, convertToWallClock } from './reportRange';
 
-const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 1440;
 
 /** Dates are `YYYY-MM-DD` and times are minutes after midnight, on the site's clock. */

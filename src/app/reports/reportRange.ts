@@ -1,16 +1,15 @@
 import type { Interval } from '../../protocol/generated';
 import {
+  DAY_MS,
   formatDate,
   formatDayAndMonth,
   formatTime,
   getUtcOffsetMinutes,
   getZonedDateTime,
+  HOUR_MS,
+  MINUTE_MS,
 } from '../formatting';
 import type { TimeRange } from '../history/trendPoints';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 3_600_000;
-export const DAY_MS = 86_400_000;
 
 export const INTERVAL_LABELS: Record<Interval, string> = {
   raw: 'Raw',

@@ -3,7 +3,7 @@ import { useOpenAlarms } from '../../app';
 import { useAlarmHistory, useLabelContext } from '../../app/alarms/alarmHooks';
 import { describeAlarmPeriod, getStateLabel, isAlarmUrgent } from '../../app/alarms/alarmLabels';
 import type { Alarm } from '../../protocol/generated';
-import { RowGroup, SeverityIcon, ValueRow } from '../components';
+import { RetryRow, RowGroup, SeverityIcon, ValueRow } from '../components';
 import { severityColors } from '../theme';
 import { AlarmSheet } from './AlarmSheet';
 
@@ -45,13 +45,7 @@ export function RecentAlarms(props: RecentAlarmsProps): ReactElement {
         );
       })}
       {history.isError && (
-        <ValueRow
-          label="Retry"
-          labelColor="actionText"
-          description="Earlier alarms couldn’t be loaded."
-          hasChevron={false}
-          onPress={() => void history.refetch()}
-        />
+        <RetryRow description="Earlier alarms couldn’t be loaded." onPress={() => void history.refetch()} />
       )}
       {!history.isError && alarms.length === 0 && (
         <ValueRow label={history.isPending ? 'Loading…' : 'No alarms so far'} labelColor="secondary" />

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { G, Line, Text, type TextProps } from 'react-native-svg';
 import { useSite } from '../../app';
-import { formatTagLimit } from '../../app/formatting';
+import { formatTagLimit, MINUTE_MS } from '../../app/formatting';
 import type { TimeRange } from '../../app/history/trendPoints';
 import type { Tag } from '../../protocol/generated';
 import { colors, fontFamilies, severityColors } from '../theme';
@@ -15,7 +15,6 @@ import {
 } from './chartLayout';
 
 const WIDTH_PER_TIME_TICK = 54;
-const MINUTE_MS = 60_000;
 const NOW_LABEL = 'Now';
 
 interface LayoutProps {

@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useServerTime, useSite } from '../../app';
-import { getTimeZoneNote } from '../../app/formatting';
+import { getTimeZoneNote, HOUR_MS } from '../../app/formatting';
 import { AppText } from '../components';
-
-const HOUR_MS = 3_600_000;
 
 /** Names the site's time zone when its clock differs from the phone's. */
 export const TimeZoneNote = memo(function TimeZoneNote(): ReactElement | null {

@@ -1,14 +1,14 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import {
+  formatDate,
   formatDayAndMonth,
   formatNumber,
-  formatDate,
   formatTime,
   getUtcOffsetMinutes,
+  MINUTE_MS,
 } from '../../app/formatting';
 import type { TimeRange } from '../../app/history/trendPoints';
 
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 1440;
 const TIME_STEPS_MINUTES = [1, 2, 5, 10, 15, 30, 60, 120, 180, 360, 720].concat(
   [1, 2, 3, 7, 14, 30, 60, 180, 365].map((dayCount) => dayCount * DAY_MINUTES),

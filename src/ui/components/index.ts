@@ -42,6 +42,7 @@ export * from './rows/AdvancedGroup';
 export * from './rows/ChoiceRow';
 export * from './rows/DeleteRow';
 export * from './rows/InputRow';
+export * from './rows/RetryRow';
 export * from './rows/Row';
 export * from './rows/RowContent';
 export * from './rows/RowGroup';

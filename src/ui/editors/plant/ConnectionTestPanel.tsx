@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { createConnectionSettings, type DeviceFormValues } from '../../../app/plant/deviceForm';
 import { useConnectionTest } from '../../../app/plant/useDeviceTests';
-import { ApiRefusalError, getErrorMessage } from '../../../protocol/apiErrors';
+import { getErrorMessage } from '../../../protocol/apiErrors';
 import type { Device } from '../../../protocol/generated';
 import { Banner, ErrorText, RaisedButton, setFieldErrors, useDisclosure } from '../../components';
 import { TrustFingerprintSheet } from './TrustFingerprintSheet';
@@ -26,7 +26,7 @@ export function ConnectionTestPanel({ form, sectionId, device }: ConnectionTestP
   const runTest = async (): Promise<void> => {
     if (!(await form.trigger(['address', 'username', 'options'], { shouldFocus: true }))) return;
     test.mutate(createConnectionSettings(form.getValues(), device), {
-      onError: (error) => error instanceof ApiRefusalError && setFieldErrors(form, error.fieldErrors),
+      onError: (error) => setFieldErrors(form, error),
     });
   };
 

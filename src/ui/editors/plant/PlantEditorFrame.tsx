@@ -80,8 +80,7 @@ export function PlantEditorFrame<Values extends FieldValues, Result>(
   );
 
   const showSaveError = (error: Error): void => {
-    if (!(error instanceof ApiRefusalError && setFieldErrors(form, error.fieldErrors)))
-      setUnplacedError(error);
+    if (!setFieldErrors(form, error)) setUnplacedError(error);
   };
   const submitForm = (): void => {
     setUnplacedError(null);

@@ -7,7 +7,7 @@ import { siteFormSchema } from '../../../app/plant/formSchemas';
 import { useEditedObject } from '../../../app/plant/useEditedObject';
 import { useTimeZoneChoices } from '../../../app/plant/useTimeZoneChoices';
 import { createSite, deleteSite, updateSite, type Site } from '../../../protocol/generated';
-import { FormChoiceRow, FormInputRow, RowGroup, ValueRow } from '../../components';
+import { FormChoiceRow, FormInputRow, RetryRow, RowGroup, ValueRow } from '../../components';
 import { useRootNavigation, type RootScreenProps } from '../../navigation/routes';
 import { PlantEditorFrame } from './PlantEditorFrame';
 import { UnavailablePage } from './UnavailablePage';
@@ -59,13 +59,7 @@ function SiteForm({ site, onLoadLatest }: SiteFormProps): ReactElement {
           options={timeZones.choices}
         />
         {timeZones.error !== null && !isOffline && (
-          <ValueRow
-            label="Retry"
-            labelColor="actionText"
-            description="The other time zones couldn’t be loaded."
-            hasChevron={false}
-            onPress={timeZones.retry}
-          />
+          <RetryRow description="The other time zones couldn’t be loaded." onPress={timeZones.retry} />
         )}
       </RowGroup>
       {site && (

@@ -4,7 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import type { TagProfile } from '../../../app/plant/driverProfiles';
 import { createTagInput, createTestReadBody, type TagFormValues } from '../../../app/plant/tagForm';
 import { useTestRead } from '../../../app/plant/useDeviceTests';
-import { ApiRefusalError, getErrorMessage } from '../../../protocol/apiErrors';
+import { getErrorMessage } from '../../../protocol/apiErrors';
 import type { TestRead } from '../../../protocol/generated';
 import { BottomSheet, ErrorText, RaisedButton, setFieldErrors } from '../../components';
 import { TestReadResult } from './TestReadResult';
@@ -62,8 +62,7 @@ export function TestReadPanel({ form, profile, deviceId }: TestReadPanelProps): 
         if (resolvedAddress && isAddressUnchanged) form.setValue('address', resolvedAddress, EDIT_OPTIONS);
       },
       onError(error) {
-        if (!(error instanceof ApiRefusalError && setFieldErrors(form, error.fieldErrors)))
-          setFailure(getErrorMessage(error));
+        if (!setFieldErrors(form, error)) setFailure(getErrorMessage(error));
       },
     });
   };

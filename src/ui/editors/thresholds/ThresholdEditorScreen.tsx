@@ -14,7 +14,7 @@ import { LEVELS_DESCENDING } from '../../../app/alarms/thresholdRules';
 import { useEditedObject } from '../../../app/plant/useEditedObject';
 import type { Tag } from '../../../protocol/generated';
 import { ThresholdPreview } from '../../charts/ThresholdPreview';
-import { RowGroup, Skeleton, ValueRow } from '../../components';
+import { RetryRow, RowGroup, Skeleton } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlantEditorFrame } from '../plant/PlantEditorFrame';
 import { UnavailablePage } from '../plant/UnavailablePage';
@@ -98,13 +98,10 @@ function ThresholdForm({ tag, canConfigure, onLoadLatest }: ThresholdFormProps):
       {preference.isPending && <Skeleton count={1} label="Loading your settings" />}
       {preference.isError && (
         <RowGroup title="For you">
-          <ValueRow
-            label="Retry"
-            labelColor="actionText"
+          <RetryRow
             description={
               isOffline ? 'Your own settings need a connection.' : 'Your own settings couldn’t be loaded.'
             }
-            hasChevron={false}
             onPress={() => void preference.refetch()}
           />
         </RowGroup>

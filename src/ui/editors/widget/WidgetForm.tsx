@@ -68,8 +68,7 @@ export function WidgetForm({ type, widget, onReload, onClose }: WidgetFormProps)
   };
   const showSaveError = (error: Error): void => {
     haptics.signalFailure();
-    const isOnField =
-      error instanceof ApiRefusalError && setFieldErrors(form, mapWidgetFieldErrors(error.fieldErrors));
+    const isOnField = setFieldErrors(form, error, mapWidgetFieldErrors);
     if (!isOnField) form.setError('root', { message: getErrorMessage(error) });
   };
   const saveValues = (values: WidgetFormValues): void => {

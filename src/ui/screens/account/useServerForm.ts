@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type Control, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { ApiRefusalError, getErrorMessage } from '../../../protocol/apiErrors';
+import { getErrorMessage } from '../../../protocol/apiErrors';
 import { setFieldErrors } from '../../components';
 
 interface ServerFormOptions<Values extends FieldValues, Result> {
@@ -34,7 +34,7 @@ export function useServerForm<Values extends FieldValues, Result>({
     mutationFn: sendValues,
     onMutate: () => setErrorMessage(undefined),
     onError(error) {
-      const isOnField = error instanceof ApiRefusalError && setFieldErrors(form, error.fieldErrors);
+      const isOnField = setFieldErrors(form, error);
       if (!isOnField) setErrorMessage(getErrorMessage(error));
     },
   });

@@ -7,7 +7,7 @@ import { EMPTY_ALARM_FILTER } from '../../../app/alarms/alarmGroups';
 import { useAlarmHistory, useLabelContext } from '../../../app/alarms/alarmHooks';
 import { describeHistoryStatus } from '../../../app/alarms/alarmLabels';
 import { useCsvExport } from '../../../app/exports/useCsvExport';
-import { formatDateTime, getTimeZoneNote } from '../../../app/formatting';
+import { DAY_MS, formatDateTime, getTimeZoneNote } from '../../../app/formatting';
 import type { ExportAlarmsData } from '../../../protocol/generated';
 import { ChoiceChip, GroupHeading, MessageView, useListPadding } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
@@ -17,7 +17,6 @@ import { AlarmCard } from './AlarmCard';
 import { AlarmFilterBar } from './AlarmFilterBar';
 import type { AlarmListProps } from './alarmListProps';
 
-const DAY_MS = 24 * 3_600_000;
 const PERIOD_OPTIONS = [
   { value: null, label: 'Any time' },
   { value: 1, label: 'Last 24 h' },

@@ -2,14 +2,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useServerTime, useSite } from '../../../app';
-import { formatDateTime, getTimeZoneNote } from '../../../app/formatting';
+import { formatDateTime, getTimeZoneNote, MINUTE_MS } from '../../../app/formatting';
 import { DRIVER_PROFILES } from '../../../app/plant/driverProfiles';
 import { useDeviceStatus } from '../../../app/plant/useDeviceStatus';
 import type { Device } from '../../../protocol/generated';
 import { AppText, Icon, Row, RowGroup, ValueRow } from '../../components';
 import { iconSizes } from '../../theme';
 
-const MINUTE_MS = 60_000;
 const STATUS_COLORS = { online: 'running', offline: 'criticalText', unknown: 'secondary' } as const;
 
 export function DeviceStatusRows({ device }: { readonly device: Device }): ReactElement {

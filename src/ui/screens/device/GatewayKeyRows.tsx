@@ -10,6 +10,7 @@ import {
   BottomSheet,
   ConfirmationSheet,
   RaisedButton,
+  RetryRow,
   RowGroup,
   showToast,
   TextField,
@@ -83,13 +84,7 @@ export function GatewayKeyRows({ deviceId }: { readonly deviceId: string }): Rea
       <RowGroup title="Gateway key">
         {issuedAt.isPending && <ValueRow label="Loading…" labelColor="secondary" />}
         {issuedAt.isError && issuedAt.data === undefined && (
-          <ValueRow
-            label="Retry"
-            labelColor="actionText"
-            description={getErrorMessage(issuedAt.error)}
-            hasChevron={false}
-            onPress={() => void issuedAt.refetch()}
-          />
+          <RetryRow description={getErrorMessage(issuedAt.error)} onPress={() => void issuedAt.refetch()} />
         )}
         {issuedAt.data === null && (
           <ValueRow

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useServerTime, useSite } from '../../../app';
-import { formatDate, formatTime } from '../../../app/formatting';
+import { formatDate, formatTime, MINUTE_MS } from '../../../app/formatting';
 import type { TimeRange } from '../../../app/history/trendPoints';
 import {
   convertToTimeRange,
@@ -16,7 +16,6 @@ import { TimeZoneNote } from '../../charts/TimeZoneNote';
 import { BottomSheet, FormChoiceRow, RaisedButton, RowGroup, type ChoiceOption } from '../../components';
 import { RangeCalendar } from './RangeCalendar';
 
-const MINUTE_MS = 60_000;
 const TIME_STEP_MINUTES = 15;
 
 function listTimeOptions(firstMinute: number): ChoiceOption<number>[] {

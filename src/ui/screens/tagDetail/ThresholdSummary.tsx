@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LEVELS_ASCENDING } from '../../../app/alarms/thresholdRules';
 import { formatTagLimit, LEVEL_LABELS, MISSING_VALUE_TEXT } from '../../../app/formatting';
-import type { Tag } from '../../../protocol/generated';
+import type { Level, Tag } from '../../../protocol/generated';
 import { AppText, Row, RowGroup, ValueRow } from '../../components';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 
-const LEVELS = ['LL', 'L', 'H', 'HH'] as const;
-
-function formatLimit(tag: Tag, level: (typeof LEVELS)[number]): string {
+function formatLimit(tag: Tag, level: Level): string {
   const limit = tag.thresholds.find((threshold) => threshold.level === level)?.limit;
   if (limit === undefined) return MISSING_VALUE_TEXT;
   return formatTagLimit(tag, limit);
@@ -30,7 +29,7 @@ export function ThresholdSummary({ tag }: { readonly tag: Tag }): ReactElement {
   return (
     <RowGroup title="Thresholds" action={action}>
       <Row style={styles.levels}>
-        {LEVELS.map((level) => (
+        {LEVELS_ASCENDING.map((level) => (
           <View accessible key={level} style={styles.level}>
             <AppText variant="caption">{LEVEL_LABELS[level]}</AppText>
             <AppText variant="bodyStrong">{formatLimit(tag, level)}</AppText>
