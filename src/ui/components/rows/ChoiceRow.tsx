@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { ColorName } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { useIsDisabled } from '../basics/Fieldset';
 import type { ChoiceOption, ChoiceValue } from '../inputs/choiceOption';
@@ -73,6 +74,9 @@ export interface MultiChoiceRowProps<Value extends ChoiceValue> extends ListRowP
   readonly values: readonly Value[];
   readonly onChange: (values: Value[]) => void;
   readonly maxCount?: number;
+  /** Replaces the default summary of `values`, `Flow and 2 more`. */
+  readonly valueText?: string;
+  readonly valueColor?: ColorName;
   readonly isDisabled?: boolean;
 }
 
@@ -82,18 +86,21 @@ export function MultiChoiceRow<Value extends ChoiceValue>({
   error,
   hint,
   isDisabled,
+  valueText,
+  valueColor,
   ...sheetProps
 }: MultiChoiceRowProps<Value>): ReactElement {
   const { options, values } = sheetProps;
   const sheet = useDisclosure();
   const isUnavailable = useIsDisabled(isDisabled);
   const firstLabel = options.find((option) => option.value === values[0])?.label ?? placeholder;
-  const valueText = values.length > 1 ? `${firstLabel} and ${values.length - 1} more` : firstLabel;
+  const summary = values.length > 1 ? `${firstLabel} and ${values.length - 1} more` : firstLabel;
   return (
     <>
       <ValueRow
         label={label}
-        value={valueText}
+        value={valueText ?? summary}
+        valueColor={valueColor}
         error={error}
         hint={hint}
         isDisabled={isUnavailable}

@@ -9,15 +9,7 @@ import {
 } from '../../../app/people/grantScopes';
 import { formatRoles, ROLE_LABELS, ROLES } from '../../../app/site/siteLabels';
 import type { Grant, Role } from '../../../protocol/generated';
-import {
-  ErrorText,
-  MultiChoiceSheet,
-  RowGroup,
-  useDisclosure,
-  useIsDisabled,
-  ValueRow,
-  type FieldBinding,
-} from '../../components';
+import { ErrorText, MultiChoiceRow, RowGroup, ValueRow, type FieldBinding } from '../../components';
 
 export const grantsSchema = z.array(z.object({ sectionId: z.string().nullable(), role: z.enum(ROLES) }));
 
@@ -41,26 +33,15 @@ interface ScopeRowProps {
 }
 
 function ScopeRow({ label, roles, emptyText, onChange }: ScopeRowProps): ReactElement {
-  const sheet = useDisclosure();
-  const isDisabled = useIsDisabled();
   return (
-    <>
-      <ValueRow
-        label={label}
-        value={formatRoles(roles) || emptyText}
-        valueColor={roles.length > 0 ? 'text' : 'secondary'}
-        isDisabled={isDisabled}
-        onPress={sheet.open}
-      />
-      <MultiChoiceSheet
-        isOpen={sheet.isOpen && !isDisabled}
-        title={label}
-        options={ROLE_OPTIONS}
-        values={roles}
-        onChange={onChange}
-        onClose={sheet.close}
-      />
-    </>
+    <MultiChoiceRow
+      label={label}
+      options={ROLE_OPTIONS}
+      values={roles}
+      valueText={formatRoles(roles) || emptyText}
+      valueColor={roles.length > 0 ? 'text' : 'secondary'}
+      onChange={onChange}
+    />
   );
 }
 
