@@ -75,7 +75,7 @@ test('a signed-out account accepts an invitation link with its own password', as
   await expect(page.getByRole('button', { name: site.name })).toContainText('Operator');
 });
 
-test('a signed-in account accepts an invitation link and lands in the site', async ({ page, server }) => {
+test('a signed-in account accepts an invitation link and opens the site', async ({ page, server }) => {
   const { inviteUser } = await arrangeSite(server);
   const user = await server.createUser();
   await signIn(page, user);

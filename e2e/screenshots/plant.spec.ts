@@ -47,7 +47,7 @@ async function createPumpStation(server: TestServer, plc: ModbusSimulator) {
     { name: 'Bearing temperature' },
   ]);
   const dosingRoom = await server.createSection(site, 'Dosing room');
-  // The Modbus simulator does not speak S7, so this device stays offline.
+  // The Modbus simulator does not implement S7, so this device stays offline.
   await server.createDevice(dosingRoom, {
     name: 'Analyser panel',
     address: plc.address,

@@ -12,7 +12,7 @@ const refusalSchema = z.looseObject({
 
 type RefusalBody = z.infer<typeof refusalSchema>;
 
-/** The server answered, and did not perform the request. */
+/** The server responded, and did not perform the request. */
 export class ApiRefusalError extends Error {
   override readonly name = 'ApiRefusalError';
   readonly code: string;
@@ -32,7 +32,7 @@ export class ApiRefusalError extends Error {
   }
 }
 
-/** No usable answer arrived, so the server may or may not have performed the request. */
+/** No usable response arrived, so the server may or may not have performed the request. */
 export class ApiNetworkError extends Error {
   override readonly name = 'ApiNetworkError';
 

@@ -38,7 +38,7 @@ export function createApiClient({ httpAdapter, getServerAddress, tokenSource }: 
     const response = await httpAdapter({ ...config, baseURL: getServerAddress() }).catch((error: unknown) => {
       throw toApiError(error);
     });
-    // A captive portal, or a wrong server address, answers 200 with a web page.
+    // A captive portal, or a wrong server address, returns 200 with a web page.
     if (String(response.headers['content-type']).startsWith('text/html')) {
       throw new ApiNetworkError('unexpectedResponse');
     }

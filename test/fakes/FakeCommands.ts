@@ -9,7 +9,7 @@ const COMMAND_TIMEOUT_MS = 15_000;
 export class FakeCommands {
   /** `neverConfirm` acknowledges each command and times it out. */
   mode: 'confirm' | 'neverConfirm' = 'confirm';
-  /** `request` never reaches the server; `response` does, and its answer is lost. */
+  /** `request` never reaches the server; `response` does, and its response is lost. */
   lostPart: 'request' | 'response' | null = null;
   private readonly commands = new Map<string, Command>();
 

@@ -14,7 +14,7 @@ interface ScriptedResponse {
   readonly ending?: 'complete' | 'connectionLost' | 'stalled';
 }
 
-/** Answers each download with `response`, and records the requests and the files. */
+/** Responds to each download with `response`, and records the requests and the files. */
 export class FakeExports implements ExportsAdapter {
   response: ScriptedResponse = { chunks: ['header\r\n', 'row\r\n'] };
   readonly requestedUrls: string[] = [];

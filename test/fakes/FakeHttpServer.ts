@@ -27,7 +27,7 @@ interface Route extends Endpoint {
   readonly handle: (request: never) => unknown;
 }
 
-/** Throw the result from a handler to answer with a refusal. */
+/** Throw the result from a handler to respond with a refusal. */
 export function createRefusal(
   status: number,
   code: string,
@@ -42,7 +42,7 @@ export function createLostResponse(): ApiNetworkError {
   return new ApiNetworkError('unreachable');
 }
 
-/** Learns the method and URL of `operation` by calling it with a client that returns them. */
+/** Gets the method and URL of `operation` by calling it with a client that returns them. */
 function describeEndpoint(operation: Operation): Endpoint {
   const createDescriber =
     (method: string) =>

@@ -13,7 +13,7 @@ interface FakeClient {
   subscription?: Subscription;
 }
 
-/** Answers `subscribe` from `FakeData`, sends heartbeats, and replays the messages that a test scripts. */
+/** Responds to `subscribe` from `FakeData`, sends heartbeats, and replays the messages that a test scripts. */
 export class FakeSocketServer {
   /** `silent` keeps sockets open and delivers nothing, like a dead link. */
   mode: 'reachable' | 'unreachable' | 'silent' = 'reachable';

@@ -22,18 +22,18 @@ function appendToLog(log: ModbusRequest[], request: ModbusRequest): void {
 
 /** A Modbus TCP server on loopback, with switchable faults. Every unit id and address exists, and starts at 0. */
 export class ModbusSimulator {
-  /** The latest requests that arrived, answered or not. */
+  /** The latest requests that arrived, with or without a response. */
   readonly requests: ModbusRequest[] = [];
   /** The latest writes that were accepted, applied or not. */
   readonly writes: ModbusRequest[] = [];
-  /** Answered with exception 1. */
+  /** Rejected with exception 1. */
   readonly refusedFunctionCodes = new Set<number>();
-  /** A request that covers one of these is answered with exception 2. */
+  /** A request that covers one of these is rejected with exception 2. */
   readonly refusedAddresses = new Set<string>();
   readonly silentUnitIds = new Set<number>();
   /** Drops every request, and leaves the sockets open. */
   isFrozen = false;
-  /** Answers writes as accepted, and leaves the memory unchanged. */
+  /** Acknowledges writes, and leaves the memory unchanged. */
   isIgnoringWrites = false;
   /** Awaited before each response is sent. */
   beforeResponse: ((request: ModbusRequest) => Promise<void> | void) | undefined;

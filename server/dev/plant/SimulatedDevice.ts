@@ -25,7 +25,7 @@ export interface SimulatedDevice {
   readonly tags: readonly SimulatedTag[];
   /** Called after each step of the physics, to expose the station's current values. */
   publishValues(): void;
-  /** A frozen device stops answering and publishing, and keeps its sockets open. */
+  /** A frozen device stops responding and publishing, and keeps its sockets open. */
   setFrozen(isFrozen: boolean): void;
   /** The device takes writes and never applies them, so commands time out. */
   setIgnoringWrites(isIgnoringWrites: boolean): void;

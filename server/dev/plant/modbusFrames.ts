@@ -72,7 +72,7 @@ export function createReadResponse(requestFrame: Buffer, area: ModbusArea, words
   return createResponse(requestFrame, Buffer.concat([Buffer.of(functionCode, data.length), data]));
 }
 
-/** A write is answered with its own request, without the data in the case of function 16. */
+/** The response to a write echoes its request, without the data in the case of function 16. */
 export function createWriteResponse(requestFrame: Buffer): Buffer {
   const pdu = requestFrame.subarray(HEADER_BYTE_COUNT);
   return createResponse(requestFrame, pdu[0] === 16 ? pdu.subarray(0, 5) : pdu);

@@ -12,7 +12,7 @@ export interface AttemptSource {
   clientAddress: string | undefined;
 }
 
-/** Limits guesses at passwords and emailed codes, per account and per client address. */
+/** Limits failed attempts at passwords and emailed codes, per account and per client address. */
 export class AttemptThrottle {
   private readonly accountLimiter = new RateLimiterMemory({
     points: MAX_FAILURES_PER_ACCOUNT,
@@ -23,7 +23,7 @@ export class AttemptThrottle {
     duration: WINDOW_SECONDS,
   });
 
-  /** Runs `attempt`, which gives undefined for a wrong guess. Throws 429 above the limit. */
+  /** Runs `attempt`, which gives undefined for a failed attempt. Throws 429 above the limit. */
   async runAttempt<Result>(
     source: AttemptSource,
     attempt: () => Promise<Result | undefined>,

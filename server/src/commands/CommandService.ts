@@ -221,7 +221,7 @@ export class CommandService {
     }
   }
 
-  /** A commit whose answer was lost may have succeeded, and its rows would lock the tag. */
+  /** A commit whose response was lost may have succeeded, and its rows would lock the tag. */
   private abandonCommand(command: Command, tag: CatalogTag): void {
     const reason = 'The server lost its database connection and did not send it.';
     const finishedAt = formatIsoTime(this.dependencies.clock.getTimeMs());

@@ -66,7 +66,7 @@ export class TrackedCommand {
   handleWriteOutcome(outcome: WriteOutcome): void {
     if (outcome.status === 'refused') {
       this.stopWatching();
-      // A driver gives up an undelivered write at the timeout, and its timer may fire just before this one's.
+      // A driver abandons an undelivered write at the timeout, and its timer may fire just before this one's.
       const isDue = this.getRemainingTimeMs() <= TIMER_JITTER_MS;
       this.applySignal({ type: isDue ? 'timeout' : 'refused', reason: outcome.cause });
       return;

@@ -46,7 +46,7 @@ function findValueProblem(tag: CatalogTag, requested: TagValue): string | undefi
     return typeof requested === 'number' ? findRangeProblem(requested, tag) : 'Enter a number';
   }
   if (typeof requested !== 'boolean') return 'This tag can only be started or stopped';
-  // A pulse presses one button. Pressing a start button in answer to Stop would start the machine.
+  // A pulse presses one button. Pulsing a start button in response to Stop would start the machine.
   const pulseAction = tag.options.pulseAction ?? 'start';
   if (isPulseTag(tag) && requested !== (pulseAction === 'start')) return `This tag can only ${pulseAction}`;
   return undefined;

@@ -64,7 +64,7 @@ export type WriteOutcome =
   | { readonly status: 'accepted' }
   /** The write was definitely not applied. */
   | { readonly status: 'refused'; readonly cause: string }
-  /** The write left the server and was not answered. It may have been applied. */
+  /** The write left the server and got no response. It may have been applied. */
   | { readonly status: 'unknown'; readonly cause: string };
 
 export interface DeviceConnection {

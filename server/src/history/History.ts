@@ -53,10 +53,6 @@ export class History {
     return this.minuteJob.runOnce();
   }
 
-  async hasReadings(tag: CatalogTag): Promise<boolean> {
-    return (await this.filterTagsWithReadings([tag])).length > 0;
-  }
-
   async filterTagsWithReadings(tags: readonly CatalogTag[]): Promise<CatalogTag[]> {
     if (tags.length === 0) return [];
     const { database } = this.dependencies;

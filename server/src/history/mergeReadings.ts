@@ -8,7 +8,7 @@ import { sortByTime } from './readingRecords.js';
 import { combineStatistics, mergeSummaries, summarizeReadings, type Summary } from './summaries.js';
 
 // The minute job writes the rows that these functions compute. A query computes the same rows and writes
-// nothing, so its answer does not depend on whether the job has run.
+// nothing, so its result does not depend on whether the job has run.
 
 const KEYS_PER_QUERY = 500;
 const READINGS_PER_YIELD = 2000;

@@ -34,7 +34,7 @@ export function createForbiddenError(reason: string): ApiError {
   return new ApiError(403, 'forbidden', reason);
 }
 
-/** Also for objects that exist but are not visible, so that the two cannot be told apart. */
+/** Also for objects that exist but are not visible, so that the two cannot be distinguished. */
 export function createNotFoundError(objectName: string): ApiError {
   return new ApiError(404, 'notFound', `This ${objectName} doesn’t exist, or you don’t have access to it.`);
 }

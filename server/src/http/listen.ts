@@ -5,7 +5,7 @@ import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import type { Settings } from '../settings.js';
 
-/** Room for every phone to reconnect at once. */
+/** Large enough for every phone to reconnect at once. */
 const CONNECTION_BACKLOG = 2048;
 const IN_FLIGHT_REQUEST_GRACE_MS = 2000;
 

@@ -29,7 +29,7 @@ function formatRows(rows: readonly CsvRow[]): string {
 }
 
 async function* generateText({ header, pages }: CsvFile): AsyncGenerator<string> {
-  // Held back until the first page has loaded, so that an early failure is still answered as a refusal.
+  // Held back until the first page has loaded, so that an early failure is still returned as a refusal.
   let unsentHeader = formatRows([header]);
   for await (const rows of pages) {
     for (let index = 0; index < rows.length; index += ROWS_PER_WRITE) {

@@ -16,7 +16,7 @@ export interface PlantLockListener {
   onHeldElsewhere(): Promise<void>;
 }
 
-/** The PostgreSQL advisory lock that lets one instance at a time talk to the plant. */
+/** The PostgreSQL advisory lock that lets one instance at a time connect to the plant. */
 export class PlantLock {
   private client: pg.Client | undefined;
   private isAcquired = false;

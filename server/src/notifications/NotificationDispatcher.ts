@@ -31,7 +31,7 @@ interface UserDispatch {
   floodState: FloodState;
 }
 
-/** Decides who is told what: enqueues one delivery job per user and channel, then tells their open apps. */
+/** Enqueues one delivery job per recipient and channel, then notifies their open apps. */
 export class NotificationDispatcher {
   private readonly floodStatesByKey = new Map<string, FloodState>();
   /** One dispatch at a time, because each reads and then replaces the flood states. */
@@ -42,15 +42,13 @@ export class NotificationDispatcher {
     private readonly dependencies: DispatcherDependencies,
   ) {}
 
-  announceAlarms({ occasion, alarmIds }: JobPayloads['announceAlarms']): Promise<void> {
+  announceAlarms({ trigger, alarmIds }: JobPayloads['announceAlarms']): Promise<void> {
     const { database, catalog } = this.dependencies;
     return this.dispatchQueue.runTask(async () => {
       const records = await selectAlarmRecords(database, alarmIds);
       const announcements = records.flatMap((record) => {
         const site = catalog.getSite(record.siteId);
-        return site && isStillRelevant(record, occasion)
-          ? createAlarmAnnouncement(record, site, occasion)
-          : [];
+        return site && isStillRelevant(record, trigger) ? createAlarmAnnouncement(record, site, trigger) : [];
       });
       const siteIds = new Set(records.map(({ siteId }) => siteId));
       await this.dispatchAnnouncements(await selectSiteRecipients(database, [...siteIds]), announcements);
@@ -97,8 +95,8 @@ export class NotificationDispatcher {
     const { userId } = recipient;
     const nowMs = this.dependencies.clock.getTimeMs();
     const allowed = announcements.filter((announcement) => isDeliveryAllowed(recipient, announcement, nowMs));
-    // Counted apart, so that a noisy personal limit cannot silence the plant's alarms.
-    const floodKey = announcements[0]?.occasion === 'personalLimit' ? `${userId}/personal` : userId;
+    // Counted apart, so that a chattering personal limit cannot silence the plant's alarms.
+    const floodKey = announcements[0]?.trigger === 'personalLimit' ? `${userId}/personal` : userId;
     const { state, passed, summaryCause } = applyFloodRule(
       this.floodStatesByKey.get(floodKey) ?? NO_FLOOD,
       allowed,

@@ -40,7 +40,7 @@ export class NotificationSender {
     const hasPush = this.getChannel(userId) === 'push';
     return announcements.flatMap((announcement) => {
       const needsEmail =
-        announcement.occasion === 'escalated' || (announcement.notification.isCritical && !hasPush);
+        announcement.trigger === 'escalated' || (announcement.notification.isCritical && !hasPush);
       const channels: Delivery['channel'][] = hasPush ? ['push'] : [];
       if (needsEmail && this.dependencies.mailSender) channels.push('email');
       return channels.map((channel) => ({ ...announcement, userId, channel }));
@@ -50,9 +50,9 @@ export class NotificationSender {
   /** Checks the delivery rule again, because a retry may come hours later. Rejects if a retry may help. */
   async deliverNotification(delivery: Delivery): Promise<void> {
     const { database, clock, mailSender, logger } = this.dependencies;
-    const { notification, userId, occasion } = delivery;
+    const { notification, userId, trigger } = delivery;
     const [record] = notification.alarmId ? await selectAlarmRecords(database, [notification.alarmId]) : [];
-    if (record && !isStillRelevant(record, occasion)) return;
+    if (record && !isStillRelevant(record, trigger)) return;
     const recipient = await selectRecipient(database, userId);
     if (!recipient || !isDeliveryAllowed(recipient, delivery, clock.getTimeMs())) return;
     if (delivery.channel === 'email') return this.sendEmail(recipient.email, notification);
@@ -62,7 +62,7 @@ export class NotificationSender {
     } catch (error) {
       const isRetryable = !(error instanceof PushRejectedError);
       // No phone is reachable now. An escalation has its own email already.
-      const needsEmail = notification.isCritical && occasion !== 'escalated' && !delivery.hasFallbackEmail;
+      const needsEmail = notification.isCritical && trigger !== 'escalated' && !delivery.hasFallbackEmail;
       if (mailSender && needsEmail) {
         // A new job takes over the retries, because a failed job cannot record that the email is enqueued.
         const retries = isRetryable ? [{ ...delivery, hasFallbackEmail: true }] : [];

@@ -4,7 +4,7 @@ import { format } from 'date-fns';
 import { type AlarmRecord, isAlarmCritical } from '../alarms/alarmRecord.js';
 import { summarizeLimit } from '../alarms/alarmSummaries.js';
 import type { CatalogSite, CatalogTag } from '../plant/catalogTypes.js';
-import type { Announcement, Occasion } from './deliveryRules.js';
+import type { Announcement, AnnouncementTrigger } from './deliveryRules.js';
 import { FLOOD_ALARM_COUNT, FLOOD_WINDOW_MINUTES } from './floodRules.js';
 
 const SEVERITY_TITLES = { info: 'Info', warning: 'Warning', critical: 'Critical' } as const;
@@ -26,31 +26,31 @@ function formatSiteTime(site: CatalogSite, timeMs: number): string {
   return format(new TZDate(timeMs, site.timezone), 'd MMM HH:mm');
 }
 
-/** False once the alarm has been shelved, or a reminder has been answered. */
-export function isStillRelevant(record: AlarmRecord, occasion: Announcement['occasion']): boolean {
-  return !record.shelvedUntil && (occasion === 'raised' || !record.ackAt);
+/** False once the alarm has been shelved, or a reminder's alarm has been acknowledged. */
+export function isStillRelevant(record: AlarmRecord, trigger: Announcement['trigger']): boolean {
+  return !record.shelvedUntil && (trigger === 'raised' || !record.ackAt);
 }
 
 export function createAlarmAnnouncement(
   record: AlarmRecord,
   site: CatalogSite,
-  occasion: Occasion,
+  trigger: AnnouncementTrigger,
 ): Announcement {
   const { siteId, sectionId, deviceId, sourceName, sectionName, summary } = record;
   const isCritical = isAlarmCritical(record);
   const prefix =
-    occasion === 'raised'
+    trigger === 'raised'
       ? SEVERITY_TITLES[isCritical ? 'critical' : record.severity]
-      : OCCASION_TITLES[occasion];
+      : OCCASION_TITLES[trigger];
   const lines = [
     summary,
     `${site.name} › ${sectionName} · ${formatSiteTime(site, record.raisedAt.getTime())}`,
   ];
-  if (occasion === 'escalated') lines.push('Nobody has acknowledged this critical alarm.');
+  if (trigger === 'escalated') lines.push('Nobody has acknowledged this critical alarm.');
   if (record.clearedAt) lines.push('It has since cleared.');
   const ids = { id: randomUUID(), siteId, deviceId, tagId: record.tagId ?? undefined, alarmId: record.id };
   const notification = { ...ids, title: `${prefix}: ${sourceName}`, body: lines.join('\n'), isCritical };
-  return { notification, scope: { siteId, sectionId }, occasion };
+  return { notification, scope: { siteId, sectionId }, trigger };
 }
 
 export function createCrossingAnnouncement(
@@ -74,14 +74,14 @@ export function createCrossingAnnouncement(
     deviceId,
     tagId: tag.id,
   };
-  return { notification, scope: { siteId, sectionId }, occasion: 'personalLimit' };
+  return { notification, scope: { siteId, sectionId }, trigger: 'personalLimit' };
 }
 
 /** `cause` is the first announcement that the summary replaces. */
 export function createFloodAnnouncement(cause: Announcement): Announcement {
   const rate = `in ${FLOOD_WINDOW_MINUTES} minutes`;
   const content =
-    cause.occasion === 'personalLimit'
+    cause.trigger === 'personalLimit'
       ? {
           ...cause.notification,
           title: `Your limits were crossed more than ${FLOOD_ALARM_COUNT} times ${rate}`,
@@ -95,6 +95,6 @@ export function createFloodAnnouncement(cause: Announcement): Announcement {
   return {
     notification: { ...content, id: randomUUID(), isCritical: false },
     scope: cause.scope,
-    occasion: 'flood',
+    trigger: 'flood',
   };
 }

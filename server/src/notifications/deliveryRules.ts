@@ -11,13 +11,13 @@ export interface Recipient extends Principal {
 }
 
 /** Why an alarm is announced. */
-export type Occasion = 'raised' | 'unshelved' | 'repeated' | 'escalated';
+export type AnnouncementTrigger = 'raised' | 'unshelved' | 'repeated' | 'escalated';
 
 /** A notification, with what decides who may receive it. */
 export interface Announcement {
   readonly notification: Notification;
   readonly scope: Scope;
-  readonly occasion: Occasion | 'personalLimit' | 'flood';
+  readonly trigger: AnnouncementTrigger | 'personalLimit' | 'flood';
 }
 
 export function isInQuietHours({ start, end, timezone }: QuietHours, nowMs: number): boolean {
@@ -28,11 +28,11 @@ export function isInQuietHours({ start, end, timezone }: QuietHours, nowMs: numb
 /** The one rule for every channel: permission, the per-tag switch, and quiet hours. */
 export function isDeliveryAllowed(
   recipient: Recipient,
-  { notification, scope, occasion }: Announcement,
+  { notification, scope, trigger }: Announcement,
   nowMs: number,
 ): boolean {
   const isPermitted =
-    occasion === 'escalated'
+    trigger === 'escalated'
       ? resolvePermissions(recipient, scope).canManageUsers
       : canViewScope(recipient, scope);
   if (!isPermitted) return false;

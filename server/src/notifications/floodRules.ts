@@ -29,7 +29,7 @@ export function applyFloodRule(
   const passed: Announcement[] = [];
   let firstWithheld: Announcement | undefined;
   for (const announcement of announcements) {
-    const isReminder = announcement.occasion === 'repeated' || announcement.occasion === 'escalated';
+    const isReminder = announcement.trigger === 'repeated' || announcement.trigger === 'escalated';
     if (!isReminder) recentTimesMs.push(nowMs);
     if (announcement.notification.isCritical || recentTimesMs.length <= FLOOD_ALARM_COUNT)
       passed.push(announcement);

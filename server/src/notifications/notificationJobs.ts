@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/database.js';
 import type { Crossing } from './announcements.js';
-import type { Announcement, Occasion } from './deliveryRules.js';
+import type { Announcement, AnnouncementTrigger } from './deliveryRules.js';
 
 /** With graphile-worker's exponential backoff, the last attempt comes after about ten hours. */
 const MAX_ATTEMPT_COUNT = 11;
@@ -16,7 +16,7 @@ export interface Delivery extends Announcement {
 }
 
 export interface JobPayloads {
-  announceAlarms: { occasion: Occasion; alarmIds: readonly string[] };
+  announceAlarms: { trigger: AnnouncementTrigger; alarmIds: readonly string[] };
   announceCrossing: { userId: string; tagId: string; crossing: Crossing };
   deliverNotification: Delivery;
 }
@@ -38,12 +38,12 @@ export async function enqueueJobs<Name extends keyof JobPayloads>(
 /** One job for all the alarms: the recipients are resolved later, outside the alarms' `transaction`. */
 export async function enqueueAlarmAnnouncement(
   transaction: Database,
-  occasion: Occasion,
+  trigger: AnnouncementTrigger,
   alarmIds: readonly string[],
 ): Promise<void> {
   if (alarmIds.length === 0) return;
   await enqueueJobs(transaction, 'announceAlarms', [
-    { payload: { occasion, alarmIds }, priority: JOB_PRIORITIES.announcement },
+    { payload: { trigger, alarmIds }, priority: JOB_PRIORITIES.announcement },
   ]);
 }
 

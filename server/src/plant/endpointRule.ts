@@ -15,7 +15,7 @@ function parseEndpoint(device: DriverDevice): Endpoint | undefined {
   return driverRegistry[device.driver].parseEndpoint(device);
 }
 
-/** A broker serves many tenants and tells them apart by user name. */
+/** A broker serves many tenants and distinguishes them by user name. */
 function hasSameAccount(candidate: DriverDevice, device: CatalogDevice, secretKey: Buffer): boolean {
   if (candidate.driver !== 'mqtt' || device.driver !== 'mqtt') return true;
   return (

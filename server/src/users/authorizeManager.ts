@@ -29,7 +29,7 @@ export function filterExistingGrants(site: CatalogSite, grants: readonly Grant[]
 }
 
 export function requireAssignableGrants(actor: Actor, site: CatalogSite, grants: readonly Grant[]): void {
-  // Checked first, so that a section manager cannot tell a hidden section from an absent one.
+  // Checked first, so that a section manager cannot distinguish a hidden section from an absent one.
   if (!canManageAllGrants(actor, site.id, grants)) {
     throw createForbiddenError('You can only give roles in the sections that you manage.');
   }

@@ -123,7 +123,7 @@ describe('a database outage', () => {
     expect([await countRows(server), server.pushSender.sentPushes.length]).toEqual([2, 2]);
   });
 
-  test('stores and notifies an alarm once when the commit’s answer is lost', async () => {
+  test('stores and notifies an alarm once when the commit’s response is lost', async () => {
     const { server, tag, listStoredAlarms } = await arrangeAlarmPlant();
     dropNextCommitResponse(server.services.database);
     server.publishValue(tag, 6.3);
@@ -136,7 +136,7 @@ describe('a database outage', () => {
     expect(server.pushSender.sentPushes).toHaveLength(1);
   });
 
-  test('shows an acknowledgement whose commit’s answer was lost', async () => {
+  test('shows an acknowledgement whose commit’s response was lost', async () => {
     const { server, site, operator, publishValues } = await arrangeAlarmPlant();
     const [alarm] = await publishValues(6.3);
     await waitForNotifications(server);

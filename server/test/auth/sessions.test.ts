@@ -41,7 +41,7 @@ describe('sign-in', () => {
     expect(responses).toMatchObject([refusal, refusal]);
   });
 
-  test('checks only ten of many parallel guesses', async () => {
+  test('checks only ten of many parallel attempts', async () => {
     const { user, signIn } = await arrangeUser();
 
     const responses = await Promise.all(Array.from({ length: 15 }, () => signIn(user.email, 'wrong')));

@@ -49,7 +49,7 @@ test('reports an outcome during an outage, stores it afterwards and leaves the t
 test('fails a command whose commit succeeded unanswered, and leaves the tag unlocked', async () => {
   const plant = await startProxiedPlant();
   const { database } = plant.server.services;
-  // Holds the first commit open, so that the link can be cut between the request and its answer.
+  // Holds the first commit open, so that the link can be disconnected between the request and its response.
   await sql`
     create function delay_commit() returns trigger language plpgsql as 'begin perform pg_sleep(3); return null; end';
     create constraint trigger delay_commit after insert on commands initially deferred

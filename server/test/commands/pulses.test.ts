@@ -42,7 +42,7 @@ test('writes true and then false, and is applied by the feedback tag', async () 
   expect(await listAlarms()).toEqual([]);
 });
 
-test('answers Stop on a stop button with the same pulse', async () => {
+test('sends the same pulse for Stop on a stop button', async () => {
   const { buttonTag, sendCommand, waitForState, listWrittenBits } = await startPulsePlant({
     pulseDurationMs: 50,
     pulseAction: 'stop',

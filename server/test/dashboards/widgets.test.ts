@@ -152,7 +152,7 @@ describe('deleting a widget', () => {
     expect((await getDashboard()).widgets).toEqual([]);
   });
 
-  test('answers 404 for a widget of a hidden section', async () => {
+  test('returns 404 for a widget of a hidden section', async () => {
     const { server, section, createWidget, createTagInOtherSection } = await arrangeDashboard();
     const widget = await createWidget(createKpiInput(await createTagInOtherSection()));
     const operator = await server.createUserWithRole('operator', section);

@@ -90,7 +90,7 @@ function createRequestArbitrary(operation, sample, knownIds) {
 }
 
 describe('requests generated from openapi.json', () => {
-  test.each(OPERATIONS)('never make $method $path answer 500', async (operation) => {
+  test.each(OPERATIONS)('never make $method $path return 500', async (operation) => {
     const { server, plant, createOwner } = await arrangeSamplePlant();
     const caller = await createOwner();
     const token = needsDeviceKey(operation) ? plant.gatewayKey : caller.accessToken;

@@ -43,7 +43,7 @@ describe('SIGKILL under load', () => {
     expect(await countStoredReadings()).toBe(items.length * TAG_COUNT);
   });
 
-  test('loses no gateway reading that was answered with 2xx, and stores each resent batch once', async () => {
+  test('loses no gateway reading that got a 2xx response, and stores each resent batch once', async () => {
     const { server, device, countStoredReadings, moveToChildProcess, resumeInProcess } =
       await startLoadedPlant();
     const gatewayDevice = await server.createDevice(

@@ -18,7 +18,7 @@ export async function startLoadedPlant(options?: TestServerOptions) {
   await broker.start();
   onTestFinished(() => broker.stop());
   const server = await startTestServer(options);
-  // Independent of the server under test, which may be stopped, killed or cut off.
+  // Independent of the server under test, which may be stopped, killed or disconnected.
   const database = createDatabase(createPool(server.database.url, createLogger('silent')));
   onTestFinished(() => database.destroy());
 

@@ -54,7 +54,7 @@ test('readings beyond the buffer’s capacity are counted, and logged once', asy
   expect(server.logLines.filter((line) => line.includes('Reading buffer is full'))).toHaveLength(1);
 });
 
-test('a flush whose commit answer was lost is stored once, although its batch has moved meanwhile', async () => {
+test('a flush whose commit response was lost is stored once, although its batch has moved meanwhile', async () => {
   const { server, tag } = await startPlant();
   const { database, history, logger, telemetry } = server.services;
   const transformResult = vi

@@ -98,7 +98,7 @@ describe('export', () => {
     expect(timestamps.slice(11, 13)).toEqual(['2026-10-25T02:45:00+02:00', '2026-10-25T02:00:00+01:00']);
   });
 
-  test('tags with the same name are told apart', async () => {
+  test('tags with the same name are distinguished', async () => {
     const { server, section, tag, engineer } = await startPlant();
     const otherTag = await server.createTag(await server.createDevice(section, { name: 'Booster' }));
 

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/startTestServer.js';
 
 describe('refusals', () => {
-  test('answers malformed JSON with 400', async () => {
+  test('responds to malformed JSON with 400', async () => {
     const server = await startTestServer();
 
     const response = await server.api.post('/auth/sign-in').type('json').send('{"email":');
@@ -21,7 +21,7 @@ describe('refusals', () => {
     });
   });
 
-  test('answers a JSON body over 1 MB with 413', async () => {
+  test('responds to a JSON body over 1 MB with 413', async () => {
     const server = await startTestServer();
 
     const response = await server.api.post('/auth/sign-in').send({ password: 'x'.repeat(1024 * 1024) });
@@ -32,13 +32,13 @@ describe('refusals', () => {
     });
   });
 
-  test('answers a malformed id with 404', async () => {
+  test('responds to a malformed id with 404', async () => {
     const user = await (await startTestServer()).createUser();
 
     expect((await user.api.get('/tags/17')).status).toBe(404);
   });
 
-  test('answers with 503 while the database is unreachable', async () => {
+  test('returns 503 while the database is unreachable', async () => {
     const server = await startTestServer({ hasDatabaseProxy: true });
     const user = await server.createUser();
     server.databaseProxy.disconnectLink();

@@ -43,7 +43,7 @@ test('the file name keeps only letters and digits', async () => {
   expect(response.headers['content-disposition']).toBe('attachment; filename=North-Pump-House.csv');
 });
 
-test('a failure of the first page is answered as a refusal', async () => {
+test('a failure of the first page is returned as a refusal', async () => {
   const response = await requestCsv({ pages: failAfterPages([]) });
 
   expect(response.status).toBe(500);

@@ -36,7 +36,7 @@ describe('who is notified', () => {
     ]);
   });
 
-  test('tells the open app under the same id as the push', async () => {
+  test('notifies the open app under the same id as the push', async () => {
     const { server, operator, publishValues } = await arrangeAlarmPlant();
     const socket = await operator.connectSocket();
 

@@ -10,7 +10,7 @@ function createAnnouncements(count: number, isCritical = false): Announcement[] 
   return Array(count).fill({
     notification,
     scope: { siteId: 'site', sectionId: 'section' },
-    occasion: 'raised',
+    trigger: 'raised',
   });
 }
 

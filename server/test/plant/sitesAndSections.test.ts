@@ -136,7 +136,7 @@ describe('sections', () => {
     expect(body.items).toMatchObject([{ name: 'Intake' }, { name: 'Pump hall' }, { name: 'Dosing' }]);
   });
 
-  test('an open socket is told of a new section', async () => {
+  test('an open socket is notified of a new section', async () => {
     const { site, engineer } = await startPlant();
     const socket = await engineer.connectSocket();
     await socket.subscribeToSite(site.id);

@@ -11,7 +11,7 @@ async function arrangeOperatorSocket() {
 }
 
 describe('readings', () => {
-  test('answers a subscription with the latest reading', async () => {
+  test('responds to a subscription with the latest reading', async () => {
     const { server, site, tag, socket } = await arrangeOperatorSocket();
     server.publishValue(tag, 4.8);
 
@@ -80,7 +80,7 @@ describe('access', () => {
     expect(await socket.waitForMessage('refusal')).toMatchObject({ code: 'notFound' });
   });
 
-  test('answers malformed JSON with a refusal', async () => {
+  test('responds to malformed JSON with a refusal', async () => {
     const { socket } = await arrangeOperatorSocket();
 
     socket.webSocket.send('{');

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-export const SOURCE_ENTRY = ['--import', 'tsx', 'src/main.ts'];
+const SOURCE_ENTRY = ['--import', 'tsx', 'src/main.ts'];
 /** As `npm start` runs it. Needs `npm run build`. */
 export const BUILT_ENTRY = ['--max-old-space-size=1024', 'dist/main.js'];
 

@@ -1,7 +1,7 @@
 import { onTestFinished, vi } from 'vitest';
 import type { Database } from '../../src/database/database.js';
 
-/** The next transaction commits, and then rejects as if the connection had dropped before the answer. */
+/** The next transaction commits, and then rejects as if the connection had dropped before the response. */
 export function dropNextCommitResponse(database: Database) {
   const builder = database.transaction();
   const executeTransaction = builder.execute.bind(builder);

@@ -80,7 +80,7 @@ describe('resetting a password', () => {
     expect((await resetPassword()).status).toBe(400);
   });
 
-  test('answers a request for an unknown email as for a known one', async () => {
+  test('responds to a request for an unknown email as for a known one', async () => {
     const server = await startTestServer();
 
     const response = await server.api

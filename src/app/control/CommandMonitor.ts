@@ -64,7 +64,7 @@ export class CommandMonitor {
   private handleSendError(commandId: string, error: unknown): void {
     const progress = this.store.getState().get(commandId);
     if (progress?.phase !== 'sending') return;
-    // Without its database the server cannot tell whether an earlier copy of the request was accepted.
+    // Without its database the server cannot determine whether an earlier copy of the request was accepted.
     if (error instanceof ApiRefusalError && error.status !== 503) {
       this.saveProgress({ ...progress, phase: 'notSent', code: error.code, reason: error.reason });
     } else {

@@ -26,7 +26,7 @@ function getAlarmRank({ severity, level }: Alarm): number {
 }
 
 /** The most severe alarm that is neither cleared nor shelved. HH and LL outrank H and L of the same severity. */
-export function findDominantAlarm(alarms: readonly Alarm[]): Alarm | undefined {
+function findDominantAlarm(alarms: readonly Alarm[]): Alarm | undefined {
   return alarms
     .filter(({ state, shelvedUntil }) => state !== 'cleared' && shelvedUntil === null)
     .sort((first, second) => getAlarmRank(second) - getAlarmRank(first))[0];

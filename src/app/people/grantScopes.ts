@@ -1,7 +1,7 @@
 import type { Grant, Role, Section, Site } from '../../protocol/generated';
 import { formatRoles, ROLES } from '../site/siteLabels';
 
-export const WHOLE_SITE_LABEL = 'Whole site';
+const WHOLE_SITE_LABEL = 'Whole site';
 
 export interface GrantScope {
   readonly sectionId: string | null;

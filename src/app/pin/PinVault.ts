@@ -3,7 +3,7 @@ import { createPinRecord, type StoredPin } from '../../storage/pinRecord';
 import { readValueOrNull, type VersionedRecord } from '../../storage/versionedRecord';
 
 export const PIN_LENGTH = 6;
-export const MAX_PIN_ATTEMPT_COUNT = 5;
+const MAX_PIN_ATTEMPT_COUNT = 5;
 
 export interface PinState {
   /** `unset` and `locked` both need the account password. */

@@ -103,7 +103,7 @@ export class SessionManager implements AccessTokenSource {
     return () => this.signOutHandlers.delete(handler);
   }
 
-  /** Erases the local session and cache at once, offline too, then tells the server if it is reachable. */
+  /** Erases the local session and cache at once, offline too, then notifies the server if it is reachable. */
   async signOut(): Promise<void> {
     const { session } = this;
     if (!session) return;

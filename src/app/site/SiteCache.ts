@@ -44,7 +44,7 @@ export class SiteCache {
   /** Shows the stored copy of `siteId`, if any. Returns false when that site is already open. */
   openSite(siteId: string): boolean {
     if (this.visit?.siteId === siteId) return false;
-    this.persist();
+    this.persistSite();
     this.visit = { siteId, requestCount: 0, appliedRequestIndexes: { dashboard: 0, tree: 0 } };
     this.readings.clear();
     this.store.setState(createSiteState(siteId), true);
@@ -73,13 +73,13 @@ export class SiteCache {
       (dashboard) => {
         this.applyFetchedReadings(dashboard.tags);
         this.store.setState((state) => applyDashboard(state, dashboard));
-        this.persist();
+        this.persistSite();
       },
     );
   }
 
   /** Stores the current values, alarms and device statuses for an offline start. */
-  persist(): void {
+  persistSite(): void {
     const { offlineCache, serverClock } = this.dependencies;
     const { dashboard, alarms, deviceStatuses, updatedAtMs } = this.store.getState();
     if (!dashboard || !alarms || !deviceStatuses || updatedAtMs === null) return;

@@ -26,7 +26,7 @@ export class SiteSubscription {
   private readonly alarmTask = new DelayedTask(ALARM_DELAY_MS, () => this.applyPendingAlarms());
   private readonly reloadTask = new DelayedTask(RELOAD_DELAY_MS, () => void this.siteCache.reload());
   private readonly retryTask = new DelayedTask(RETRY_DELAY_MS, () => this.retryIfIncomplete());
-  private readonly persistTask = new DelayedTask(PERSIST_DELAY_MS, () => this.siteCache.persist());
+  private readonly persistTask = new DelayedTask(PERSIST_DELAY_MS, () => this.siteCache.persistSite());
 
   constructor(private readonly siteCache: SiteCache) {
     siteCache.readings.setWatchedTagsListener(() => {
@@ -37,7 +37,7 @@ export class SiteSubscription {
   openSite(siteId: string): void {
     if (!this.siteCache.openSite(siteId)) return;
     this.pendingAlarms = [];
-    // Before the socket opens, only the small response is worth loading: `attach` loads everything again.
+    // Before the socket opens, only the small response is worth loading: `attachSocket` loads everything again.
     if (this.sendMessage) this.resynchronizeSite();
     else void this.siteCache.reloadDashboard();
   }

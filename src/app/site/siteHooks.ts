@@ -70,12 +70,6 @@ export function useAreAlarmsLoaded(): boolean {
   return useSiteState((state) => state.alarms !== null);
 }
 
-export function useTagAlarms(tagId: OptionalId): readonly Alarm[] {
-  return useSiteState(
-    useShallow((state) => (tagId ? state.alarmsByTagId.get(tagId) : undefined) ?? EMPTY_LIST),
-  );
-}
-
 /** Uncleared alarms by severity, and open ones that are unacknowledged. Shelved alarms are not counted. */
 export function useAlarmCounts(): AlarmCounts {
   const alarms = useSiteState((state) => state.alarms);

@@ -24,7 +24,7 @@ async function createChannels(): Promise<void> {
   });
 }
 
-/** iOS never answers on a network without a route to Apple's push service, such as an isolated plant network. */
+/** iOS never responds on a network without a route to Apple's push service, such as an isolated plant network. */
 function requestPushToken(): Promise<Notifications.DevicePushToken> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(

@@ -9,7 +9,7 @@ interface LoadingStateProps extends ComponentProps<typeof Skeleton> {
   readonly onRetry: () => void;
 }
 
-/** Takes the place of data that has not loaded: a skeleton, or the offline, not-permitted or error message. */
+/** Rendered instead of data that has not loaded: a skeleton, or the offline, not-permitted or error message. */
 export function LoadingState({ error, onRetry, ...skeletonProps }: LoadingStateProps): ReactElement {
   const { connection } = useServices();
   const { isOffline } = useConnection();

@@ -80,7 +80,7 @@ test.each([
   });
 });
 
-test('has no push token when the system does not answer within the timeout', async () => {
+test('has no push token when the system does not respond within the timeout', async () => {
   jest.useFakeTimers();
   library.getDevicePushTokenAsync.mockReturnValue(new Promise(() => undefined));
 

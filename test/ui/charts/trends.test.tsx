@@ -85,7 +85,7 @@ describe('TagTrend', () => {
       backend: createBackend([4.5]),
     });
     await screen.findByRole('adjustable');
-    services.siteCache.persist();
+    services.siteCache.persistSite();
     await advanceTime(1000);
     screen.unmount();
     adapters.network.setConnected(false);

@@ -134,7 +134,7 @@ test('another user’s command is shown with their name, and disables the contro
   expect(screen.getByRole('button', { name: 'Set value' })).toBeDisabled();
 });
 
-test('a user who has left the tag is told of the timeout', async () => {
+test('a user who has left the tag is notified of the timeout', async () => {
   const { commands } = await renderControl();
   commands.mode = 'neverConfirm';
   await sendSetpoint();

@@ -12,7 +12,7 @@ const HEADER_BYTE_COUNT = 24;
 const ITEM_LIST_OFFSET = 6;
 const ITEM_COUNT = 2;
 const BACKPLANE_PORT = 1;
-/** Shorter than the link's response timeout, so that the chassis drops a request before the server gives up on it. */
+/** Shorter than the link's response timeout, so that the chassis drops a request before the server times out. */
 const ROUTING_TIMEOUT_MS = 1500;
 
 export function getEncapsulationFrameLength(bytes: Buffer): number | undefined {

@@ -98,7 +98,9 @@ export function readResponseData(request: Buffer, response: Buffer): Buffer {
     if (status === CONNECTION_FAILURE)
       throw new RequestError('unanswered', 'No controller answers in that slot.');
   } else if (service !== (requestService | REPLY_FLAG)) {
-    throw new RangeError(`The response's service ${service} does not answer the service ${requestService}`);
+    throw new RangeError(
+      `The response's service ${service} does not match the request service ${requestService}`,
+    );
   }
 
   if (status === SUCCESS) return data;

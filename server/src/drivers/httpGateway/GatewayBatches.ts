@@ -41,7 +41,7 @@ function createDecoders(tags: readonly CatalogTag[]): DecodersByAddress {
   return decoders;
 }
 
-/** Stores each batch of readings exactly once, before the gateway is answered. */
+/** Stores each batch of readings exactly once, before the response to the gateway. */
 export class GatewayBatches {
   /** The catalog replaces a device's tag list when it changes, which invalidates the entry. */
   private readonly decodersByTagList = new WeakMap<readonly CatalogTag[], DecodersByAddress>();
@@ -67,7 +67,7 @@ export class GatewayBatches {
     this.pruneTask.start();
   }
 
-  /** Waits for the pending batches, so that the alarms evaluate every batch that is answered with 2xx. */
+  /** Waits for the pending batches, so that the alarms evaluate every batch that gets a 2xx response. */
   async stop(): Promise<void> {
     this.isStopped = true;
     await Promise.allSettled([...this.pendingBatches, this.pruneTask.stop()]);

@@ -1,5 +1,5 @@
 import { DeviceError } from '../driver.js';
-import { withTimeout } from './withTimeout.js';
+import { awaitWithTimeout } from './awaitWithTimeout.js';
 
 /** Bounds the requests of a library that leaves them unsettled when its peer falls silent or disconnects. */
 export class PendingRequests {
@@ -19,7 +19,7 @@ export class PendingRequests {
     const rejection = new Promise<never>((_resolve, reject) => (rejectRequest = reject));
     this.rejections.add(rejectRequest);
     try {
-      return await withTimeout(Promise.race([response, rejection]), timeoutMs, () => this.timeoutError);
+      return await awaitWithTimeout(Promise.race([response, rejection]), timeoutMs, () => this.timeoutError);
     } catch (error) {
       if (error === this.timeoutError) this.abortConnection(this.timeoutError.message);
       throw error;

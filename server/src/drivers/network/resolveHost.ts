@@ -2,7 +2,7 @@ import { lookup } from 'node:dns/promises';
 import ipaddr from 'ipaddr.js';
 import { DeviceError } from '../driver.js';
 import { isAddressAllowed } from './allowlist.js';
-import { withTimeout } from './withTimeout.js';
+import { awaitWithTimeout } from './awaitWithTimeout.js';
 
 const LOOKUP_TIMEOUT_MS = 5000;
 
@@ -10,11 +10,13 @@ const LOOKUP_TIMEOUT_MS = 5000;
 export async function resolveHost(host: string, allowlist: readonly string[] | undefined): Promise<string> {
   const createLookupError = (): DeviceError =>
     new DeviceError(`The server can’t find the host “${host}”. Check its spelling.`);
-  const results = await withTimeout(lookup(host, { all: true }), LOOKUP_TIMEOUT_MS, createLookupError).catch(
-    () => {
-      throw createLookupError();
-    },
-  );
+  const results = await awaitWithTimeout(
+    lookup(host, { all: true }),
+    LOOKUP_TIMEOUT_MS,
+    createLookupError,
+  ).catch(() => {
+    throw createLookupError();
+  });
   // Few PLCs listen on IPv6, so IPv4 comes first.
   const allowedResult = results
     .sort((first, second) => first.family - second.family)

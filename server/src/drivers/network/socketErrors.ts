@@ -3,7 +3,7 @@ const UNREACHABLE = 'The device can’t be reached. Check its address, power and
 export const COMMAND_EXPIRED = 'The command expired before it could be sent.';
 export const CONNECTION_CLOSED = 'The device closed the connection.';
 export const INVALID_RESPONSE = 'The device’s answer can’t be understood. Check the protocol and the port.';
-export const NO_ANSWER = 'The device isn’t answering.';
+export const NO_RESPONSE_CAUSE = 'The device isn’t answering.';
 
 const CAUSES_BY_ERROR_CODE: Readonly<Record<string, string>> = {
   ECONNREFUSED: 'The device refused the connection. Check the port, and that its server is switched on.',

@@ -10,7 +10,7 @@ import {
 import type { Logger } from '../../runtime/logger.js';
 import { DeviceError, type DriverDevice } from '../driver.js';
 import { PendingRequests } from '../network/PendingRequests.js';
-import { CONNECTION_CLOSED, NO_ANSWER } from '../network/socketErrors.js';
+import { CONNECTION_CLOSED, NO_RESPONSE_CAUSE } from '../network/socketErrors.js';
 import { APPLICATION_NAME, APPLICATION_URI, type ClientIdentity } from './clientIdentity.js';
 import { assertPasswordIsEncrypted, selectChannelSecurity } from './endpointSecurity.js';
 import { describeOpcError } from './opcErrors.js';
@@ -35,7 +35,9 @@ export class OpcSession {
   private session: ClientSession | undefined;
   private closeCause: string | undefined;
   private onConnectionLost: ((cause: string) => void) | undefined;
-  private readonly pendingRequests = new PendingRequests(NO_ANSWER, (cause) => this.abortConnection(cause));
+  private readonly pendingRequests = new PendingRequests(NO_RESPONSE_CAUSE, (cause) =>
+    this.abortConnection(cause),
+  );
 
   constructor(private readonly options: OpcSessionOptions) {}
 
@@ -86,7 +88,7 @@ export class OpcSession {
     const security = selectChannelSecurity(await this.discoverEndpoints(), device);
     const client = await this.connectClient(security);
     client.on('close', () => this.abortConnection(CONNECTION_CLOSED));
-    client.on('timed_out_request', () => this.abortConnection(NO_ANSWER));
+    client.on('timed_out_request', () => this.abortConnection(NO_RESPONSE_CAUSE));
 
     const { credentials } = device;
     // The library signs in by the list that it fetched last, which may differ from the one discovered above.

@@ -1,5 +1,5 @@
 import type { StatusCode } from 'node-opcua-client';
-import { CONNECTION_CLOSED, describeSocketError, NO_ANSWER } from '../network/socketErrors.js';
+import { CONNECTION_CLOSED, describeSocketError, NO_RESPONSE_CAUSE } from '../network/socketErrors.js';
 import { DeviceError } from '../driver.js';
 
 const UNKNOWN_NODE = 'The OPC UA server has no node with this ID.';
@@ -28,7 +28,7 @@ const CAUSES_BY_MESSAGE: readonly (readonly [RegExp, string])[] = [
     'The OPC UA server doesn’t trust Gaugehouse’s certificate yet. Accept it on that server.',
   ],
   [/BadTooManySessions/, 'The OPC UA server has no free session.'],
-  [/timed? ?out/i, NO_ANSWER],
+  [/timed? ?out/i, NO_RESPONSE_CAUSE],
   [/premature|disconnected|Connection Break|ConnectionClosed/i, CONNECTION_CLOSED],
 ];
 

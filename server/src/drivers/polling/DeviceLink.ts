@@ -1,8 +1,8 @@
 import type { Logger } from '../../runtime/logger.js';
 import { SerialQueue } from '../../runtime/SerialQueue.js';
 import { DeviceError } from '../driver.js';
-import { CONNECTION_CLOSED, INVALID_RESPONSE, NO_ANSWER } from '../network/socketErrors.js';
-import { withTimeout } from '../network/withTimeout.js';
+import { CONNECTION_CLOSED, INVALID_RESPONSE, NO_RESPONSE_CAUSE } from '../network/socketErrors.js';
+import { awaitWithTimeout } from '../network/awaitWithTimeout.js';
 import { isRefusal, RequestError } from './RequestError.js';
 import { type RequestPriority, RequestQueue } from './RequestQueue.js';
 import type { SessionLifetime } from './sessionSocket.js';
@@ -22,7 +22,7 @@ export interface LinkOptions<Session> {
 
 /**
  * One TCP connection, shared by every device at an endpoint, with one request in flight. A session that
- * times out is replaced for the next request. If that fails, or the peer closes it, the link is lost for good.
+ * times out is replaced for the next request. If that fails, or the peer closes it, the link is lost permanently.
  */
 export class DeviceLink<Session> {
   private readonly queue = new RequestQueue();
@@ -134,7 +134,11 @@ export class DeviceLink<Session> {
       start().then(resolve, reject);
     });
     try {
-      return await withTimeout(operation, timeoutMs, () => new RequestError('unanswered', NO_ANSWER));
+      return await awaitWithTimeout(
+        operation,
+        timeoutMs,
+        () => new RequestError('unanswered', NO_RESPONSE_CAUSE),
+      );
     } finally {
       this.rejectOperation = undefined;
       this.lastActivityMs = performance.now();

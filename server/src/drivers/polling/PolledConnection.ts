@@ -12,7 +12,7 @@ import {
 } from '../driver.js';
 import { DEFAULT_POLL_INTERVAL_MS } from '../driverOptions.js';
 import type { TestRead } from '../inspectionSchemas.js';
-import { COMMAND_EXPIRED, CONNECTION_CLOSED, NO_ANSWER } from '../network/socketErrors.js';
+import { COMMAND_EXPIRED, CONNECTION_CLOSED, NO_RESPONSE_CAUSE } from '../network/socketErrors.js';
 import { createBadReading } from '../values/decodeValue.js';
 import type { DeviceLink } from './DeviceLink.js';
 import type { PolledProtocol, ReadBlock } from './PolledProtocol.js';
@@ -32,7 +32,7 @@ interface PolledConnectionDependencies<Session> extends Pick<DriverContext, 'clo
   readonly listener: DeviceListener;
 }
 
-/** One list of tags. It is replaced, not edited, so that a response to an earlier list can be told apart. */
+/** One list of tags. It is replaced, not edited, so that a response to an earlier list can be identified. */
 interface ReadPlan<Session> {
   readonly tags: readonly DriverTag[];
   readonly createdAtMs: number;
@@ -46,7 +46,7 @@ export class PolledConnection<Session> implements DeviceConnection {
   private plan: ReadPlan<Session> | undefined;
   private cancelPollTimer: CancelTimer | undefined;
   private consecutiveFailureCount = 0;
-  private readInFlight: { isAnswered: boolean } | undefined;
+  private readInFlight: { hasResponse: boolean } | undefined;
   private isClosed = false;
 
   constructor(private readonly dependencies: PolledConnectionDependencies<Session>) {
@@ -67,7 +67,7 @@ export class PolledConnection<Session> implements DeviceConnection {
     const assertSendable = (): void => {
       if (this.isClosed) throw new RequestError('undelivered', CONNECTION_CLOSED);
       // The write was queued behind a read of this device that then went unanswered: an outage has begun.
-      if (readInFlight && !readInFlight.isAnswered) throw new RequestError('undelivered', NO_ANSWER);
+      if (readInFlight && !readInFlight.hasResponse) throw new RequestError('undelivered', NO_RESPONSE_CAUSE);
       if (clock.getTimeMs() > deadlineMs) throw new RequestError('undelivered', COMMAND_EXPIRED);
     };
 
@@ -184,13 +184,13 @@ export class PolledConnection<Session> implements DeviceConnection {
     sendRequest: (session: Session) => Promise<Result>,
   ): Promise<Result> {
     const { link } = this.dependencies;
-    const read = { isAnswered: false };
+    const read = { hasResponse: false };
     const sendRead = async (session: Session): Promise<Result> => {
       this.readInFlight = read;
       try {
         return await sendRequest(session);
       } finally {
-        read.isAnswered = true;
+        read.hasResponse = true;
       }
     };
     const isRetry = priority === 'poll' && this.consecutiveFailureCount > 0;
@@ -225,7 +225,8 @@ export class PolledConnection<Session> implements DeviceConnection {
     const { device, listener, logger } = this.dependencies;
     if (!(error instanceof DeviceError)) logger.error({ err: error, deviceId: device.id }, 'Poll threw');
     this.consecutiveFailureCount += 1;
-    if (this.isOffline()) listener.onOffline(error instanceof DeviceError ? error.message : NO_ANSWER);
+    if (this.isOffline())
+      listener.onOffline(error instanceof DeviceError ? error.message : NO_RESPONSE_CAUSE);
   }
 
   private isOffline(): boolean {

@@ -1,7 +1,7 @@
 import { DeviceError } from '../driver.js';
 
 export type RequestFailure =
-  /** The device answered, and rejected this request. */
+  /** The device responded, and rejected this request. */
   | 'refused'
   /** The request did not reach the device, or the device was too busy to take it. */
   | 'undelivered'

@@ -10,7 +10,7 @@ import { SingleUseS7Client } from './SingleUseS7Client.js';
 
 /** Longer than the link's timeouts, which are the ones that apply. */
 const LIBRARY_TIMEOUT_MS = 60_000;
-/** Some PLCs acknowledge a request with an empty frame before they answer it. */
+/** Some PLCs acknowledge a request with an empty frame before they respond to it. */
 const EMPTY_FRAME_LENGTH = 7;
 const HANDSHAKE_REFUSED =
   'The PLC refused the connection. Check the rack and slot, and that it has a free connection.';
@@ -62,7 +62,7 @@ export class S7Session {
     let isInHandshake = true;
     const lifetime = {
       signal,
-      // A PLC answers a wrong rack or slot by closing the connection.
+      // A PLC responds to a wrong rack or slot by closing the connection.
       onClosed: (cause: string) =>
         onClosed(isInHandshake && cause === CONNECTION_CLOSED ? HANDSHAKE_REFUSED : cause),
     };
@@ -132,7 +132,7 @@ export class S7Session {
     if (this.endCause) return;
     this.endCause = cause;
     this.rejectRequest?.(new RequestError(failure, cause));
-    // Deferred, so that a refused write is reported as refused, and not as cut off.
+    // Deferred, so that a refused write is reported as refused, and not as disconnected.
     setImmediate(() => this.lifetime.onClosed(cause));
   }
 }

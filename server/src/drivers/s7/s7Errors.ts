@@ -32,7 +32,7 @@ export function findHeaderError(frame: Buffer): string | undefined {
     : `The PLC refused the request (S7 error ${formatCode(code, 4)}). Check its protection level.`;
 }
 
-/** The refusal, if `frame` answers a read or write of one item that failed. */
+/** The refusal, if `frame` is the response to a read or write of one item that failed. */
 export function findItemError(frame: Buffer): RequestError | undefined {
   const isItemResponse =
     frame[PROTOCOL_ID_OFFSET] === S7_PROTOCOL_ID &&

@@ -11,9 +11,9 @@ import {
   type Endpoint,
 } from '../driver.js';
 import type { DriverName } from '../driverOptions.js';
-import { NO_ANSWER } from '../network/socketErrors.js';
+import { NO_RESPONSE_CAUSE } from '../network/socketErrors.js';
 import { resolveHost } from '../network/resolveHost.js';
-import { withTimeout } from '../network/withTimeout.js';
+import { awaitWithTimeout } from '../network/awaitWithTimeout.js';
 
 const CLOSE_TIMEOUT_MS = 2000;
 
@@ -51,10 +51,14 @@ export class DeviceConnector {
     return driver.connectDevice({ device, endpoint, listener });
   }
 
-  /** Never rejects, and does not wait long for a peer that has stopped answering. */
+  /** Never rejects, and does not wait long for a peer that has stopped responding. */
   async closeConnection(connection: DeviceConnection): Promise<void> {
     try {
-      await withTimeout(connection.closeConnection(), CLOSE_TIMEOUT_MS, () => new DeviceError(NO_ANSWER));
+      await awaitWithTimeout(
+        connection.closeConnection(),
+        CLOSE_TIMEOUT_MS,
+        () => new DeviceError(NO_RESPONSE_CAUSE),
+      );
     } catch (error) {
       this.context.logger.warn({ err: error }, 'A device connection did not close cleanly');
     }

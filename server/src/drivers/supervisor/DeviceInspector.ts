@@ -7,8 +7,8 @@ import {
   type DriverTag,
 } from '../driver.js';
 import type { BrowsedNode, ConnectionTest, TestRead } from '../inspectionSchemas.js';
-import { NO_ANSWER } from '../network/socketErrors.js';
-import { withTimeout } from '../network/withTimeout.js';
+import { NO_RESPONSE_CAUSE } from '../network/socketErrors.js';
+import { awaitWithTimeout } from '../network/awaitWithTimeout.js';
 import type { DeviceConnector } from './DeviceConnector.js';
 
 /** Well inside the app's request timeout of 10 s. */
@@ -26,7 +26,7 @@ function isBrowsable(connection: DeviceConnection): connection is BrowsableConne
 }
 
 function limitDuration<Result>(operation: Promise<Result>): Promise<Result> {
-  return withTimeout(operation, INSPECTION_TIMEOUT_MS, () => new DeviceError(NO_ANSWER));
+  return awaitWithTimeout(operation, INSPECTION_TIMEOUT_MS, () => new DeviceError(NO_RESPONSE_CAUSE));
 }
 
 /** Tries settings that need not be saved. Changes no device's status and stores no reading. */

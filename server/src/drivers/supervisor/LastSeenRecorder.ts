@@ -5,7 +5,7 @@ import { type Clock, formatIsoTime } from '../../runtime/clock.js';
 import type { Logger } from '../../runtime/logger.js';
 import { PeriodicTask } from '../../runtime/PeriodicTask.js';
 import type { DeviceStatuses } from '../../telemetry/DeviceStatuses.js';
-import { withTimeout } from '../network/withTimeout.js';
+import { awaitWithTimeout } from '../network/awaitWithTimeout.js';
 
 const STORE_INTERVAL_MS = 60_000;
 const STORE_TIMEOUT_MS = 2000;
@@ -54,7 +54,7 @@ export class LastSeenRecorder {
       where devices.id = seen.id and devices.last_seen_at is distinct from seen.time`;
     try {
       const createError = (): Error => new Error(`The update took over ${STORE_TIMEOUT_MS} ms`);
-      await withTimeout(update.execute(database), STORE_TIMEOUT_MS, createError);
+      await awaitWithTimeout(update.execute(database), STORE_TIMEOUT_MS, createError);
     } catch (error) {
       logger.warn({ err: error }, 'Could not store devices.last_seen_at');
     }

@@ -39,7 +39,7 @@ function getNameKey(name: string): string {
   return normalizeName(name).toLowerCase();
 }
 
-/** Lets readings flow while a long list is processed. */
+/** Yields to the event loop every ROWS_PER_YIELD items, so that ingestion continues during a long list. */
 async function mapWithYielding<Item, Result>(
   items: readonly Item[],
   convert: (item: Item) => Result,

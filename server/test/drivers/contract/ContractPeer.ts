@@ -19,7 +19,7 @@ export interface ContractPeer {
   setValue(name: 'measure', value: number): Promise<void> | void;
   /** As the device itself holds it. */
   getValue(name: 'setpoint' | 'switch'): Promise<TagValue> | TagValue;
-  /** Stops answering and sending, loses whatever it receives, and keeps its sockets open. */
+  /** Stops responding and sending, loses whatever it receives, and keeps its sockets open. */
   freeze(): Promise<void> | void;
   unfreeze(): Promise<void> | void;
   /** Closes its connections and refuses new ones. The suite also calls it at the end, even if it is stopped. */

@@ -16,7 +16,7 @@ describeDriverContract('HTTP gateway', async (server) => {
     if (!gateway || isSending) return;
     isSending = true;
     const readings = Object.entries(values).map(([address, value]) => ({ address, value }));
-    // Sending fails for as long as the link is cut.
+    // Sending fails for as long as the link is disconnected.
     await gateway.sendReadings(readings).catch(() => undefined);
     isSending = false;
   }

@@ -5,7 +5,7 @@ import { startGatewayPlant } from './startGatewayPlant.js';
 
 const PRESSURE = { address: 'pressure', value: 6.3 };
 
-test('has committed the readings when it answers', async () => {
+test('has committed the readings when it responds', async () => {
   const { server, gateway } = await startGatewayPlant();
 
   const receipt = await gateway.sendReadings([PRESSURE]);
@@ -87,7 +87,7 @@ test('refuses 10,001 readings and stores none', async () => {
   expect(await listStoredValues(server, tag)).toEqual([]);
 });
 
-test('answers 503 while the database is unreachable, and stores the batch when it is resent', async () => {
+test('returns 503 while the database is unreachable, and stores the batch when it is resent', async () => {
   const { server, gateway, tag } = await startGatewayPlant({}, { hasDatabaseProxy: true });
   server.databaseProxy.disconnectLink();
   await expect(gateway.sendReadings([PRESSURE], 'batch-1')).rejects.toThrow('503');

@@ -85,7 +85,7 @@ test.each([0x80000000, -0x80000000])(
   },
 );
 
-test('raises one alarm for a device that stops answering, and clears it when the device recovers', async () => {
+test('raises one alarm for a device that stops responding, and clears it when the device recovers', async () => {
   const { server, device, simulator, listAlarms } = await arrangeModbusPlant();
   simulator.isFrozen = true;
   await waitForDeviceState(server, device, 'offline');

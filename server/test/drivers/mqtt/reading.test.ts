@@ -209,7 +209,7 @@ test('says so when no message arrives for a test read', async () => {
   expect(await result).toEqual({ value: null, cause: expect.stringContaining('No message arrived') });
 });
 
-test('answers a test read from the last message of a topic that another tag reads', async () => {
+test('serves a test read from the last message of a topic that another tag reads', async () => {
   const { server, broker, device, tags } = await startMqttPlant([
     { ...PRESSURE_TAG, options: { valuePath: '$.a' } },
   ]);

@@ -60,7 +60,7 @@ test('does not publish a command whose deadline passes while the link is stalled
   expect(clientMessages).toEqual([]);
 });
 
-test('reports an unknown outcome if the link is cut after the command has left', async () => {
+test('reports an unknown outcome if the link is disconnected after the command has left', async () => {
   const plant = await startMqttPlant(
     [PUMP_TAG],
     {},

@@ -45,7 +45,7 @@ test.each([
   expect(await writeTag(server, tag, 40)).toEqual({ status, cause });
 });
 
-test('fails a command that the server answers with a Bad status', async () => {
+test('fails a command for which the server returns a Bad status', async () => {
   const { server, site, tag } = await startOpcPlant({ dataType: 'Double', value: 0, isReadOnly: true });
   const { sendCommand, waitForState } = await createOperator(server, site);
 

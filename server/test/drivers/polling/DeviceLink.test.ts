@@ -72,7 +72,7 @@ test('stays open until its last user releases it', async () => {
   expect(sessions[0].signal.aborted).toBe(true);
 });
 
-test('answers a device’s consecutive polls after one timeout, while four silent devices retry', async () => {
+test('serves a device’s consecutive polls after one timeout, while four silent devices retry', async () => {
   const { link, getSessionNumber } = await connectLink();
   for (let index = 0; index < 4; index++) {
     link.acquireLink(() => {});

@@ -21,7 +21,7 @@ interface ProtocolCase {
   device: Pick<DeviceSeed, 'protocol' | 'options'>;
   addresses: string[];
   getFrameLength: FrameLengthReader;
-  /** Answers as a device whose tags all hold `value`. */
+  /** Responds as a device whose tags all hold `value`. */
   respondToFrame(frame: Buffer, value: number): Buffer;
 }
 

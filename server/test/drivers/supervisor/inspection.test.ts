@@ -22,7 +22,7 @@ describe('testConnection', () => {
     expect(simulator.server.acceptedCount).toBe(1);
   });
 
-  test('counts an exception as an answer', async () => {
+  test('counts an exception as a response', async () => {
     const { supervisor, simulator, unsavedDevice } = await startPlant();
     simulator.refusedFunctionCodes.add(3);
 
@@ -38,7 +38,7 @@ describe('testConnection', () => {
     expect(result).toMatchObject({ isConnected: false, cause: expect.stringMatching(/refused|closed/) });
   });
 
-  test('gives up on a unit that never answers', async () => {
+  test('times out on a unit that never responds', async () => {
     const { supervisor, simulator, unsavedDevice } = await startPlant();
     simulator.silentUnitIds.add(9);
 

@@ -1,5 +1,5 @@
 // snap7's server on the loopback port given as the first argument, with 1,000 bytes in each of DB1, I, Q and M.
-// Each line of standard input is {area, offset, length, hex?}. It stores `hex` if given, and is answered with
+// Each line of standard input is {area, offset, length, hex?}. It stores `hex` if given, and the response is
 // the current bytes in hexadecimal. Exits at end of input.
 import { Buffer } from 'node:buffer';
 import process from 'node:process';

@@ -68,7 +68,7 @@ export class PeerProcess {
     return peer;
   }
 
-  /** For a script that answers each JSON line on its standard input with one on its standard output. */
+  /** For a script that responds to each JSON line on its standard input with one on its standard output. */
   sendCommand<Result>(command: object) {
     return this.commandQueue.runTask(async () => {
       this.child.stdin.write(`${JSON.stringify(command)}\n`);

@@ -80,7 +80,7 @@ export class SamplePlant {
       body: body && JSON.stringify(body),
     });
     const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+    if (!response.ok) throw new Error(`${method} ${path} returned status ${response.status}: ${text}`);
     return JSON.parse(text || '{}');
   }
 

@@ -38,7 +38,7 @@ interface PlantEditorFrameProps<Values extends FieldValues, Result> {
   readonly sendRequest: (client: ApiClient, values: Values) => Promise<{ data: Result }>;
   /** Goes back by default. */
   readonly onSaved?: (result: Result) => void;
-  /** Offered after someone else's edit. */
+  /** Offered after another user's edit. */
   readonly onLoadLatest?: () => void;
   readonly isSaveDisabled?: boolean;
   readonly deletion?: Deletion;

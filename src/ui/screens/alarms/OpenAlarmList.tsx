@@ -138,7 +138,7 @@ export function OpenAlarmList({
         keyExtractor={(item) => (isGroup(item) ? item.name : item.id)}
         getItemType={(item) => (isGroup(item) ? 'heading' : 'alarm')}
         renderItem={({ item }) => (isGroup(item) ? renderHeading(item) : renderAlarm(item))}
-        // Otherwise a new alarm would be inserted above the visible rows, out of sight.
+        // Otherwise a new alarm would be inserted above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...listPadding, paddingTop: 0 }}
         refreshControl={refreshControl}

@@ -12,7 +12,7 @@ const ACTION_WIDTH = 112;
 const SWIPE_THRESHOLD = 80;
 
 interface SwipeableAlarmCardProps extends Omit<AlarmCardProps, 'onAcknowledge'> {
-  /** Settles when the server has answered. */
+  /** Settles when the server has responded. */
   readonly onAcknowledge: (alarm: Alarm) => Promise<void>;
 }
 

@@ -96,7 +96,7 @@ describe('the Threshold editor', () => {
     expect(screen.getByText('That is too large.')).toBeOnTheScreen();
   });
 
-  test('keeps the typed text after someone else’s edit', async () => {
+  test('keeps the typed text after another user’s edit', async () => {
     const { backend } = await renderEditor();
     backend.http.setHandler(setThresholds, () => {
       throw createRefusal(409, 'versionConflict', 'Someone else changed this tag.');

@@ -46,7 +46,7 @@ describe('Alarm reminders', () => {
     ]);
   });
 
-  test('keeps typed text when the app reconnects after someone else’s edit', async () => {
+  test('keeps typed text when the app reconnects after another user’s edit', async () => {
     const { backend, adapters } = await renderApp({ backend: createBackend(), route });
     fireEvent.changeText(await screen.findByLabelText('Escalate after'), '30');
     backend.http.setHandler(getAlarmSettings, () => ({

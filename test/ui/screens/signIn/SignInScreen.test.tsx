@@ -28,7 +28,7 @@ test('a refusal shows the server’s reason and Retry', async () => {
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-test('a server that does not answer fails after 10 s, with Retry', async () => {
+test('a server that does not respond fails after 10 s, with Retry', async () => {
   const { backend } = await renderApp({ isSignedIn: false });
   backend.http.mode = 'unresponsive';
   await submitCredentials();

@@ -5,7 +5,7 @@ import type { PathStep } from './jsonPath.js';
 type MatchHandler<Target> = (target: Target, value: unknown, entry: unknown) => void;
 
 /**
- * Matches many paths in one pass over a document. The walk follows the document's members, so a message with
+ * Matches many paths in one pass over a document. The traversal follows the document's members, so a message with
  * 100 of a topic's 10,000 tags costs 100 lookups.
  */
 export class PathTree<Target> {

@@ -23,7 +23,7 @@ export const DATATYPES = {
   string: 12,
 };
 
-/** An edge node with one device, which answers rebirth requests. */
+/** An edge node with one device, which responds to rebirth requests. */
 export class EdgeNode {
   readonly commands: { topic: string; metrics: TahuMetric[] }[] = [];
   onCommand: (metric: TahuMetric) => void = () => undefined;

@@ -101,7 +101,7 @@ test('trusts no alias after a gap in the sequence, until the rebirth that it req
   expect(readings.filter(({ tag }) => tag.id === temperatureTag.id).map(({ value }) => value)).toEqual([20]);
 });
 
-test('goes offline when a rebirth request is not answered', async () => {
+test('goes offline when a rebirth request gets no response', async () => {
   const { server, broker, edgeNode, device } = await startSparkplugPlant();
   edgeNode.isResponding = false;
 
@@ -173,7 +173,7 @@ test('lists the device’s metrics in a test read', async () => {
   });
 });
 
-test('stays online when the rebirth request for a new tag is not answered', async () => {
+test('stays online when the rebirth request for a new tag gets no response', async () => {
   const { server, edgeNode, device } = await startSparkplugPlant();
   const { rebirthRequestCount } = edgeNode;
   edgeNode.isResponding = false;

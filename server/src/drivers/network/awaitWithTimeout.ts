@@ -2,7 +2,7 @@
  * Rejects with `createError()` unless `operation` settles within `timeoutMs`. Uses real time, since it
  * measures the network.
  */
-export async function withTimeout<Result>(
+export async function awaitWithTimeout<Result>(
   operation: Promise<Result>,
   timeoutMs: number,
   createError: () => Error,
