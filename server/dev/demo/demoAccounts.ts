@@ -2,6 +2,7 @@ import type { OrganizationRole, Role } from '../../src/access/accessSchemas.js';
 import type { SectionName } from '../plant/SimulatedDevice.js';
 
 export const DEMO_PASSWORD = 'gaugehouse-demo';
+export const DEMO_OPERATOR_EMAIL = 'operator@example.com';
 
 interface DemoAccount {
   email: string;
@@ -14,30 +15,30 @@ interface DemoAccount {
 }
 
 export const DEMO_ACCOUNTS: readonly DemoAccount[] = [
-  { email: 'operator@example.com', displayName: 'Duty operator', description: 'Operator', role: 'operator' },
+  { email: DEMO_OPERATOR_EMAIL, displayName: 'Sam Okafor', description: 'Operator', role: 'operator' },
   {
     email: 'engineer@example.com',
-    displayName: 'Controls engineer',
+    displayName: 'Elena Novak',
     description: 'Engineer',
     role: 'engineer',
   },
-  { email: 'manager@example.com', displayName: 'Plant manager', description: 'Manager', role: 'manager' },
+  { email: 'manager@example.com', displayName: 'Maria Santos', description: 'Manager', role: 'manager' },
   {
     email: 'dosing@example.com',
-    displayName: 'Dosing operator',
+    displayName: 'Omar Haddad',
     description: 'Operator in the Dosing room only',
     role: 'operator',
     sectionName: 'Dosing room',
   },
   {
     email: 'new-engineer@example.com',
-    displayName: 'New engineer',
+    displayName: 'Nia Campbell',
     description: 'Engineer with no sites',
     organizationRole: 'engineer',
   },
   {
     email: 'admin@example.com',
-    displayName: 'Administrator',
+    displayName: 'Ada Lindqvist',
     description: 'Administrator',
     organizationRole: 'administrator',
   },
