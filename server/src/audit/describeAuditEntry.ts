@@ -59,18 +59,23 @@ const SENTENCES: Record<AuditAction, (parts: SentenceParts) => string> = {
   'user.passwordChanged': ({ who }) => `${who} changed their password`,
 };
 
-function formatCommandValue(value: unknown, unit: unknown): string | null {
-  if (typeof value === 'boolean') return value ? 'On' : 'Off';
+function formatCommandValue(
+  value: unknown,
+  { unit, trueLabel, falseLabel }: Record<string, unknown>,
+): string | null {
+  const stateLabel = value ? trueLabel : falseLabel;
+  if (typeof value === 'boolean') return typeof stateLabel === 'string' ? stateLabel : value ? 'On' : 'Off';
   if (typeof value !== 'number') return null;
   return typeof unit === 'string' && unit !== '' ? `${value} ${unit}` : String(value);
 }
 
-/** Joins a command's values with its unit, which is stored once. */
+/** Joins a command's values with its unit or state labels, which are stored once. */
 function getCommandValues({ before, after }: StoredAuditEntry): [AuditValues, AuditValues] {
-  const { unit, value, ...details } = after ?? {};
+  const { unit, trueLabel, falseLabel, value, ...details } = after ?? {};
+  const format = { unit, trueLabel, falseLabel };
   return [
-    { value: formatCommandValue(before?.value, unit) },
-    { value: formatCommandValue(value, unit), ...details },
+    { value: formatCommandValue(before?.value, format) },
+    { value: formatCommandValue(value, format), ...details },
   ];
 }
 

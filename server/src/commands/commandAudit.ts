@@ -1,11 +1,9 @@
 import type { AuditAction } from '../audit/auditActions.js';
 import type { NewAuditEntry } from '../audit/writeAuditEntries.js';
+import type { CatalogTag } from '../plant/catalogTypes.js';
 import type { Command } from './commandSchemas.js';
 
-export interface AuditedTag {
-  readonly name: string;
-  readonly unit: string;
-}
+export type AuditedTag = Pick<CatalogTag, 'name' | 'unit' | 'options'>;
 
 export function createAuditEntry(action: AuditAction, command: Command, tag: AuditedTag): NewAuditEntry {
   return {
@@ -17,6 +15,8 @@ export function createAuditEntry(action: AuditAction, command: Command, tag: Aud
     after: {
       value: command.requested,
       unit: tag.unit,
+      trueLabel: tag.options.trueLabel,
+      falseLabel: tag.options.falseLabel,
       commandId: command.id,
       reason: command.confirmedLateAt ? undefined : (command.reason ?? undefined),
     },

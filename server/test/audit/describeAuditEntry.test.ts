@@ -44,6 +44,14 @@ test.each([
   );
 });
 
+test('an on/off command is stated with the tag’s state labels', () => {
+  const after = { value: true, unit: '', trueLabel: 'Open', falseLabel: 'Closed' };
+
+  const { changes } = describeEntry({ action: 'command.sent', before: { value: false }, after });
+
+  expect(changes).toEqual([{ label: 'Value', before: 'Closed', after: 'Open' }]);
+});
+
 test('an edit lists only the fields that changed, in words', () => {
   const { changes } = describeEntry({
     before: { name: 'Pressure', kind: 'measure', writable: false },
