@@ -9,13 +9,11 @@ import type { Database } from '../../src/database/database.js';
 import type { AuditEntries } from '../../src/database/generated/tables.js';
 import type { CatalogSite, CatalogTag } from '../../src/plant/catalogTypes.js';
 import type { Signal } from '../plant/stationPhysics.js';
-import { type DemoSample, getSampleValue } from './demoTimeline.js';
+import type { DemoSample } from './demoTimeline.js';
 
 /** A violation that resumes within this time counts as the same alarm. */
 const MERGE_WINDOW_MS = 600_000;
 const ACKNOWLEDGEMENT_DELAY_MS = 95_000;
-/** Alarms of this age or less are left for the user to acknowledge. */
-const MAX_UNACKNOWLEDGED_AGE_MS = 8 * 3_600_000;
 const COMMAND_DURATION_MS = 1000;
 
 export interface DemoActivity {
@@ -42,7 +40,7 @@ function listViolations({ tags, samples }: DemoActivity): Violation[] {
       const limit = compileLimit(threshold);
       let latest: Violation | undefined;
       for (const sample of samples) {
-        const value = Number(getSampleValue(sample, signal));
+        const value = Number(Number(sample.state[signal]).toFixed(tag.options.decimals));
         if (!isLimitViolated(limit, value, latest?.endMs === null)) {
           if (latest) latest.endMs ??= sample.timeMs;
         } else if (latest && sample.timeMs - (latest.endMs ?? sample.timeMs) < MERGE_WINDOW_MS) {
@@ -80,7 +78,11 @@ function listCommandRows(activity: DemoActivity): AuditRow[] {
   return activity.samples.flatMap(({ timeMs, change }) => {
     const tag = change && activity.tags.get(change.signal);
     if (!tag?.writable || !change) return [];
-    const values = { before: { value: change.previous }, after: { value: change.value, unit: tag.unit } };
+    const { trueLabel, falseLabel } = tag.options;
+    const values = {
+      before: { value: change.previous },
+      after: { value: change.value, unit: tag.unit, trueLabel, falseLabel },
+    };
     return [
       createAuditRow(activity, tag, {
         ...values,
@@ -103,8 +105,8 @@ async function insertAlarm(
   const id = randomUUID();
   const summary = summarizeLimit(tag, LEVEL_NAMES[level], value, limit);
   const ackMs = startMs + ACKNOWLEDGEMENT_DELAY_MS;
-  // An unacknowledged critical alarm would be escalated as soon as the server starts.
-  const isAcknowledged = severity === 'critical' || Date.now() - startMs > MAX_UNACKNOWLEDGED_AGE_MS;
+  // An alarm that is still active is left for the user to acknowledge.
+  const isAcknowledged = endMs !== null;
   await database
     .insertInto('alarms')
     .values({
