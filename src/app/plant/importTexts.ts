@@ -8,7 +8,7 @@ export const IMPORT_FIELD_LABELS: Readonly<Record<TagListField, string>> = {
   type: 'Type',
   unit: 'Unit',
   scale: 'Multiply by',
-  offset: 'Then add',
+  offset: 'Offset',
   byteOrder: 'Byte order',
   bitIndex: 'Bit',
   decimals: 'Decimal places',

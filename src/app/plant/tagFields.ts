@@ -6,7 +6,8 @@ const SCALING_FIELDS: readonly TagOptionField[] = [
   { name: 'scale', label: 'Multiply by', input: 'number', placeholder: '1', dataType: 'number' },
   {
     name: 'offset',
-    label: 'Then add',
+    label: 'Offset',
+    hint: 'Added to the value after multiplying.',
     input: 'number',
     placeholder: '0',
     dataType: 'number',

@@ -53,7 +53,7 @@ export function describeChannel(
   switch (channel) {
     case 'push':
       return status === 'available' || status === 'unknown'
-        ? { name: 'Push', explanation: 'Alarms reach you also while the app is closed.' }
+        ? { name: 'Push', explanation: 'They arrive even when the app is closed.' }
         : { name: 'Push', explanation: `${missingPush} Alarms go to a phone that you registered earlier.` };
     case 'email':
       return {

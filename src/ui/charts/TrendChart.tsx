@@ -1,7 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useSite } from '../../app';
 import { NO_DATA_TEXT } from '../../app/history/trendLabels';
 import { findNearestIndex, getMidpointMs, hasValues } from '../../app/history/trendPoints';
@@ -39,6 +39,15 @@ const SeriesShapes = memo(function SeriesShapes({ series, layout }: SeriesShapes
     </G>
   );
 });
+
+/** Marks the latest value, which is otherwise invisible while a tag has only seconds of history. */
+function LatestValueMark({ series, layout }: SeriesShapesProps): ReactElement | null {
+  const point = series.points.findLast(({ value }) => value !== null);
+  if (typeof point?.value !== 'number') return null;
+  const y = layout.scaleValue(layout.isStepped ? Math.round(point.value) : point.value);
+  if (!Number.isFinite(y)) return null;
+  return <Circle cx={layout.scaleTime(getMidpointMs(point))} cy={y} r={3} fill={colors[series.color]} />;
+}
 
 function PlottedChart(props: TrendChartProps): ReactElement {
   const { label, series, timeRange, limits, height, isEndingNow = false } = props;
@@ -101,6 +110,7 @@ function PlottedChart(props: TrendChartProps): ReactElement {
             {series.map((entry) => (
               <SeriesShapes key={entry.tag.id} series={entry} layout={layout} />
             ))}
+            {isEndingNow && series[0] && <LatestValueMark series={series[0]} layout={layout} />}
             {limits && series[0] && <LimitLines tag={series[0].tag} layout={layout} limits={limits} />}
             {cursorPoint && (
               <CursorMarks series={series} layout={layout} index={cursorIndex} point={cursorPoint} />

@@ -1,11 +1,14 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAlarmCounts } from '../../app';
 import { AppText, CountBadge, Touchable } from '../components';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { colors, metrics, spacing } from '../theme';
 import { SiteHeader } from './SiteHeader';
+
+/** The mean width that a tab needs at the regular text size. */
+const MIN_REGULAR_TAB_WIDTH = 77;
 
 function AlarmCountBadge(): ReactElement | null {
   const { critical, warning, info, unacknowledged } = useAlarmCounts();
@@ -21,8 +24,9 @@ function AlarmCountBadge(): ReactElement | null {
 export function SiteTabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const isInSecondHalf = state.index > state.routes.length / 2;
+  const isCompact = useWindowDimensions().width < state.routes.length * MIN_REGULAR_TAB_WIDTH;
 
-  // The tabs overflow on a narrow phone or with large text.
+  // The tabs overflow with large text.
   useEffect(() => {
     if (isInSecondHalf) scrollRef.current?.scrollToEnd();
     else scrollRef.current?.scrollTo({ x: 0 });
@@ -41,16 +45,17 @@ export function SiteTabBar({ state, navigation }: MaterialTopTabBarProps): React
           <View role="tablist" style={styles.tabs}>
             {state.routes.map((route, index) => {
               const isSelected = index === state.index;
+              const regularVariant = isSelected ? 'bodyStrong' : 'bodyMedium';
               return (
                 <Touchable
                   key={route.key}
                   role="tab"
                   aria-selected={isSelected}
                   onPress={() => navigation.navigate(route.name)}
-                  style={[styles.tab, isSelected && styles.selectedTab]}
+                  style={[styles.tab, isCompact && styles.compactTab, isSelected && styles.selectedTab]}
                 >
                   <AppText
-                    variant={isSelected ? 'bodyStrong' : 'bodyMedium'}
+                    variant={isCompact ? 'label' : regularVariant}
                     color={isSelected ? 'text' : 'secondary'}
                   >
                     {route.name}
@@ -82,5 +87,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.transparent,
   },
+  compactTab: { minWidth: metrics.touchTarget, paddingHorizontal: 2 },
   selectedTab: { borderBottomColor: colors.brand },
 });

@@ -28,8 +28,8 @@ export function Skeleton({ count = 4, height = 72, label = 'Loading' }: Skeleton
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   block: {
-    padding: spacing.lg,
-    gap: spacing.md,
+    padding: spacing.md,
+    gap: spacing.sm,
     borderRadius: metrics.radius,
     backgroundColor: colors.surface,
     overflow: 'hidden',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { ColorName } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { useIsDisabled } from '../basics/Fieldset';
+import { Badge } from '../feedback/Badge';
 import type { ChoiceOption, ChoiceValue } from '../inputs/choiceOption';
 import { SegmentedControl, type SingleChoiceProps } from '../inputs/SegmentedControl';
 import { ChoiceSheet, MultiChoiceSheet } from '../sheets/ChoiceSheet';
@@ -94,13 +95,13 @@ export function MultiChoiceRow<Value extends ChoiceValue>({
   const sheet = useDisclosure();
   const isUnavailable = useIsDisabled(isDisabled);
   const firstLabel = options.find((option) => option.value === values[0])?.label ?? placeholder;
-  const summary = values.length > 1 ? `${firstLabel} and ${values.length - 1} more` : firstLabel;
   return (
     <>
       <ValueRow
         label={label}
-        value={valueText ?? summary}
+        value={valueText ?? firstLabel}
         valueColor={valueColor}
+        trailing={valueText === undefined && values.length > 1 && <Badge label={`+${values.length - 1}`} />}
         error={error}
         hint={hint}
         isDisabled={isUnavailable}

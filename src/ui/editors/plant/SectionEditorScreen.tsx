@@ -65,7 +65,7 @@ function SectionForm({ section, isDeviceNext, onLoadLatest }: SectionFormProps):
         }
       }
     >
-      <RowGroup note={isDeviceNext ? `First name the section that the device is in. ${purpose}` : purpose}>
+      <RowGroup note={isDeviceNext ? `Start with the section that the device is in. ${purpose}` : purpose}>
         <FormInputRow control={form.control} name="name" label="Name" placeholder="e.g. Pump hall" />
       </RowGroup>
     </PlantEditorFrame>

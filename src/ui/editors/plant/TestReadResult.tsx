@@ -46,7 +46,7 @@ export function TestReadResult({
     <>
       {cause !== undefined && <ErrorText hasIcon message={cause} />}
       {(value !== null || rawWords) && (
-        <RowGroup>
+        <RowGroup isInset>
           {value !== null && (
             <ValueRow
               label="With these settings"
@@ -64,6 +64,7 @@ export function TestReadResult({
       )}
       {tag.dataType === 'number' && decodings.length > 0 && (
         <RowGroup
+          isInset
           title="Tap the value that the device shows"
           note="Several can look plausible, so compare with the device’s display or manual."
         >
@@ -87,6 +88,7 @@ export function TestReadResult({
       )}
       {lastMessage && (
         <RowGroup
+          isInset
           title="Last message"
           note={
             lastMessage.isRetained
@@ -102,7 +104,7 @@ export function TestReadResult({
         </RowGroup>
       )}
       {lastMessage && lastMessage.fields.length > 0 && (
-        <RowGroup title="Tap the field to read">
+        <RowGroup isInset title="Tap the field to read">
           {lastMessage.fields.map(({ path, text }) => (
             <ValueRow
               key={path}

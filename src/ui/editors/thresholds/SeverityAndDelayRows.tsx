@@ -29,7 +29,7 @@ export function SeverityAndDelayRows<Values extends FieldValues>({
         label="Delay"
         kind="digits"
         unit="s"
-        hint="Raises only if it lasts this long."
+        hint="The alarm is raised only if the condition lasts this long."
       />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useConnection } from '../../../app';
 import { sendAcknowledgements, useAlarmMutation } from '../../../app/alarms/alarmHooks';
-import { formatCount, formatInteger } from '../../../app/formatting';
+import { formatCount } from '../../../app/formatting';
 import { getErrorMessage } from '../../../protocol/apiErrors';
 import type { Alarm } from '../../../protocol/generated';
 import { ConfirmationSheet, showToast } from '../../components';
@@ -17,7 +17,8 @@ export function AcknowledgeAllSheet({ alarms, onClose }: AcknowledgeAllSheetProp
   const acknowledging = useAlarmMutation(sendAcknowledgements);
   const countText = formatCount(alarms.length, 'alarm');
   const criticalCount = alarms.filter(({ severity }) => severity === 'critical').length;
-  const criticalText = criticalCount > 0 ? `This includes ${formatInteger(criticalCount)} critical. ` : '';
+  const criticalText =
+    criticalCount > 0 ? `This includes ${formatCount(criticalCount, 'critical alarm')}. ` : '';
   const handleSuccess = (): void => {
     onClose();
     showToast(`${countText} acknowledged`);
@@ -26,7 +27,7 @@ export function AcknowledgeAllSheet({ alarms, onClose }: AcknowledgeAllSheetProp
     <ConfirmationSheet
       isOpen
       title={`Acknowledge ${countText}?`}
-      message={`${criticalText}Their reminders stop for everyone. An alarm that arrives now is not included.`}
+      message={`${criticalText}Reminders stop for everyone. Alarms raised from now on are not acknowledged.`}
       confirmLabel="Acknowledge"
       isBusy={acknowledging.isPending}
       isConfirmDisabled={!isOnline}

@@ -45,7 +45,7 @@ export function DeviceDetailScreen({ navigation, route }: RootScreenProps<'Devic
       <RecentAlarms deviceId={deviceId} />
       {canConfigure && DRIVER_PROFILES[device.driver].hasGatewayKey && <GatewayKeyRows deviceId={deviceId} />}
       <DeviceTagActions device={device} />
-      <RowGroup>
+      <RowGroup title="Alarm">
         <ValueRow
           label="Offline alarm"
           onPress={() => navigation.navigate('CommunicationRule', { siteId, deviceId })}

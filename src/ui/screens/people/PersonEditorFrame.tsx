@@ -110,7 +110,11 @@ export function PersonPlaceholder({ query }: PersonPlaceholderProps): ReactEleme
   return (
     <PageFrame title="Roles" onBack={() => navigation.goBack()}>
       {query.data ? (
-        <MessageView kind="empty" title="This person has been removed" />
+        <MessageView
+          kind="empty"
+          title="This person has been removed"
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
       ) : (
         <LoadingState error={query.error} onRetry={() => void query.refetch()} height={48} />
       )}

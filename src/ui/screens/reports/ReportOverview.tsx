@@ -5,11 +5,16 @@ import type { ReactElement } from 'react';
 import { useConnection, useSiteTree } from '../../../app';
 import { formatCount } from '../../../app/formatting';
 import { INTERVAL_LABELS } from '../../../app/reports/reportRange';
-import { MAX_REPORT_TAG_COUNT, type ReportSelection } from '../../../app/reports/useReportSelection';
+import {
+  canReportOnTag,
+  MAX_REPORT_TAG_COUNT,
+  type ReportSelection,
+} from '../../../app/reports/useReportSelection';
 import type { Report } from '../../../protocol/generated';
 import { TimeZoneNote } from '../../charts/TimeZoneNote';
-import { MessageView } from '../../components';
+import { MessageView, useDisclosure } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
+import { TagPickerSheet } from '../../tags/TagPicker';
 import { ReportCharts } from './ReportCharts';
 
 interface ReportOverviewProps {
@@ -43,19 +48,40 @@ function RowLimitMessage({
   );
 }
 
+function NoTagsMessage({ selection }: { readonly selection: ReportSelection }): ReactElement {
+  const { tree } = useSiteTree();
+  const { isOffline } = useConnection();
+  const sheet = useDisclosure();
+  if (isOffline) return <MessageView kind="offline" message="Reports need a connection to the server." />;
+  if (tree?.tags.length === 0)
+    return (
+      <MessageView kind="empty" icon={ChartLine} title="No tags yet" message="Tags are added under Plant." />
+    );
+  return (
+    <>
+      <MessageView
+        kind="empty"
+        icon={ChartLine}
+        title="No tags chosen"
+        message={`Chart and export up to ${MAX_REPORT_TAG_COUNT} tags at once.`}
+        action={{ label: 'Choose a tag', onPress: sheet.open }}
+      />
+      <TagPickerSheet
+        isOpen={sheet.isOpen}
+        title="Tag"
+        value={null}
+        isSelectable={canReportOnTag}
+        onChange={(tagId) => selection.updateChoices({ tagIds: [tagId] })}
+        onClose={sheet.close}
+      />
+    </>
+  );
+}
+
 /** What lies between the controls and the table: the charts, or the reason why there are none. */
 export function ReportOverview({ selection, reportQuery }: ReportOverviewProps): ReactElement {
   const { data: report, error, refetch } = reportQuery;
-  const { tree } = useSiteTree();
-  const { isOffline } = useConnection();
-  if (selection.tags.length === 0) {
-    if (isOffline) return <MessageView kind="offline" message="Reports need a connection to the server." />;
-    const message =
-      tree?.tags.length === 0
-        ? 'This site has no tags yet. They are added on the Plant tab.'
-        : `Choose up to ${MAX_REPORT_TAG_COUNT} tags above to chart their history and export it.`;
-    return <MessageView kind="empty" icon={ChartLine} title="No tags chosen" message={message} />;
-  }
+  if (selection.tags.length === 0) return <NoTagsMessage selection={selection} />;
   if (!report) return <LoadingState error={error} onRetry={() => void refetch()} count={2} height={180} />;
   if (report.rowCount === null) return <RowLimitMessage report={report} selection={selection} />;
   return (

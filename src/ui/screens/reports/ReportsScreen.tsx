@@ -41,7 +41,10 @@ function ReportView(): ReactElement {
     tableTag && tableTrend && createTableFormat(tableTag, tableTrend, selection.interval === 'raw');
 
   const exportRequest: ExportReadingsData = { url: '/exports/readings', query: { ...query, aggregate } };
-  const exportButton = (
+  // A message in place of the report has its own action, which the footer would cover on a small phone.
+  const hasMessage =
+    tags.length === 0 || (reportQuery.data ? reportQuery.data.rowCount === null : reportQuery.isError);
+  const exportButton = !hasMessage && (
     <RaisedButton
       label="Export CSV"
       icon={Share}

@@ -5,8 +5,8 @@ import { BottomSheet, RowGroup, showToast, SwitchRow, useDisclosure, ValueRow } 
 import { PinSetupSteps } from '../../pin/PinSetupSteps';
 
 const PIN_ROWS = {
-  unset: { label: 'Set up a PIN', value: 'Not set', valueColor: 'secondary' },
-  ready: { label: 'Change PIN', value: 'Set', valueColor: 'secondary' },
+  unset: { label: 'Set up a PIN' },
+  ready: { label: 'Change PIN' },
   locked: { label: 'Reset PIN', value: 'Locked', valueColor: 'criticalText' },
 } as const;
 

@@ -16,7 +16,7 @@ export function SourceRows({ tag }: { readonly tag: Tag }): ReactElement {
           label={device.name}
           description={(isOnline && device.offlineCause) || undefined}
           value={isOnline ? (device.online ? 'Online' : 'Offline') : undefined}
-          valueColor={device.online ? 'secondary' : 'criticalText'}
+          valueColor={device.online ? 'running' : 'criticalText'}
           onPress={() => navigation.navigate('DeviceDetail', { siteId, deviceId })}
         />
       )}

@@ -8,11 +8,12 @@ import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
 import type { Tag } from '../../../protocol/generated';
 import { TagTrend } from '../../charts/TagTrend';
 import { RecentAlarms } from '../../alarms/RecentAlarms';
-import { MessageView, PageFrame, showToast } from '../../components';
+import { PageFrame, showToast } from '../../components';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import { CommandSummary } from '../../control/CommandSummary';
 import { ControlButtons } from '../../control/ControlButtons';
 import { ControlSheet } from '../../control/ControlSheet';
+import { UnavailablePage } from '../../editors/plant/UnavailablePage';
 import type { RootScreenProps } from '../../navigation/routes';
 import { WatchlistButton } from '../../tags/WatchlistButton';
 import { FeedbackRows } from './FeedbackRows';
@@ -85,14 +86,5 @@ export function TagDetailScreen({ route, navigation }: RootScreenProps<'TagDetai
   const tag = useTag(route.params.tagId);
   // The key closes an open sheet when a notification replaces the tag, so that it cannot command the new one.
   if (tag) return <TagDetail key={tag.id} tag={tag} navigation={navigation} />;
-  return (
-    <PageFrame title="Tag" onBack={() => navigation.goBack()} banner={<OfflineBanner />}>
-      <MessageView
-        kind="notPermitted"
-        title="This tag isn’t available"
-        message="It was deleted, or you don’t have access to it."
-        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-      />
-    </PageFrame>
-  );
+  return <UnavailablePage objectName="Tag" cause="missing" />;
 }

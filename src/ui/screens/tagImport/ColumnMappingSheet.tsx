@@ -31,7 +31,7 @@ export function ColumnMappingSheet({ columns, onApply, onClose }: ColumnMappingS
       onClose={onClose}
       footer={<RaisedButton label="Apply" onPress={() => onApply(fields)} />}
     >
-      <RowGroup>
+      <RowGroup isInset>
         {columns.map(({ header, example }, index) => (
           <ChoiceRow
             key={index}

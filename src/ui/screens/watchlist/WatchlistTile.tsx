@@ -7,6 +7,7 @@ import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
 import { formatTagValue } from '../../../app/formatting';
 import { AppText, Tile, ValueWithUnit } from '../../components';
 import { TagAlarmBadge, TagQualityLine, TagRangeBar } from '../../tags/TagIndicators';
+import { TagLamp } from '../../tags/TagLamp';
 import { WatchlistButton } from '../../tags/WatchlistButton';
 import { metrics, severityColors, spacing } from '../../theme';
 
@@ -45,9 +46,7 @@ export const WatchlistTile = memo(function WatchlistTile({
         </View>
         <View style={styles.valueRow}>
           {tag.dataType === 'bool' ? (
-            <AppText variant="title" color={valueColor} style={styles.state}>
-              {valueText}
-            </AppText>
+            <TagLamp display={display} />
           ) : (
             <ValueWithUnit value={valueText} unit={tag.unit} color={valueColor} />
           )}
@@ -68,6 +67,5 @@ const styles = StyleSheet.create({
   content: { gap: 2 },
   names: { paddingRight: metrics.touchTarget - spacing.sm },
   valueRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-  state: { flexShrink: 1, paddingVertical: spacing.xs },
   star: { position: 'absolute', top: 0, right: 0 },
 });

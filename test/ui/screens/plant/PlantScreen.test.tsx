@@ -5,6 +5,8 @@ import {
   buildSection,
   buildSite,
   buildTag,
+  buildUser,
+  MANAGER_PERMISSIONS,
   OPERATOR_PERMISSIONS,
 } from '../../../fakes/builders';
 import { FakeBackend } from '../../../fakes/FakeBackend';
@@ -58,6 +60,32 @@ test('“Add a device” on a site without sections asks for a section first', a
 
   expect(screen.getByText('New section')).toBeOnTheScreen();
 });
+
+function createManagedEmptySite(user = buildUser()) {
+  const sites = [buildSite({ permissions: MANAGER_PERMISSIONS })];
+  return new FakeBackend({ user, sites, sections: [], devices: [], tags: [] });
+}
+
+test('an empty site leads its manager to inviting an engineer', async () => {
+  await renderApp({ route, backend: createManagedEmptySite() });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Invite an engineer' }));
+  await advanceTime(500);
+
+  expect(screen.getByText('Invite someone')).toBeOnTheScreen();
+});
+
+test.each([
+  { organizationRole: 'administrator', buttonCount: 1 },
+  { organizationRole: 'manager', buttonCount: 0 },
+] as const)(
+  'an empty site has $buttonCount “Change my roles” for the $organizationRole',
+  async ({ organizationRole, buttonCount }) => {
+    await renderApp({ route, backend: createManagedEmptySite(buildUser({ organizationRole })) });
+
+    expect(screen.queryAllByRole('button', { name: 'Change my roles' })).toHaveLength(buttonCount);
+  },
+);
 
 test('an operator is offered no edit', async () => {
   const permissions = OPERATOR_PERMISSIONS;
