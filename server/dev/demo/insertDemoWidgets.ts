@@ -24,6 +24,9 @@ const TILES: [type: Widget['type'], title: string, signal: Signal][] = [
   ['kpi', 'Pressure setpoint', 'pressureSetpoint'],
   ['kpi', 'Turbidity', 'turbidity'],
   ['sparkline', 'P-101 bearing', 'p101BearingTemperature'],
+  ['kpi', 'Hypochlorite tank', 'hypochloriteLevel'],
+  ['lamp', 'Dosing pump', 'dosingRunCommand'],
+  ['sparkline', 'Dosing flow', 'dosingFlow'],
 ];
 
 export async function insertDemoWidgets(

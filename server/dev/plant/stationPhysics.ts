@@ -45,7 +45,11 @@ export function advanceStation(state: StationState, timeMs: number, elapsedSecon
   const applyLag = (value: number, target: number, timeConstantSeconds: number): number =>
     target + (value - target) * Math.exp(-elapsedSeconds / timeConstantSeconds);
 
-  const demand = 0.6 * computeWave(SECONDS_PER_DAY) + 0.25 * computeWave(3100) + 0.15 * computeWave(470);
+  const demand =
+    0.6 * computeWave(SECONDS_PER_DAY) +
+    0.22 * computeWave(23_300) +
+    0.1 * computeWave(8900) +
+    0.08 * computeWave(1130);
   const ripple = 0.6 * computeWave(7.3) + 0.4 * computeWave(23);
   const speed = 0.8 + (0.2 * state.pressureSetpoint) / NOMINAL_SETPOINT;
   // A second pump in parallel adds less than the first.
