@@ -161,6 +161,31 @@ test('Dashboard: long names, long values and a long flow', async ({ page, server
   await captureScreen(page, 'dashboard-long-flow');
 });
 
+test('Dashboard: loading, and then failed', async ({ page, server }) => {
+  const { site } = await server.createPlant();
+  let releaseRequests = () => {};
+  const released = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route('**/tree', (route) => released.then(() => route.abort()));
+  await openSite(page, await server.createUserWithRole('operator', site), site);
+  await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+  await captureScreen(page, 'dashboard-loading');
+
+  releaseRequests();
+  await expect(page.getByRole('heading', { name: 'Couldn’t load this' })).toBeVisible();
+  await captureScreen(page, 'dashboard-error');
+});
+
+for (const organizationRole of ['administrator', 'manager'] as const) {
+  test(`Dashboard: no devices, for the ${organizationRole}`, async ({ page, server }) => {
+    const user = await server.createUser({ organizationRole });
+    const site = { name: 'Riverside Works', timezone: 'Europe/London' };
+    await user.api.post('/sites').send(site).expect(201);
+    await openSite(page, user, site);
+    await expect(page.getByRole('button', { name: 'Invite an engineer' })).toBeEnabled();
+    await captureScreen(page, `dashboard-no-devices-${organizationRole}`);
+  });
+}
+
 test('Dashboard: no devices', async ({ page, server }) => {
   const site = await server.createSite();
   await openSite(page, await server.createUserWithRole('engineer', site), site);

@@ -19,6 +19,7 @@ type RowContent =
     }
   | { readonly type: 'tag'; readonly tag: Tag; readonly position: SiblingPosition }
   | { readonly type: 'noTags'; readonly device: Device }
+  | { readonly type: 'addTag'; readonly device: Device; readonly tagCount: number }
   | { readonly type: 'noDevices'; readonly section: Section };
 
 /** One line of the virtualised tree. A section's lines form a card, from its first to its last. */
@@ -66,9 +67,13 @@ export function buildTreeRows(tree: SiteTree, view: TreeView): TreeRow[] {
     const isExpanded = view.expansion.get(device.id) ?? isExpandedByDefault(device);
     const deviceRow: TreeRow = { type: 'device', key: device.id, device, position, isExpanded };
     if (!isExpanded) return [deviceRow];
-    return tagRows.length > 0
-      ? [deviceRow, ...tagRows]
-      : [deviceRow, { type: 'noTags', key: `${device.id}:empty`, device }];
+    if (tagRows.length === 0) return [deviceRow, { type: 'noTags', key: `${device.id}:empty`, device }];
+    if (query !== '' || !device.permissions.canConfigure) return [deviceRow, ...tagRows];
+    return [
+      deviceRow,
+      ...tagRows,
+      { type: 'addTag', key: `${device.id}:add`, device, tagCount: tagRows.length },
+    ];
   };
 
   return tree.sections.flatMap((section, sectionIndex): TreeRow[] => {

@@ -1,6 +1,6 @@
 import { buildTreeRows } from '../../../src/app/plant/treeRows';
 import type { SiteTree } from '../../../src/protocol/generated';
-import { buildDevice, buildSection, buildTag } from '../../fakes/builders';
+import { buildDevice, buildSection, buildTag, OPERATOR_PERMISSIONS } from '../../fakes/builders';
 
 const TREE: SiteTree = {
   sections: [buildSection(), buildSection({ id: 'section-2', name: 'Dosing room' })],
@@ -13,7 +13,16 @@ function listKeys(tree: SiteTree, query = '', expansion = new Map<string, boolea
 }
 
 test('a small site starts fully expanded', () => {
-  expect(listKeys(TREE)).toEqual(['section-1', 'device-1', 'tag-1', 'section-2', 'device-2', 'tag-2']);
+  expect(listKeys(TREE)).toEqual([
+    'section-1',
+    'device-1',
+    'tag-1',
+    'device-1:add',
+    'section-2',
+    'device-2',
+    'tag-2',
+    'device-2:add',
+  ]);
 });
 
 test('a large site starts with only its first device expanded', () => {
@@ -25,9 +34,16 @@ test('a large site starts with only its first device expanded', () => {
     'section-1',
     'device-1',
     'tag-1',
+    'device-1:add',
     'section-2',
     'device-2',
   ]);
+});
+
+test('a device that the user may not configure has no row for adding a tag', () => {
+  const devices = [buildDevice({ permissions: OPERATOR_PERMISSIONS })];
+
+  expect(listKeys({ ...TREE, devices })).not.toContain('device-1:add');
 });
 
 test('a collapsed device hides its tags', () => {

@@ -54,7 +54,7 @@ function UserEditor({ user }: { readonly user: SiteUser }): ReactElement {
       {isAdministrator && (
         <Banner
           tone="neutral"
-          message="An administrator manages every site. Add a role to let them operate or edit this one."
+          message="An administrator manages every site. Operating or editing this one needs a further role."
         />
       )}
       <GrantRows

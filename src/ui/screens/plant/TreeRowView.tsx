@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection, useSite } from '../../../app';
+import { formatCount } from '../../../app/formatting';
 import type { SiblingPosition, TreeRow } from '../../../app/plant/treeRows';
 import type { ItemMove } from '../../../app/plant/useMoveItem';
 import type { Device } from '../../../protocol/generated';
@@ -25,11 +26,11 @@ interface TreeRowViewProps {
   readonly reordering: Reordering | undefined;
 }
 
-function NoTagsRow({ device }: { readonly device: Device }): ReactElement {
+function AddTagRow({ device, label }: { readonly device: Device; readonly label: string }): ReactElement {
   const navigation = useRootNavigation();
   const { isOnline } = useConnection();
   return (
-    <IndentedRow isMuted label="No tags yet">
+    <IndentedRow isMuted label={label}>
       {device.permissions.canConfigure && (
         <View style={styles.link}>
           <TextLink
@@ -99,7 +100,9 @@ export function TreeRowView({ row, onSetExpanded, reordering }: TreeRowViewProps
       );
     }
     case 'noTags':
-      return renderInCard(<NoTagsRow device={row.device} />);
+      return renderInCard(<AddTagRow device={row.device} label="No tags yet" />);
+    case 'addTag':
+      return renderInCard(<AddTagRow device={row.device} label={formatCount(row.tagCount, 'tag')} />);
     case 'noDevices':
       return renderInCard(<RowContent label="No devices yet" labelColor="secondary" />);
   }
