@@ -85,6 +85,14 @@ export class CommandService {
     return this.tracker.listOpenCommands().filter((command) => command.siteId === siteId);
   }
 
+  /** Once the reset's alarm is raised the deletion is allowed, since the device may never return. */
+  assertNoRunningPulse(deletedTags: readonly CatalogTag[]): void {
+    const tag = deletedTags.find(({ id }) => this.pulseResets.isPulseRunning(id));
+    if (!tag) return;
+    const reason = `A pulse on “${tag.name}” has not been reset yet. Try again in a few seconds.`;
+    throw new ApiError(409, 'pulseInProgress', reason);
+  }
+
   async getCommand(actor: Actor, commandId: string): Promise<Command> {
     // "Not found" tells the user that nothing was written, so a request that is being stored must settle first.
     await Promise.allSettled([this.submissions.get(commandId)?.result]);

@@ -20,6 +20,7 @@ export class PulseReset {
   private readonly writeId = randomUUID();
   private isAwaitingValue = false;
   private isLatestValueFalse = false;
+  private isAlarmRaised = false;
   private isClosed = false;
   private pendingWrite: Promise<void> | undefined;
   private cancelTimer: CancelTimer | undefined;
@@ -44,6 +45,10 @@ export class PulseReset {
     this.close();
   }
 
+  hasRaisedAlarm(): boolean {
+    return this.isAlarmRaised;
+  }
+
   handleReport({ commandId, deviceId, state }: ServerEventPayloads['commandReported']): void {
     const isOwnWrite = commandId === this.writeId && deviceId === this.target.tag.deviceId;
     if (isOwnWrite && state === 'applied') this.finishReset();
@@ -57,11 +62,11 @@ export class PulseReset {
     const { catalog, clock, supervisor } = this.options;
     const { tag, device } = this.target;
     const currentDevice = catalog.getDevice(tag.deviceId);
-    if (!currentDevice) return this.finishReset();
+    if (!currentDevice) return this.abandonReset();
     if (!hasSameDeviceSource(device, currentDevice)) {
       // The device now names another controller, which must not receive the write. A reading of false ends this.
       this.isAwaitingValue = true;
-      return catalog.getTag(tag.id) ? this.retryAfter(CONFIRMATION_TIMEOUT_MS) : this.finishReset();
+      return catalog.getTag(tag.id) ? this.retryAfter(CONFIRMATION_TIMEOUT_MS) : this.abandonReset();
     }
 
     const deadlineMs = clock.getTimeMs() + CONFIRMATION_TIMEOUT_MS;
@@ -80,8 +85,19 @@ export class PulseReset {
     return currentTag !== undefined && hasSameTagSource(this.target.tag, currentTag);
   }
 
-  private retryAfter(delayMs: number): void {
+  private raiseAlarm(): void {
+    this.isAlarmRaised = true;
     this.options.alarms.raisePulseResetAlarm(this.target.tag);
+  }
+
+  /** A deletion that was being committed when the pulse began leaves no device to write to. */
+  private abandonReset(): void {
+    if (!this.isAlarmRaised) this.raiseAlarm();
+    this.finishReset();
+  }
+
+  private retryAfter(delayMs: number): void {
+    this.raiseAlarm();
     this.cancelTimer = this.options.clock.setTimer(delayMs, () => this.beginAttempt());
   }
 

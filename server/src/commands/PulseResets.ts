@@ -28,6 +28,11 @@ export class PulseResets {
     return this.resetsByTagId.has(tagId);
   }
 
+  /** True while the tag's reset is neither confirmed nor reported by an alarm. */
+  isPulseRunning(tagId: string): boolean {
+    return this.resetsByTagId.get(tagId)?.hasRaisedAlarm() === false;
+  }
+
   /** `setting` is the write of true. The pulse's duration counts from its outcome. */
   async resetAfter(setting: Promise<WriteOutcome>, target: PulseTarget): Promise<void> {
     const reset = this.createReset(target);

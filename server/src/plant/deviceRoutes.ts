@@ -101,6 +101,7 @@ export const deviceRoutes = [
     async handle({ actor, params: { deviceId }, services }) {
       const device = services.authorizer.requireDevice(actor, deviceId, 'canConfigure');
       assertNotUsedAsFeedback(services.catalog, device.sectionId, device.tags);
+      services.commands.assertNoRunningPulse(device.tags);
       await commitPlantChange(services, {
         siteId: device.siteId,
         changedDeviceIds: [deviceId],

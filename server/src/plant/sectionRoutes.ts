@@ -89,6 +89,8 @@ export const sectionRoutes = [
     params: sectionParamsSchema,
     async handle({ actor, params: { sectionId }, services }) {
       const section = requireEditableSection(services, actor, sectionId);
+      const tags = section.devices.flatMap((device) => device.tags);
+      services.commands.assertNoRunningPulse(tags);
       let removedGrants: UserGrant[] = [];
       await commitPlantChange(services, {
         siteId: section.siteId,
@@ -100,7 +102,7 @@ export const sectionRoutes = [
           const before = {
             name: section.name,
             deviceCount: section.devices.length,
-            tagCount: section.devices.flatMap((device) => device.tags).length,
+            tagCount: tags.length,
             roles: removedGrants.map(({ displayName, role }) => `${displayName} (${role})`),
           };
           const scope = { siteId: section.siteId, sectionId };

@@ -81,12 +81,13 @@ export const siteRoutes = [
       for (const section of site.sections)
         services.authorizer.requireSection(actor, section.id, 'canConfigure');
       const grants = await selectSiteGrants(services.database, siteId);
+      const devices = site.sections.flatMap((section) => section.devices);
+      services.commands.assertNoRunningPulse(devices.flatMap((device) => device.tags));
 
       await commitPlantChange(services, {
         siteId,
         async applyChange(transaction) {
           const archivedAt = new Date(services.clock.getTimeMs());
-          const devices = site.sections.flatMap((section) => section.devices);
           await updateVersionedRow(transaction, 'sites', site, { archivedAt });
           await archiveDevices(transaction, devices, archivedAt);
           const scope = { siteId, sectionId: null };

@@ -88,6 +88,7 @@ export const tagRoutes = [
     async handle({ actor, params: { tagId }, services }) {
       const tag = services.authorizer.requireTag(actor, tagId, 'canConfigure');
       assertNotUsedAsFeedback(services.catalog, tag.sectionId, [tag]);
+      services.commands.assertNoRunningPulse([tag]);
       await commitPlantChange(services, {
         siteId: tag.siteId,
         changedDeviceIds: [tag.deviceId],

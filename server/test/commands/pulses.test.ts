@@ -149,3 +149,40 @@ test('never writes the reset to the new address of a device that was edited duri
   await expect.poll(listAlarms).toMatchObject([{ kind: 'pulseReset' }]);
   expect(otherSimulator.writes).toEqual([]);
 });
+
+test.each(['tags', 'devices', 'sections', 'sites'] as const)(
+  'refuses DELETE /%s/:id during the pulse',
+  async (collection) => {
+    const { server, site, device, buttonTag, beginPulse } = await startPulsePlant();
+    const engineer = await server.createUserWithRole('engineer', site);
+    const ids = { tags: buttonTag.id, devices: device.id, sections: device.sectionId, sites: site.id };
+    await beginPulse();
+
+    const response = await engineer.api.delete(`/${collection}/${ids[collection]}`);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'pulseInProgress' } });
+  },
+);
+
+test('allows deleting an unreachable device once the reset’s alarm is raised', async () => {
+  const { server, simulator, site, device, beginPulse, listAlarms } = await startPulsePlant();
+  const engineer = await server.createUserWithRole('engineer', site);
+  await beginPulse();
+  await simulator.stop();
+  server.clock.advanceTime(LONG_PULSE_MS);
+  await expect.poll(listAlarms).toContainEqual(expect.objectContaining({ kind: 'pulseReset' }));
+
+  const response = await engineer.api.delete(`/devices/${device.id}`);
+
+  expect(response.status).toBe(204);
+});
+
+test('raises the alarm when a concurrent deletion archives the device during the pulse', async () => {
+  const { server, device, beginPulse, listAlarms } = await startPulsePlant();
+  await beginPulse();
+  await editDevice(server, device, { archivedAt: new Date() });
+
+  server.clock.advanceTime(LONG_PULSE_MS);
+
+  await expect.poll(listAlarms).toMatchObject([{ kind: 'pulseReset', severity: 'critical', ackAt: null }]);
+});
