@@ -1,9 +1,8 @@
 import { ApiError } from '../http/ApiError.js';
 import type { CsvFile, CsvRow } from '../http/sendCsv.js';
-import type { CatalogTag } from '../plant/catalogTypes.js';
-import type { PlantCatalog } from '../plant/PlantCatalog.js';
 import { createZonedTimeFormatter } from '../runtime/zonedTime.js';
 import { type Aggregate, type Interval, MAX_EXPORT_ROW_COUNT } from './historySchemas.js';
+import type { ZonedTag } from './historyTags.js';
 import { type HistorySource, loadReadingPage } from './readingPages.js';
 import { countRows, findCoarserInterval, type ReportSelection } from './reports.js';
 
@@ -12,7 +11,6 @@ const PAGE_ROW_COUNT = 4000;
 const HEADER = ['timestamp', 'tag', 'value', 'unit', 'quality'];
 const INTERVAL_LABELS: Record<Interval, string> = { raw: 'raw', '1m': '1 min', '15m': '15 min', '1h': '1 h' };
 
-type ExportSource = HistorySource & { catalog: PlantCatalog };
 type ExportSelection = ReportSelection & { aggregate: Aggregate };
 
 function createRowLimitError(fittingInterval: Interval | null): ApiError {
@@ -24,20 +22,17 @@ function createRowLimitError(fittingInterval: Interval | null): ApiError {
 }
 
 /** The tag's name, preceded by its section and device if another exported tag has the same name. */
-function getTagLabel(catalog: PlantCatalog, tag: CatalogTag, { zonedTags }: ReportSelection): string {
-  const isAmbiguous = zonedTags.some((other) => other.tag !== tag && other.tag.name === tag.name);
-  if (!isAmbiguous) return tag.name;
-  return [catalog.getSection(tag.sectionId)?.name, catalog.getDevice(tag.deviceId)?.name, tag.name].join(
-    ' / ',
-  );
+function getTagLabel({ tag, sectionName, deviceName }: ZonedTag, { zonedTags }: ReportSelection): string {
+  const isAmbiguous = zonedTags.some((other) => other.tag.id !== tag.id && other.tag.name === tag.name);
+  return isAmbiguous ? [sectionName, deviceName, tag.name].join(' / ') : tag.name;
 }
 
-async function* generatePages(source: ExportSource, selection: ExportSelection): AsyncGenerator<CsvRow[]> {
+async function* generatePages(source: HistorySource, selection: ExportSelection): AsyncGenerator<CsvRow[]> {
   const { range, interval, aggregate } = selection;
   const query = { from: range.fromMs, to: range.toMs, interval, aggregate, limit: PAGE_ROW_COUNT };
   for (const zonedTag of selection.zonedTags) {
     const { tag, timeZone } = zonedTag;
-    const label = getTagLabel(source.catalog, tag, selection);
+    const label = getTagLabel(zonedTag, selection);
     const formatTime = createZonedTimeFormatter(timeZone, interval === 'raw' ? 'milliseconds' : 'seconds');
     let cursor: string | undefined;
     do {
@@ -54,16 +49,16 @@ async function* generatePages(source: ExportSource, selection: ExportSelection):
   }
 }
 
-function getFileName(catalog: PlantCatalog, { zonedTags, range, interval }: ReportSelection): string {
+function getFileName({ zonedTags, range, interval }: ReportSelection): string {
   const [first] = zonedTags;
   if (!first) return 'Readings';
-  const subject = zonedTags.length === 1 ? first.tag.name : catalog.getSite(first.tag.siteId)?.name;
+  const subject = zonedTags.length === 1 ? first.tag.name : first.siteName;
   const startDate = createZonedTimeFormatter(first.timeZone)(range.fromMs).slice(0, 10);
   return `${subject} ${startDate} ${interval}`;
 }
 
 /** Refuses a selection above the row limit, before anything is sent. */
-export async function createReadingsCsv(source: ExportSource, requested: ExportSelection): Promise<CsvFile> {
+export async function createReadingsCsv(source: HistorySource, requested: ExportSelection): Promise<CsvFile> {
   // Raw readings that arrive during the export would exceed the count.
   const latestEndMs = requested.interval === 'raw' ? source.clock.getTimeMs() + 1 : Infinity;
   const range = { ...requested.range, toMs: Math.min(requested.range.toMs, latestEndMs) };
@@ -71,6 +66,6 @@ export async function createReadingsCsv(source: ExportSource, requested: ExportS
 
   const rowCount = await countRows(source, selection);
   if (rowCount === undefined) throw createRowLimitError(await findCoarserInterval(source, requested));
-  const fileName = getFileName(source.catalog, selection);
+  const fileName = getFileName(selection);
   return { fileName, header: HEADER, rowCount, pages: generatePages(source, selection) };
 }

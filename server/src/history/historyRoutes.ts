@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { PermissionName } from '../access/authorize.js';
 import { type Actor, canViewScope } from '../access/permissions.js';
 import { createListSchema } from '../http/commonSchemas.js';
 import { defineRoute } from '../http/defineRoute.js';
@@ -20,29 +19,21 @@ import {
   trendSchema,
   trendsQuerySchema,
 } from './historySchemas.js';
+import { requireZonedTag, type ZonedTag } from './historyTags.js';
 import { iterateRawReadings } from './loadHistory.js';
-import { loadReadingPage, type ZonedTag } from './readingPages.js';
+import { loadReadingPage } from './readingPages.js';
 import { loadReport, type ReportSelection } from './reports.js';
 import { loadRecentTrends } from './trends.js';
 
 const PREVIEW_DURATION_MS = DAY_MINUTES * MINUTE_MS;
 
-function requireZonedTag(
-  { authorizer }: Services,
-  actor: Actor,
-  tagId: string,
-  permission?: PermissionName,
-): ZonedTag {
-  const tag = authorizer.requireTag(actor, tagId, permission);
-  return { tag, timeZone: authorizer.requireSite(actor, tag.siteId).timezone };
-}
-
-function requireSelection(
+async function requireSelection(
   services: Services,
   actor: Actor,
   { tagIds, from, to, interval }: z.infer<typeof reportQuerySchema>,
-): ReportSelection {
-  const zonedTags = tagIds.map((tagId) => requireZonedTag(services, actor, tagId, 'canReport'));
+): Promise<ReportSelection> {
+  const zonedTags: ZonedTag[] = [];
+  for (const tagId of tagIds) zonedTags.push(await requireZonedTag(services, actor, tagId, 'canReport'));
   return { zonedTags, range: { fromMs: from, toMs: to }, interval };
 }
 
@@ -56,7 +47,7 @@ export const historyRoutes = [
     query: readingsQuerySchema,
     result: createListSchema(historyReadingSchema),
     async handle({ actor, params, query, services }) {
-      const zonedTag = requireZonedTag(services, actor, params.tagId);
+      const zonedTag = await requireZonedTag(services, actor, params.tagId);
       const { rows, nextCursor } = await loadReadingPage(services, zonedTag, query);
       const items = rows.map(({ timeMs, value, quality, min, max }) => ({
         ts: formatIsoTime(timeMs),
@@ -89,7 +80,9 @@ export const historyRoutes = [
     summary: 'Get a report’s row count, and each tag’s chart and summary',
     query: reportQuerySchema,
     result: reportSchema,
-    handle: ({ actor, query, services }) => loadReport(services, requireSelection(services, actor, query)),
+    async handle({ actor, query, services }) {
+      return loadReport(services, await requireSelection(services, actor, query));
+    },
   }),
   defineRoute({
     method: 'get',
@@ -99,7 +92,7 @@ export const historyRoutes = [
     query: exportQuerySchema,
     isCsv: true,
     async handle({ actor, query, services, response }) {
-      const selection = { ...requireSelection(services, actor, query), aggregate: query.aggregate };
+      const selection = { ...(await requireSelection(services, actor, query)), aggregate: query.aggregate };
       await sendCsv(response, await createReadingsCsv(services, selection));
     },
   }),

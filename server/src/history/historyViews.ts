@@ -1,8 +1,8 @@
-import type { CatalogTag } from '../plant/catalogTypes.js';
 import { formatIsoTime } from '../runtime/clock.js';
 import type { Quality, TagValue } from '../telemetry/readingSchemas.js';
 import type { TimeRange } from './epochMinutes.js';
 import type { Aggregate, Trend } from './historySchemas.js';
+import type { HistoryTag } from './historyTags.js';
 import type { StoredReading } from './readingRecords.js';
 import { type Bucket, combineStatistics, type Statistics } from './summaries.js';
 
@@ -28,7 +28,7 @@ function getAggregateValues({ mean, min, max, goodDurationMs }: Statistics): Agg
   return { mean: Math.min(Math.max(roundedMean, min), max), min, max };
 }
 
-export function describeRawReading(tag: CatalogTag, { timeMs, value, isGood }: StoredReading): HistoryRow {
+export function describeRawReading(tag: HistoryTag, { timeMs, value, isGood }: StoredReading): HistoryRow {
   const typedValue = tag.dataType === 'bool' ? value === 1 : value;
   return { timeMs, value: Number.isFinite(value) ? typedValue : null, quality: isGood ? 'good' : 'bad' };
 }
@@ -41,7 +41,7 @@ export function describeBucket(bucket: Bucket, aggregate: Aggregate): HistoryRow
 }
 
 export function describeTrend(
-  tag: CatalogTag,
+  tag: HistoryTag,
   buckets: readonly Bucket[],
   { range, bucketDurationMs, nowMs }: { range: TimeRange; bucketDurationMs: number; nowMs: number },
 ): Trend {

@@ -1,9 +1,9 @@
 import type { Database } from '../database/database.js';
-import type { CatalogTag } from '../plant/catalogTypes.js';
 import type { Clock } from '../runtime/clock.js';
 import { BUCKET_DURATIONS_MS, listBucketBoundaries } from './bucketBoundaries.js';
 import type { TimeRange } from './epochMinutes.js';
 import type { BucketInterval, ReadingsQuery } from './historySchemas.js';
+import type { HistoryTag, ZonedTag } from './historyTags.js';
 import { describeBucket, describeRawReading, type HistoryRow } from './historyViews.js';
 import { iterateRawReadings, loadBuckets } from './loadHistory.js';
 import type { StoredReading } from './readingRecords.js';
@@ -11,12 +11,6 @@ import type { StoredReading } from './readingRecords.js';
 export interface HistorySource {
   readonly database: Database;
   readonly clock: Clock;
-}
-
-/** A tag with its site's time zone. */
-export interface ZonedTag {
-  readonly tag: CatalogTag;
-  readonly timeZone: string;
 }
 
 export interface ReadingPage {
@@ -46,7 +40,7 @@ function getRemainder({ from, to, order, cursor }: ReadingsQuery): { range: Time
 
 async function loadRawPage(
   { database }: HistorySource,
-  tag: CatalogTag,
+  tag: HistoryTag,
   query: ReadingsQuery,
 ): Promise<ReadingPage> {
   const { order, limit } = query;

@@ -7,8 +7,9 @@ import {
   type Report,
   type Trend,
 } from './historySchemas.js';
+import type { ZonedTag } from './historyTags.js';
 import { iterateRawReadings } from './loadHistory.js';
-import type { HistorySource, ZonedTag } from './readingPages.js';
+import type { HistorySource } from './readingPages.js';
 import { loadTrends } from './trends.js';
 
 const MAX_CHART_BUCKET_COUNT = 300;

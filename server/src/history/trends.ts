@@ -1,7 +1,7 @@
-import type { CatalogTag } from '../plant/catalogTypes.js';
 import { listEvenBoundaries } from './bucketBoundaries.js';
 import { DAY_MINUTES, MINUTE_MS, roundDown, type TimeRange } from './epochMinutes.js';
 import type { Trend, TrendRange } from './historySchemas.js';
+import type { HistoryTag } from './historyTags.js';
 import { describeTrend } from './historyViews.js';
 import { loadBuckets } from './loadHistory.js';
 import type { HistorySource } from './readingPages.js';
@@ -15,7 +15,7 @@ const TREND_RESOLUTIONS: Record<TrendRange, { rangeMinutes: number; bucketMinute
 
 export async function loadTrends(
   { database, clock }: HistorySource,
-  tags: readonly CatalogTag[],
+  tags: readonly HistoryTag[],
   range: TimeRange,
   bucketDurationMs: number,
 ): Promise<Trend[]> {
@@ -31,7 +31,7 @@ export async function loadTrends(
 /** The trends that end now. Their last bucket is still open. */
 export function loadRecentTrends(
   source: HistorySource,
-  tags: readonly CatalogTag[],
+  tags: readonly HistoryTag[],
   trendRange: TrendRange,
 ): Promise<Trend[]> {
   const { rangeMinutes, bucketMinutes } = TREND_RESOLUTIONS[trendRange];
