@@ -16,17 +16,21 @@ const MESSAGE_ROUTER_CLASS = 2;
 const SUCCESS = 0x00;
 const CONNECTION_FAILURE = 0x01;
 const NO_RESOURCE = 0x02;
+const PARTIAL_TRANSFER = 0x06;
+const REPLY_TOO_LARGE = 0x11;
 const EMBEDDED_SERVICE_ERROR = 0x1e;
 
 const UNKNOWN_TAG =
   'The controller has no such tag. Check its name, its index and its External Access setting.';
+const TAG_TOO_LARGE = 'This tag is too large to be one value. Name one of its members.';
 const CAUSES_BY_STATUS: Readonly<Record<number, string>> = {
   0x04: UNKNOWN_TAG,
   0x05: UNKNOWN_TAG,
-  0x06: 'This tag is too large to be one value. Name one of its members.',
+  [PARTIAL_TRANSFER]: TAG_TOO_LARGE,
   0x08: 'The controller doesn’t support this request.',
   0x0f: 'The controller doesn’t allow this. Check the tag’s External Access setting.',
   0x10: 'The controller doesn’t allow this in its current mode.',
+  [REPLY_TOO_LARGE]: TAG_TOO_LARGE,
 };
 
 function encodeUint16(value: number): Buffer {
@@ -87,6 +91,11 @@ export function createBatchRequest(requests: readonly Buffer[]): Buffer {
 export function splitBatchResponse(data: Buffer): Buffer[] {
   const offsets = Array.from({ length: data.readUInt16LE() }, (_, index) => data.readUInt16LE(2 + 2 * index));
   return offsets.map((offset, index) => data.subarray(offset, offsets[index + 1]));
+}
+
+/** True if the data of `response` did not fit into the message. */
+export function isTruncatedResponse(response: Buffer): boolean {
+  return [PARTIAL_TRANSFER, REPLY_TOO_LARGE].includes(MessageRouter.parse(response).generalStatusCode);
 }
 
 /** The data of the response to `request`. Throws a RequestError if its status is a failure. */

@@ -20,6 +20,7 @@ import {
   createIdentityRequest,
   createReadRequest,
   createWriteRequest,
+  isTruncatedResponse,
   readResponseData,
   splitBatchResponse,
 } from './cipMessages.js';
@@ -73,7 +74,8 @@ async function readBatch(
     try {
       return reader.decodeData(readResponseData(reader.request, response));
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      // A structure can fill the message and truncate the responses after it. Throwing has the batch split.
+      if (!isRefusal(error) || isTruncatedResponse(response)) throw error;
       return createBadReading(reader.tag.id, error.message);
     }
   });
