@@ -48,6 +48,25 @@ test('fails Start at once while the broker is stopped, and does not send it when
   await expect.poll(() => listPayloads(clientMessages)).toEqual(['false']);
 });
 
+test('refuses POST /commands while the broker is stopped, and publishes nothing when it returns', async () => {
+  const { server, broker, device, clientMessages, tags } = await startMqttPlant([PUMP_TAG]);
+  const { createRequest, postRequest } = await createOperator(server, { id: device.siteId });
+  await broker.publishMessage('pump/state', 'OFF');
+  await waitForValue(server, tags[0], false);
+  await broker.stop();
+  await waitForDeviceState(server, device, 'offline');
+
+  const response = await postRequest(createRequest(tags[0], true));
+  await broker.start();
+  server.clock.advanceTime(60_000);
+  await waitForDeviceState(server, device, 'online');
+  // A queued Start would reach the broker before this write.
+  await writeTag(server, tags[0], false);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'deviceOffline' } });
+  await expect.poll(() => listPayloads(clientMessages)).toEqual(['false']);
+});
+
 test('does not publish a command whose deadline passes while the link is stalled', async () => {
   const { server, proxy, clientMessages, tags } = await startMqttPlant([PUMP_TAG]);
   proxy.stallLink();

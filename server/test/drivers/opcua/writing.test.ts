@@ -45,6 +45,16 @@ test.each([
   expect(await writeTag(server, tag, 40)).toEqual({ status, cause });
 });
 
+test('applies a command once the node reads back the requested value', async () => {
+  const { server, simulator, site, tag } = await startOpcPlant({ dataType: 'Float', value: 0 });
+  const { sendCommand, waitForState } = await createOperator(server, site);
+
+  const command = await sendCommand(tag, 40.1, 0);
+
+  expect(await waitForState(command, 'applied')).toMatchObject({ reason: null });
+  expect(simulator.writes).toMatchObject([{ dataType: 'Float', value: Math.fround(40.1) }]);
+});
+
 test('fails a command for which the server returns a Bad status', async () => {
   const { server, site, tag } = await startOpcPlant({ dataType: 'Double', value: 0, isReadOnly: true });
   const { sendCommand, waitForState } = await createOperator(server, site);
