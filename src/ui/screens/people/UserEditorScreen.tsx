@@ -22,7 +22,7 @@ function UserEditor({ user }: { readonly user: SiteUser }): ReactElement {
   const requestOptions = { client: services.apiClient, path: { siteId: site.id, userId: user.id } };
   const form = useServerForm({
     schema,
-    // `previousGrants` keeps its first value, so that a colleague's later edit gives a conflict.
+    // `previousGrants` keeps its first value, so that another user's later edit gives a conflict.
     defaultValues: { grants, previousGrants: grants },
     sendValues: (body) => reloadPeopleAfter(services, updateUserGrants({ ...requestOptions, body })),
   });
