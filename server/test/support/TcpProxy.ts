@@ -4,6 +4,8 @@ import net from 'node:net';
 /** A loopback proxy that can disconnect from its target, to simulate an outage. */
 export class TcpProxy {
   port = 0;
+  /** Connections that their client ended with a reset. */
+  resetCount = 0;
   private isDisconnected = false;
   private isStalled = false;
   private readonly sockets = new Set<net.Socket>();
@@ -41,6 +43,10 @@ export class TcpProxy {
 
   private forwardConnection(incoming: net.Socket) {
     if (this.isDisconnected) return void incoming.destroy();
+    incoming.on(
+      'error',
+      (error: NodeJS.ErrnoException) => (this.resetCount += Number(error.code === 'ECONNRESET')),
+    );
     const outgoing = net.connect(this.target).setNoDelay();
     for (const [source, destination] of [
       [incoming, outgoing],

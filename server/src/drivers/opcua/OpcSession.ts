@@ -14,6 +14,7 @@ import { CONNECTION_CLOSED, NO_RESPONSE_CAUSE } from '../network/socketErrors.js
 import { APPLICATION_NAME, APPLICATION_URI, type ClientIdentity } from './clientIdentity.js';
 import { assertPasswordIsEncrypted, selectChannelSecurity } from './endpointSecurity.js';
 import { describeOpcError } from './opcErrors.js';
+import { ResettableTransport } from './ResettableTransport.js';
 
 /** A controller can take several seconds over the handshake's RSA operations. */
 const CONNECT_TIMEOUT_MS = 15_000;
@@ -32,6 +33,7 @@ interface OpcSessionOptions {
 /** One secure channel and session. It never reconnects, and never sends a request twice. */
 export class OpcSession {
   private client: OPCUAClient | undefined;
+  private transport: ResettableTransport | undefined;
   private session: ClientSession | undefined;
   private closeCause: string | undefined;
   private onConnectionLost: ((cause: string) => void) | undefined;
@@ -76,6 +78,7 @@ export class OpcSession {
     if (this.closeCause !== undefined) return;
     this.closeCause = cause;
     this.session = undefined;
+    this.transport?.resetConnection();
     this.client
       ?.disconnect()
       .catch((error: unknown) => this.options.logger.debug({ err: error }, 'OPC UA disconnect failed'));
@@ -127,6 +130,7 @@ export class OpcSession {
       // With a provider, the library writes no PKI directory.
       certificateKeyPairProvider: this.options.identity,
       connectionStrategy: { maxRetry: 0 },
+      transportFactory: { create: (settings) => (this.transport = new ResettableTransport(settings)) },
       // A server names its endpoints by its own host name, and this client connects to the resolved address.
       endpointMustExist: false,
       // `disconnect` then detaches the session at once, without waiting for a server that may be silent.

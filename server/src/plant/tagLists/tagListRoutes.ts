@@ -2,10 +2,11 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { type CsvRow, sendCsv } from '../../http/sendCsv.js';
 import { deviceParamsSchema } from '../plantSchemas.js';
 import { escapeLeadingApostrophe } from './cellValues.js';
-import { EXPORTED_FIELDS, type ExportedField, formatHeader, recognizeHeaders } from './columns.js';
+import { EXPORTED_FIELDS, type ExportedField, formatHeader } from './columns.js';
 import { createImportRefusal, describeImport } from './importViews.js';
 import { planImport } from './planImport.js';
 import { readTable } from './readTable.js';
+import { recognizeColumns } from './recognizeColumns.js';
 import { storeImport } from './storeImport.js';
 import { convertToCells, type TagCells } from './tagCells.js';
 import { tagImportQuerySchema, tagImportSchema } from './tagListSchemas.js';
@@ -35,14 +36,16 @@ export const tagListRoutes = [
     async handle({ actor, params, query, request, services }) {
       const device = services.authorizer.requireDevice(actor, params.deviceId, 'canConfigure');
       const table = readTable((request.body as Buffer | undefined) ?? new Uint8Array());
-      const headers = table.header.cells;
-      const fields = query.columns?.slice(0, headers.length) ?? recognizeHeaders(headers);
+      const { fields, warnings } = query.columns
+        ? { fields: query.columns.slice(0, table.header.cells.length), warnings: [] }
+        : recognizeColumns(table);
       const plan = await planImport(services, device, table, fields);
 
       const isImported = query.dryRun === 'false' || query.dryRun === '0';
       if (isImported && plan.errors.length > 0) throw createImportRefusal(plan.errors);
       if (isImported) await storeImport(services, actor, device, plan.rows);
-      return { isImported, ...describeImport(device, table, fields, plan) };
+      const description = describeImport(device, table, fields, plan);
+      return { isImported, ...description, warnings: [...warnings, ...description.warnings] };
     },
   }),
   defineRoute({

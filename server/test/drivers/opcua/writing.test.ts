@@ -1,7 +1,8 @@
 import { StatusCodes } from 'node-opcua';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createOperator } from '../../commands/commandFixtures.js';
-import { writeTag } from '../../support/deviceActions.js';
+import { editDevice, writeTag } from '../../support/deviceActions.js';
+import { TcpProxy } from '../../support/TcpProxy.js';
 import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
 import { startOpcPlant } from './startOpcPlant.js';
 
@@ -81,4 +82,24 @@ test('does not repeat a write on a new session when the server has dropped the o
 
   expect(outcome.status).not.toBe('accepted');
   expect(simulator.writes).toMatchObject([{ value: 41 }]);
+});
+
+test('resets a connection that leaves a write unanswered, so that TCP cannot deliver it later', async () => {
+  const { server, simulator, device, tag } = await startOpcPlant({ dataType: 'Double', value: 0 });
+  const proxy = await new TcpProxy({ host: '127.0.0.1', port: simulator.port }).start();
+  onTestFinished(() => proxy.stop());
+  await editDevice(server, device, {
+    address: simulator.address.replace(`:${simulator.port}`, `:${proxy.port}`),
+  });
+  await waitForValue(server, tag, 0);
+  const initialResetCount = proxy.resetCount;
+  simulator.handleWrite = () => {
+    proxy.stallLink();
+    return { isApplied: false, status: StatusCodes.Good };
+  };
+
+  const outcome = await writeTag(server, tag, 40);
+
+  expect(outcome.status).toBe('unknown');
+  await expect.poll(() => proxy.resetCount).toBe(initialResetCount + 1);
 });

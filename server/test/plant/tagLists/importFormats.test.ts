@@ -38,6 +38,15 @@ const KEPWARE_HEADER =
   'Tag Name,Address,Data Type,Respect Data Type,Client Access,Scan Rate,Scaling,Raw Low,Raw High,Scaled Low,Scaled High,Scaled Data Type,Clamp Low,Clamp High,Eng Units,Description,Negate Value';
 
 describe('file formats', () => {
+  test('an offset column of register positions is not added to the values', async () => {
+    const { importFile, listTags } = await startImportTarget();
+
+    const { body } = await importFile('name,address,offset\nFlow,40001,0\nLevel,40002,1\nSpeed,40005,4');
+
+    expect(listTags().map(({ options }) => options.offset)).toEqual([undefined, undefined, undefined]);
+    expect(body.warnings).toEqual([expect.stringContaining('register positions')]);
+  });
+
   test.each([
     ['a plain list', PLAIN_LIST],
     ['a European spreadsheet with a title', EUROPEAN_LIST],
