@@ -8,6 +8,7 @@ import type { Services } from '../app/createServices';
 import { startServices } from '../app/startServices';
 import { ServicesContext } from '../app/useServices';
 import { ToastHost } from './components';
+import { ErrorBoundary } from './ErrorBoundary';
 import { colors, useThemeFonts } from './theme';
 
 interface ServicesRootProps {
@@ -32,7 +33,7 @@ export function ServicesRoot({ services, children }: ServicesRootProps): ReactEl
         <ServicesContext value={services}>
           <QueryClientProvider client={services.queryClient}>
             <StatusBar style="light" />
-            {areFontsLoaded && isSessionRestored && children}
+            <ErrorBoundary>{areFontsLoaded && isSessionRestored && children}</ErrorBoundary>
             <ToastHost />
           </QueryClientProvider>
         </ServicesContext>

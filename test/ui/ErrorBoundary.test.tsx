@@ -1,0 +1,24 @@
+import { render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { ErrorBoundary } from '../../src/ui/ErrorBoundary';
+import { pressButton } from '../support/userActions';
+
+test('Retry shows the screen again after a render error', async () => {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  let isFailing = true;
+  function Content() {
+    if (isFailing) throw new Error('Render failure');
+    return <Text>Dashboard</Text>;
+  }
+  render(
+    <ErrorBoundary>
+      <Content />
+    </ErrorBoundary>,
+  );
+  isFailing = false;
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Dashboard')).toBeOnTheScreen();
+});
