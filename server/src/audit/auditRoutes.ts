@@ -33,13 +33,14 @@ const auditPageSchema = createListSchema(auditEntrySchema);
 interface AuditLog extends ValueContext {
   readonly services: Services;
   readonly name: string;
+  readonly timeZone: string;
   readonly visibility: AuditVisibility;
 }
 
 function createValueContext({ catalog }: Services, actor: Actor, timeZone: string): ValueContext {
-  const formatZonedTime = createZonedTimeFormatter(timeZone);
+  const timeFormat = new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium', timeStyle: 'short' });
   return {
-    formatTime: (isoTime) => formatZonedTime(Date.parse(isoTime)),
+    formatTime: (isoTime) => timeFormat.format(Date.parse(isoTime)),
     getTagName(tagId) {
       const tag = catalog.getTag(tagId);
       return tag && canViewScope(actor, tag) ? tag.name : undefined;
@@ -53,7 +54,13 @@ function requireSiteLog(services: Services, actor: Actor, siteId: string): Audit
   if (visibility.kind === 'sections' && visibility.sectionIds.length === 0) {
     requirePermission(actor, { siteId: site.id, sectionId: null }, 'canReport');
   }
-  return { services, name: site.name, visibility, ...createValueContext(services, actor, site.timezone) };
+  return {
+    services,
+    name: site.name,
+    timeZone: site.timezone,
+    visibility,
+    ...createValueContext(services, actor, site.timezone),
+  };
 }
 
 function requireOrganizationLog(services: Services, actor: Actor): AuditLog {
@@ -61,6 +68,7 @@ function requireOrganizationLog(services: Services, actor: Actor): AuditLog {
   return {
     services,
     name: 'Organisation',
+    timeZone: 'UTC',
     visibility: { kind: 'organization' },
     ...createValueContext(services, actor, 'UTC'),
   };
@@ -82,14 +90,14 @@ async function loadPage(
   return { items: await loadEntries(log, pageSequences), nextCursor: nextCursor ?? null };
 }
 
-function formatCsvRow(log: AuditLog, entry: AuditEntry): CsvRow {
+function formatCsvRow(entry: AuditEntry, formatTimestamp: (timeMs: number) => string): CsvRow {
   const formatSide = (side: 'before' | 'after'): string =>
     entry.changes
       .flatMap((change) => (change[side] === null ? [] : `${change.label}: ${change[side]}`))
       .join('; ');
   const { ts, userName, sectionName, action, targetName, summary } = entry;
   return [
-    log.formatTime(ts),
+    formatTimestamp(Date.parse(ts)),
     userName,
     sectionName,
     action,
@@ -101,8 +109,9 @@ function formatCsvRow(log: AuditLog, entry: AuditEntry): CsvRow {
 }
 
 async function* generateCsvPages(log: AuditLog, sequences: readonly string[]): AsyncGenerator<CsvRow[]> {
+  const formatTimestamp = createZonedTimeFormatter(log.timeZone);
   for (const pageSequences of splitIntoChunks(sequences, EXPORT_PAGE_SIZE)) {
-    yield (await loadEntries(log, pageSequences)).map((entry) => formatCsvRow(log, entry));
+    yield (await loadEntries(log, pageSequences)).map((entry) => formatCsvRow(entry, formatTimestamp));
   }
 }
 

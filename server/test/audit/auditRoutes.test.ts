@@ -46,6 +46,16 @@ test('pages continue, newest first, while new entries are written', async () => 
   expect(secondPage).toMatchObject({ items: [{ targetName: 'Site' }], nextCursor: null });
 });
 
+test('the end of a shelf is stated in words, in the site’s time', async () => {
+  const { manager, path, createEntry, writeEntries } = await arrangeLog();
+  const after = { shelvedUntil: '2026-07-02T17:42:12.000Z' };
+  await writeEntries(createEntry('Pressure', null, { action: 'alarm.shelved', after }));
+
+  const { body } = await manager.api.get(path).query({ limit: 1 });
+
+  expect(body.items[0].changes).toMatchObject([{ after: '2 Jul 2026, 18:42' }]);
+});
+
 test('each filter selects its entries', async () => {
   const { manager, sectionB, listTargets } = await arrangeLog();
 
