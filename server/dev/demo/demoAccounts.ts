@@ -15,30 +15,30 @@ interface DemoAccount {
 }
 
 export const DEMO_ACCOUNTS: readonly DemoAccount[] = [
-  { email: DEMO_OPERATOR_EMAIL, displayName: 'Sam Okafor', description: 'Operator', role: 'operator' },
+  { email: DEMO_OPERATOR_EMAIL, displayName: 'Duty operator', description: 'Operator', role: 'operator' },
   {
     email: 'engineer@example.com',
-    displayName: 'Elena Novak',
+    displayName: 'Controls engineer',
     description: 'Engineer',
     role: 'engineer',
   },
-  { email: 'manager@example.com', displayName: 'Maria Santos', description: 'Manager', role: 'manager' },
+  { email: 'manager@example.com', displayName: 'Plant manager', description: 'Manager', role: 'manager' },
   {
     email: 'dosing@example.com',
-    displayName: 'Omar Haddad',
+    displayName: 'Dosing operator',
     description: 'Operator in the Dosing room only',
     role: 'operator',
     sectionName: 'Dosing room',
   },
   {
     email: 'new-engineer@example.com',
-    displayName: 'Nia Campbell',
+    displayName: 'New engineer',
     description: 'Engineer with no sites',
     organizationRole: 'engineer',
   },
   {
     email: 'admin@example.com',
-    displayName: 'Ada Lindqvist',
+    displayName: 'Administrator',
     description: 'Administrator',
     organizationRole: 'administrator',
   },
