@@ -1,10 +1,11 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { findFreePort } from '../support/findFreePort.js';
 import { INITIAL_PEER_VALUES } from '../drivers/contract/ContractPeer.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { createUnsavedDevice, writeTag } from '../support/deviceActions.js';
 import { SETPOINT, startDeviceWithTags } from '../support/startDeviceWithTags.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { findFreePort, getInteropPath, getPeerProgram, PeerProcess } from './support/PeerProcess.js';
+import { getInteropPath, getPeerProgram, PeerProcess } from './support/PeerProcess.js';
 import { startOutageProxy } from './support/startOutageProxy.js';
 
 const TAG_DECLARATIONS = [

@@ -1,5 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
+import { findFreePort } from '../support/findFreePort.js';
 import { encryptCredentials } from '../../src/drivers/credentials.js';
 import type { TagValue } from '../../src/telemetry/readingSchemas.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
@@ -9,7 +10,7 @@ import { startTestServer } from '../support/startTestServer.js';
 import type { TestServer } from '../support/TestServer.js';
 import { waitForValue } from '../support/waitForDevice.js';
 import { createCertificate } from './support/createCertificate.js';
-import { findFreePort, getInteropPath, getPeerProgram, PeerProcess } from './support/PeerProcess.js';
+import { getInteropPath, getPeerProgram, PeerProcess } from './support/PeerProcess.js';
 import { startOutageProxy } from './support/startOutageProxy.js';
 
 const credentials = { username: 'plant', password: 'secret' };

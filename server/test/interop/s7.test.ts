@@ -1,9 +1,10 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { findFreePort } from '../support/findFreePort.js';
 import { INITIAL_PEER_VALUES } from '../drivers/contract/ContractPeer.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { writeTag } from '../support/deviceActions.js';
 import { SETPOINT, startDeviceWithTags, SWITCH } from '../support/startDeviceWithTags.js';
-import { findFreePort, getInteropPath, PeerProcess } from './support/PeerProcess.js';
+import { getInteropPath, PeerProcess } from './support/PeerProcess.js';
 import { startOutageProxy } from './support/startOutageProxy.js';
 
 const FLOAT32 = { rawType: 'float32' } as const;

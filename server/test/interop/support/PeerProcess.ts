@@ -22,14 +22,6 @@ export function getInteropPath(relativePath: string) {
   return fileURLToPath(new URL(`../${relativePath}`, import.meta.url));
 }
 
-export async function findFreePort() {
-  const server = net.createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as net.AddressInfo;
-  await new Promise((resolve) => server.close(resolve));
-  return port;
-}
-
 async function isListening(port: number) {
   const socket = net.connect(port, '127.0.0.1');
   try {

@@ -5,8 +5,9 @@ import { userInfo } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
+import { findFreePort } from '../../support/findFreePort.js';
 import { createCertificate } from './createCertificate.js';
-import { findFreePort, PeerProcess } from './PeerProcess.js';
+import { PeerProcess } from './PeerProcess.js';
 
 /** Debian installs it outside an ordinary user's PATH. */
 const DEBIAN_PROGRAM = '/usr/sbin/mosquitto';

@@ -1,6 +1,7 @@
+import { findFreePort } from '../../support/findFreePort.js';
 import type { ModbusArea } from '../../../src/drivers/modbus/modbusAddress.js';
 import type { TagValue } from '../../../src/telemetry/readingSchemas.js';
-import { findFreePort, getInteropPath, PeerProcess, SYSTEM_PYTHON } from './PeerProcess.js';
+import { getInteropPath, PeerProcess, SYSTEM_PYTHON } from './PeerProcess.js';
 
 export interface PymodbusLocation {
   area: ModbusArea;
