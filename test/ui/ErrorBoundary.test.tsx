@@ -1,7 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ErrorBoundary } from '../../src/ui/ErrorBoundary';
-import { pressButton } from '../support/userActions';
 
 test('Retry shows the screen again after a render error', async () => {
   // React logs every error that a boundary catches.
@@ -18,7 +17,7 @@ test('Retry shows the screen again after a render error', async () => {
   );
   isFailing = false;
 
-  await pressButton('Retry');
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('Dashboard')).toBeOnTheScreen();
 });
