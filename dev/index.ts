@@ -3,12 +3,16 @@ import { Platform } from 'react-native';
 import { createApp } from '../src/App';
 import { createPhoneAdapters } from '../src/platform/phone/createPhoneAdapters';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
+import { followFontScale } from './browser/followFontScale';
 import { preserveCoveredScreenLayout } from './browser/preserveCoveredScreenLayout';
 
 const isBrowser = Platform.OS === 'web';
 const configuredServerAddress = process.env.EXPO_PUBLIC_SERVER_ADDRESS;
 
-if (isBrowser) preserveCoveredScreenLayout();
+if (isBrowser) {
+  preserveCoveredScreenLayout();
+  followFontScale();
+}
 
 registerRootComponent(
   createApp(isBrowser ? createBrowserAdapters() : createPhoneAdapters(), {

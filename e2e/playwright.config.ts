@@ -28,7 +28,7 @@ export default defineConfig({
   projects: [
     { name: 'app', testIgnore: ['interop/**', 'screenshots/**', 'bench/**'] },
     { name: 'interop', testDir: 'interop' },
-    { name: 'screenshots', testDir: 'screenshots' },
+    { name: 'screenshots', testDir: 'screenshots', timeout: 300_000 },
     { name: 'bench', testDir: 'bench', timeout: 600_000, workers: 1 },
   ],
 });

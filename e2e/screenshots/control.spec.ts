@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../../server/test/support/TestServer.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/captureScreen.js';
 import { enterPin, openTag, reviewValue, setUpPin } from '../support/control.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton } from '../support/inputs.js';
@@ -8,14 +8,6 @@ import { signIn } from '../support/navigation.js';
 
 const LONG_NAME = 'Secondary clarifier return activated sludge pump discharge header flow setpoint';
 const FLOAT32 = { rawType: 'float32' } as const;
-
-// Each test captures and scans up to eight states.
-test.describe.configure({ timeout: 300_000 });
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function sendValue(page: Page, text: string) {
   await getButton(page, 'Set value').click();

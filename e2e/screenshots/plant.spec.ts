@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ModbusSimulator } from '../../server/dev/plant/ModbusSimulator.js';
 import type { TestServer } from '../../server/test/support/TestServer.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { chooseFile, fillFields, pressButton } from '../support/inputs.js';
 import { openSite, openTab, signIn } from '../support/navigation.js';
@@ -17,11 +17,6 @@ const SETPOINT = {
   maxWrite: 80,
   address: '40004',
 } as const;
-
-async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 60_000 });
-  await captureScreen(page, name);
-}
 
 async function createPumpStation(server: TestServer, plc: ModbusSimulator) {
   const unit = plc.getUnit();
@@ -58,22 +53,22 @@ async function createPumpStation(server: TestServer, plc: ModbusSimulator) {
 
 test('Plant tab and device screen', async ({ page, server, plc }) => {
   await openPlantAsEngineer(page, server, await createPumpStation(server, plc));
-  await captureWhenShown(page, /Offline since/, 'plant-tree');
+  await captureWithText(page, /Offline since/, 'plant-tree');
   await page.getByRole('searchbox').fill('outlet');
   await captureScreen(page, 'plant-search');
   await page.getByRole('searchbox').fill('turbine');
-  await captureWhenShown(page, 'No matches', 'plant-search-empty');
+  await captureWithText(page, 'No matches', 'plant-search-empty');
   await pressButton(page, 'Clear search');
   await pressButton(page, 'Reorder');
   await captureScreen(page, 'plant-reorder');
   await pressButton(page, 'Done');
   await pressButton(page, 'Details of Analyser panel');
-  await captureWhenShown(page, 'Last error', 'device-unreachable');
+  await captureWithText(page, 'Last error', 'device-unreachable');
   await pressButton(page, 'Back');
   await pressButton(page, 'Details of Pump PLC');
   await captureScreen(page, 'device-online');
   await page.context().setOffline(true);
-  await captureWhenShown(page, /Offline — last update/, 'device-offline');
+  await captureWithText(page, /Offline — last update/, 'device-offline');
   await pressButton(page, 'Back');
   await captureScreen(page, 'plant-offline');
 });
@@ -82,7 +77,7 @@ test('Plant tab of an operator', async ({ page, server, plc }) => {
   const site = await createPumpStation(server, plc);
   await openSite(page, await server.createUserWithRole('operator', site), site);
   await openTab(page, 'Plant');
-  await captureWhenShown(page, '412 m³/h', 'plant-operator');
+  await captureWithText(page, '412 m³/h', 'plant-operator');
 });
 
 test('Plant tab while loading and after a failure', async ({ page, server }) => {
@@ -93,29 +88,29 @@ test('Plant tab while loading and after a failure', async ({ page, server }) => 
   await openPlantAsEngineer(page, server, site);
   await captureScreen(page, 'plant-loading');
   releaseRequests();
-  await captureWhenShown(page, 'Couldn’t load this', 'plant-error');
+  await captureWithText(page, 'Couldn’t load this', 'plant-error');
 });
 
 test('site, section and device editors', async ({ page, server, plc }) => {
   await signIn(page, await server.createUser({ organizationRole: 'engineer' }));
   await pressButton(page, 'Create site');
   await pressButton(page, 'Save');
-  await captureWhenShown(page, 'Enter a name', 'site-editor-error');
+  await captureWithText(page, 'Enter a name', 'site-editor-error');
   await pressButton(page, 'Time zone');
-  await captureWhenShown(page, 'Abidjan', 'site-editor-time-zones');
+  await captureWithText(page, 'Abidjan', 'site-editor-time-zones');
   await pressButton(page, 'Dismiss');
   await fillFields(page, { Name: 'North Pump House' });
   await pressButton(page, 'Save');
-  await captureWhenShown(page, 'No devices yet', 'plant-empty');
+  await captureWithText(page, 'No devices yet', 'plant-empty');
   await pressButton(page, 'Add a device');
   await captureScreen(page, 'section-editor');
   await fillFields(page, { Name: 'Pump hall' });
   await pressButton(page, 'Save');
-  await captureWhenShown(page, 'New device', 'device-editor-new');
+  await captureWithText(page, 'New device', 'device-editor-new');
   await fillFields(page, { Name: 'Pump PLC', Address: plc.address });
   await pressButton(page, 'Advanced');
   await pressButton(page, 'Test connection');
-  await captureWhenShown(page, 'The device answered.', 'device-editor-modbus');
+  await captureWithText(page, 'The device answered.', 'device-editor-modbus');
   await fillFields(page, { Address: '' });
   for (const protocol of ['MQTT', 'OPC UA', 'Siemens S7', 'Allen-Bradley', 'Gateway']) {
     await pressButton(page, 'Protocol');
@@ -131,10 +126,10 @@ test('tag editor', async ({ page, server, plc }) => {
   await captureScreen(page, 'tag-editor-new');
   await fillFields(page, { Name: 'Pressure setpoint', Unit: 'bar', Address: '17' });
   await pressButton(page, 'Save');
-  await captureWhenShown(page, /Enter a register number/, 'tag-editor-error');
+  await captureWithText(page, /Enter a register number/, 'tag-editor-error');
   await fillFields(page, { Address: '40001' });
   await pressButton(page, 'Test read');
-  await captureWhenShown(page, 'Raw words', 'tag-editor-test-read');
+  await captureWithText(page, 'Raw words', 'tag-editor-test-read');
   await pressButton(page, '32-bit float, CDAB');
   await page.getByRole('radio', { name: 'Setpoint' }).click();
   await page.getByRole('switch', { name: 'Allow control' }).click();
@@ -143,7 +138,7 @@ test('tag editor', async ({ page, server, plc }) => {
   await page.getByRole('textbox', { name: 'Range bar to' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'tag-editor-setpoint');
   await page.context().setOffline(true);
-  await captureWhenShown(page, /Offline — last update/, 'tag-editor-offline');
+  await captureWithText(page, /Offline — last update/, 'tag-editor-offline');
 });
 
 test('MQTT test read', async ({ page, server, broker }) => {
@@ -153,12 +148,12 @@ test('MQTT test read', async ({ page, server, broker }) => {
   await pressButton(page, 'Add a tag');
   await fillFields(page, { Topic: 'plant/pump1' });
   await pressButton(page, 'Test read');
-  await captureWhenShown(page, 'Tap the field to read', 'tag-editor-mqtt-message');
+  await captureWithText(page, 'Tap the field to read', 'tag-editor-mqtt-message');
 });
 
 test('OPC UA trust and browsing', async ({ page, server, opcServer }) => {
   await openNewDevice(page, server, { name: 'Dosing skid', protocol: 'opc', address: opcServer.address });
-  await captureWhenShown(page, 'Check the certificate', 'device-untrusted');
+  await captureWithText(page, 'Check the certificate', 'device-untrusted');
   await pressButton(page, 'Check the certificate');
   await captureScreen(page, 'device-trust');
   await pressButton(page, /^Trust$/);
@@ -171,16 +166,16 @@ test('OPC UA trust and browsing', async ({ page, server, opcServer }) => {
 test('gateway key, conflict and deletion', async ({ page, server }) => {
   const device = await openNewDevice(page, server, { name: 'SCADA gateway' });
   await pressButton(page, 'Create a key');
-  await captureWhenShown(page, 'Shown only this once', 'device-key');
+  await captureWithText(page, 'Shown only this once', 'device-key');
   await pressButton(page, 'I’ve copied it');
-  await captureWhenShown(page, 'Revoke the key', 'device-gateway');
+  await captureWithText(page, 'Revoke the key', 'device-gateway');
   await pressButton(page, 'Edit device');
   const colleague = await server.createUserWithRole('engineer', { id: device.siteId });
   await colleague.api
     .put(`/devices/${device.id}`)
     .send({ name: 'Renamed', protocol: 'proprietary', address: 'Office', version: 1 });
   await pressButton(page, 'Save');
-  await captureWhenShown(page, /Someone else changed/, 'device-editor-conflict');
+  await captureWithText(page, /Someone else changed/, 'device-editor-conflict');
   await pressButton(page, 'Delete device');
   await captureScreen(page, 'device-editor-delete');
 });
@@ -191,9 +186,9 @@ test('tag import', async ({ page, server, plc }) => {
   await pressButton(page, 'Import tags');
   await captureScreen(page, 'tag-import-start');
   await chooseFile(page, 'Choose a file', '');
-  await captureWhenShown(page, 'Couldn’t check this file', 'tag-import-unreadable');
+  await captureWithText(page, 'Couldn’t check this file', 'tag-import-unreadable');
   await chooseFile(page, 'Choose a file', 'name;address;scale\nFlow;40003;1,250\nFlow;40004;\nLevel;4x00z5;');
-  await captureWhenShown(page, '3 errors to fix', 'tag-import-errors');
+  await captureWithText(page, '3 errors to fix', 'tag-import-errors');
   const rows = [
     'Outlet flow,40003,uint16,0.1,m³/h,New',
     'Pressure setpoint,40009,,,bar,',
@@ -204,7 +199,7 @@ test('tag import', async ({ page, server, plc }) => {
     'Choose the corrected file',
     ['name,address,type,scale,unit,Remarks', ...rows].join('\n'),
   );
-  await captureWhenShown(page, 'Import 3 tags', 'tag-import-preview');
+  await captureWithText(page, 'Import 3 tags', 'tag-import-preview');
   await pressButton(page, 'Columns');
   await captureScreen(page, 'tag-import-columns');
 });
@@ -219,5 +214,5 @@ test('an editor after the engineer role is taken away', async ({ page, server })
     .returning('userId')
     .executeTakeFirstOrThrow();
   events.emit('accessChanged', grant);
-  await captureWhenShown(page, /needs the engineer role/, 'tag-editor-not-permitted');
+  await captureWithText(page, /needs the engineer role/, 'tag-editor-not-permitted');
 });

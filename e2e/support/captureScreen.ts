@@ -1,10 +1,17 @@
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { listCutNumbers } from './listCutNumbers.js';
+import { setFontScale } from './setFontScale.js';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
-const NARROW_VIEWPORT = { width: 320, height: 640 };
-const STABLE_FRAME_COUNT = 8;
+const DEFAULT_DISPLAY = { directory: '390', width: 390, height: 844, fontScale: 1 };
+const OTHER_DISPLAYS = [
+  { directory: '430', width: 430, height: 932, fontScale: 1 },
+  { directory: '320', width: 320, height: 640, fontScale: 1 },
+  { directory: '320-large-text', width: 320, height: 844, fontScale: 1.3 },
+];
+const STABLE_FRAME_COUNT = 6;
 const MAX_FRAME_COUNT = 90;
 
 /** Waits until no element has moved for a few frames. A screen that never settles is captured as it is. */
@@ -31,9 +38,15 @@ function waitForStableLayout(page: Page) {
   );
 }
 
-async function saveScreenshot(page: Page, relativePath: string) {
+async function setDisplay(page: Page, { width, height, fontScale }: typeof DEFAULT_DISPLAY) {
+  await page.setViewportSize({ width, height });
+  await setFontScale(page, fontScale);
   await waitForStableLayout(page);
+}
+
+async function saveScreenshot(page: Page, relativePath: string) {
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${relativePath}.png` });
+  expect.soft(await listCutNumbers(page), `cut numbers in ${relativePath}`).toEqual([]);
 }
 
 async function listSeriousViolations(page: Page) {
@@ -45,14 +58,21 @@ async function listSeriousViolations(page: Page) {
     );
 }
 
-/** Saves screenshots/390/NAME.png and screenshots/320/NAME.png, and fails on a serious accessibility violation. */
+/** Saves screenshots/DISPLAY/NAME.png for each display. Fails on a cut number or a serious accessibility violation. */
 export async function captureScreen(page: Page, name: string) {
-  const viewport = page.viewportSize() ?? NARROW_VIEWPORT;
-  await saveScreenshot(page, `${viewport.width}/${name}`);
+  await waitForStableLayout(page);
+  await saveScreenshot(page, `${DEFAULT_DISPLAY.directory}/${name}`);
   expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await saveScreenshot(page, `${NARROW_VIEWPORT.width}/${name}`);
-  await page.setViewportSize(viewport);
-  await waitForStableLayout(page);
+  for (const display of OTHER_DISPLAYS) {
+    await setDisplay(page, display);
+    await saveScreenshot(page, `${display.directory}/${name}`);
+  }
+  await setDisplay(page, DEFAULT_DISPLAY);
+}
+
+/** Captures the screen once it shows `text`. */
+export async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 60_000 });
+  await captureScreen(page, name);
 }
