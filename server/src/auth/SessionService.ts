@@ -1,3 +1,4 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Actor } from '../access/permissions.js';
 import type { Database } from '../database/database.js';
@@ -16,6 +17,10 @@ const MAX_CACHED_ACTOR_COUNT = 10_000;
 interface IssuedTokens {
   tokens: { accessToken: string; refreshToken: string };
   columns: { accessTokenHash: string; accessExpiresAt: Date; refreshTokenHash: string; expiresAt: Date };
+}
+
+function hasRefreshTokenHash(tokenHash: string): RawBuilder<SqlBool> {
+  return sql`${tokenHash} in (refresh_token_hash, previous_refresh_token_hash)`;
 }
 
 export class SessionService {
@@ -50,9 +55,7 @@ export class SessionService {
     const session = await database
       .updateTable('sessions')
       .set({ ...columns, previousRefreshTokenHash: presentedHash })
-      .where((where) =>
-        where('refreshTokenHash', '=', presentedHash).or('previousRefreshTokenHash', '=', presentedHash),
-      )
+      .where(hasRefreshTokenHash(presentedHash))
       .where('expiresAt', '>', new Date(clock.getTimeMs()))
       .returning(['id', 'userId'])
       .executeTakeFirst();
@@ -75,6 +78,16 @@ export class SessionService {
   async endSession(sessionId: string): Promise<void> {
     await this.dependencies.database.deleteFrom('sessions').where('id', '=', sessionId).execute();
     this.dependencies.events.emit('sessionsEnded', { sessionIds: [sessionId] });
+  }
+
+  /** Also ends an expired session, whose phone is still registered. An unknown token has no effect. */
+  async endSessionByRefreshToken(refreshToken: string): Promise<void> {
+    const session = await this.dependencies.database
+      .selectFrom('sessions')
+      .select('id')
+      .where(hasRefreshTokenHash(hashToken(refreshToken)))
+      .executeTakeFirst();
+    if (session) await this.endSession(session.id);
   }
 
   async endUserSessions(userId: string, keptSessionId?: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ApiError, createValidationError } from '../http/ApiError.js';
 import { emailSchema } from '../http/commonSchemas.js';
-import { defineRoute, defineSessionlessRoute } from '../http/defineRoute.js';
+import { defineRoute, defineSessionlessRoute, getBearerToken } from '../http/defineRoute.js';
 import { passwordSchema, sessionSchema, userSchema } from './authSchemas.js';
 import { checkPassword } from './checkPassword.js';
 import { selectUser } from './userQueries.js';
@@ -31,12 +31,20 @@ export const authRoutes = [
     result: sessionSchema,
     handle: ({ body, services }) => services.sessions.refreshSession(body.refreshToken),
   }),
-  defineRoute({
+  defineSessionlessRoute({
     method: 'post',
     path: '/auth/sign-out',
     operationId: 'signOut',
-    summary: 'End the session and close its sockets',
-    handle: ({ actor, services }) => services.sessions.endSession(actor.sessionId),
+    summary: 'End the session of `refreshToken`, or else of the bearer token, with its sockets and its phone',
+    authentication: 'none',
+    body: z.object({
+      refreshToken: z.string().optional().describe('Accepted after expiry too. An unknown token gives 204'),
+    }),
+    async handle({ body, request, services: { sessions } }) {
+      if (body.refreshToken !== undefined) return sessions.endSessionByRefreshToken(body.refreshToken);
+      const { sessionId } = await sessions.requireActor(getBearerToken(request));
+      return sessions.endSession(sessionId);
+    },
   }),
   defineRoute({
     method: 'post',

@@ -134,6 +134,36 @@ describe('sign-out', () => {
       { status: 401 },
     ]);
   });
+
+  test('by refresh token ends that session and no other of the user', async () => {
+    const { server, user, signIn, getCurrentUser } = await arrangeUser();
+    const { body: laterSession } = await signIn(user.email, user.password);
+
+    await server.api.post('/auth/sign-out').send({ refreshToken: user.refreshToken }).expect(204);
+
+    expect([await user.api.get('/me'), await getCurrentUser(laterSession.accessToken)]).toMatchObject([
+      { status: 401 },
+      { status: 200 },
+    ]);
+  });
+
+  test('accepts the previous refresh token while its successor is unused', async () => {
+    const { server, user, refreshSession } = await arrangeUser();
+    const { body } = await refreshSession(user.refreshToken);
+
+    await server.api.post('/auth/sign-out').send({ refreshToken: user.refreshToken }).expect(204);
+
+    expect((await refreshSession(body.refreshToken)).status).toBe(401);
+  });
+
+  test('by refresh token can be repeated', async () => {
+    const { server, user } = await arrangeUser();
+    await server.api.post('/auth/sign-out').send({ refreshToken: user.refreshToken });
+
+    const response = await server.api.post('/auth/sign-out').send({ refreshToken: user.refreshToken });
+
+    expect(response.status).toBe(204);
+  });
 });
 
 describe('password verification', () => {

@@ -28,6 +28,30 @@ describe('phones', () => {
     expect(server.pushSender.sentPushes).toHaveLength(1);
   });
 
+  test('sends no push after a sign-out that arrives when the session has expired', async () => {
+    const { server, tag, operator } = await arrangeAlarmPlant();
+    server.clock.advanceTime(SESSION_LIFETIME_MS + 1);
+
+    await server.api.post('/auth/sign-out').send({ refreshToken: operator.refreshToken }).expect(204);
+
+    server.publishValue(tag, 6.3);
+    await waitForNotifications(server);
+    expect(server.pushSender.sentPushes).toEqual([]);
+  });
+
+  test('keeps a token that a later session has registered when the earlier one signs out', async () => {
+    const { server, site, tag, operator } = await arrangeAlarmPlant();
+    const nextUser = await server.createUserWithRole('operator', site);
+    await registerPhone(operator, 'shared-phone');
+    await registerPhone(nextUser, 'shared-phone');
+
+    await server.api.post('/auth/sign-out').send({ refreshToken: operator.refreshToken }).expect(204);
+
+    server.publishValue(tag, 6.3);
+    await waitForNotifications(server);
+    expect(server.pushSender.sentPushes).toMatchObject([{ userId: nextUser.id, tokens: ['shared-phone'] }]);
+  });
+
   test('moves a token to whoever registers it next', async () => {
     const { server, site, operator, publishValues } = await arrangeAlarmPlant();
     const nextUser = await server.createUserWithRole('operator', site);
