@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { ApiError, createValidationError } from '../http/ApiError.js';
+import { idSchema } from '../http/commonSchemas.js';
 import { defineRoute } from '../http/defineRoute.js';
 import { tagParamsSchema } from '../plant/plantSchemas.js';
 import type { Services } from '../services.js';
+import { filterNotifiedAlarms } from './filterNotifiedAlarms.js';
 import {
   deviceTokenSchema,
   type NotificationSettings,
@@ -13,6 +15,10 @@ import {
   testResultSchema,
 } from './notificationSchemas.js';
 import { selectRecipient } from './recipientQueries.js';
+
+const MAX_FILTERED_ALARM_COUNT = 1000;
+
+const alarmIdsSchema = z.object({ alarmIds: z.array(idSchema).max(MAX_FILTERED_ALARM_COUNT) });
 
 async function describeSettings(
   { database, notifications, pushSender }: Services,
@@ -91,6 +97,17 @@ export const notificationRoutes = [
       });
       return notifications.sender.sendTestNotification(actor);
     },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/me/notified-alarms',
+    operationId: 'filterNotifiedAlarms',
+    summary: 'Keep those of the listed alarms that would notify the user now, for an app that missed them',
+    body: alarmIdsSchema,
+    result: alarmIdsSchema,
+    handle: async ({ actor, body, services }) => ({
+      alarmIds: await filterNotifiedAlarms(services, actor.userId, body.alarmIds),
+    }),
   }),
   defineRoute({
     method: 'get',

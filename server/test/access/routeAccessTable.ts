@@ -48,6 +48,7 @@ export const ACCESS_RULES: { statuses: (number | typeof OK)[]; operationIds: str
       'getNotificationSettings',
       'setQuietHours',
       'sendTestNotification',
+      'filterNotifiedAlarms',
     ],
   },
   {

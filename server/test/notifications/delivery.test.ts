@@ -137,6 +137,48 @@ describe('who is notified', () => {
   });
 });
 
+describe('POST /me/notified-alarms', () => {
+  async function filterAlarms(user: TestUser, alarms: readonly { id: string }[]) {
+    const alarmIds = alarms.map(({ id }) => id);
+    return (await user.api.post('/me/notified-alarms').send({ alarmIds }).expect(200)).body.alarmIds;
+  }
+
+  test('keeps an alarm by default', async () => {
+    const { operator, publishValues } = await arrangeAlarmPlant();
+    const [alarm] = await publishValues(6.3);
+
+    expect(await filterAlarms(operator, [alarm])).toEqual([alarm.id]);
+  });
+
+  test('drops a warning during quiet hours', async () => {
+    const { server, operator, publishValues } = await arrangeAlarmPlant();
+    await setCurrentQuietHours(server, operator);
+
+    expect(await filterAlarms(operator, await publishValues(6.3))).toEqual([]);
+  });
+
+  test('keeps a critical alarm during quiet hours', async () => {
+    const { server, operator, publishValues } = await arrangeAlarmPlant();
+    await setCurrentQuietHours(server, operator);
+    const alarms = await publishValues(7.5);
+
+    expect(await filterAlarms(operator, alarms)).toEqual([alarms.find(({ level }) => level === 'HH').id]);
+  });
+
+  test('drops the alarms of a tag that the user has switched off', async () => {
+    const { tag, operator, publishValues } = await arrangeAlarmPlant();
+    await operator.api.put(`/tags/${tag.id}/notify-pref`).send({ enabled: false, above: null, below: null });
+
+    expect(await filterAlarms(operator, await publishValues(7.5))).toEqual([]);
+  });
+
+  test('drops an alarm that the user cannot see', async () => {
+    const { server, publishValues } = await arrangeAlarmPlant();
+
+    expect(await filterAlarms(await server.createUser(), await publishValues(7.5))).toEqual([]);
+  });
+});
+
 describe('email fallback', () => {
   test('emails only the critical alarm when there is no relay', async () => {
     const { server, operator, publishValues } = await arrangeAlarmPlant(

@@ -183,6 +183,7 @@ export const SAMPLE_REQUESTS: Record<string, SampleBuilder> = {
   }),
 
   registerPhone: () => ({ body: { token: randomUUID(), platform: 'android' } }),
+  filterNotifiedAlarms: () => ({ body: { alarmIds: [randomUUID()] } }),
   setQuietHours: () => ({ body: { quietHours: null } }),
   setNotifyPref: () => ({ body: { enabled: true, above: 9, below: null } }),
 };
