@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
 import type { ModbusSimulator } from '../../server/dev/plant/ModbusSimulator.js';
 import type { TestServer } from '../../server/test/support/TestServer.js';
 import { captureScreen, captureWithText } from '../support/captureScreen.js';
-import { expect, test } from '../support/fixtures.js';
+import { test } from '../support/fixtures.js';
 import { chooseFile, fillFields, pressButton } from '../support/inputs.js';
 import { openSite, openTab, signIn } from '../support/navigation.js';
 import { openNewDevice, openPlantAsEngineer } from '../support/plant.js';
