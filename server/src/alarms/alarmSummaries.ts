@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { CatalogTag } from '../plant/catalogTypes.js';
+import { getStateLabel } from '../plant/getStateLabel.js';
 import type { Level } from './thresholdSchemas.js';
 
 // The one line that describes an alarm in the app, in notifications and in exports.
@@ -36,8 +37,8 @@ export function summarizeDeviation(tag: FormattedTag, value: number, setpoint: n
   return `Off setpoint · ${formatValue(tag, value, setpoint)}, setpoint ${formatLimit(tag, setpoint)}`;
 }
 
-export function summarizeState(tag: FormattedTag, value: boolean): string {
-  return `State · ${value ? (tag.options.trueLabel ?? 'On') : (tag.options.falseLabel ?? 'Off')}`;
+export function summarizeState(tag: Pick<CatalogTag, 'kind' | 'options'>, value: boolean): string {
+  return `State · ${getStateLabel(tag, value)}`;
 }
 
 /** `cause` may quote a device, and PostgreSQL cannot store NUL or an unpaired surrogate. */

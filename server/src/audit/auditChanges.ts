@@ -10,7 +10,7 @@ export interface ValueContext {
 const MAX_VALUE_LENGTH = 300;
 
 /** Identifiers, and values that the entry's sentence already states. */
-const OMITTED_FIELDS = new Set(['commandId', 'summary', 'version']);
+const OMITTED_FIELDS = new Set(['commandId', 'isRunCommand', 'summary', 'version']);
 
 /** Fields that are not listed get their name as words: `byteOrder` becomes "Byte order". */
 const FIELD_LABELS = new Map(

@@ -8,8 +8,8 @@ interface SentenceParts {
   readonly what: string;
   /** The section's name, "the whole site" or "the organisation". */
   readonly where: string;
-  /** The value that a command asked for. */
-  readonly value: string;
+  /** What a command asked for, such as "start Pump P-101" or "set Pressure to 40 bar". */
+  readonly request: string;
   /** The alarm's own text in brackets, with a leading space, or empty. */
   readonly alarm: string;
 }
@@ -42,13 +42,13 @@ const SENTENCES: Record<AuditAction, (parts: SentenceParts) => string> = {
   'alarm.acknowledged': ({ who, what, alarm }) => `${who} acknowledged the alarm on ${what}${alarm}`,
   'alarm.shelved': ({ who, what, alarm }) => `${who} shelved the alarm on ${what}${alarm}`,
   'alarm.unshelved': ({ who, what, alarm }) => `${who} unshelved the alarm on ${what}${alarm}`,
-  'command.sent': ({ who, what, value }) => `${who} asked to set ${what} to ${value}`,
-  'command.refused': ({ who, what, value }) => `${who}’s command to set ${what} to ${value} was refused`,
-  'command.applied': ({ who, what, value }) => `${who}’s command to set ${what} to ${value} was applied`,
-  'command.failed': ({ who, what, value }) => `${who}’s command to set ${what} to ${value} failed`,
-  'command.timedOut': ({ who, what, value }) => `${who}’s command to set ${what} to ${value} timed out`,
-  'command.confirmedLate': ({ who, what, value }) =>
-    `${who}’s command to set ${what} to ${value} was confirmed after it had timed out`,
+  'command.sent': ({ who, request }) => `${who} asked to ${request}`,
+  'command.refused': ({ who, request }) => `${who}’s command to ${request} was refused`,
+  'command.applied': ({ who, request }) => `${who}’s command to ${request} was applied`,
+  'command.failed': ({ who, request }) => `${who}’s command to ${request} failed`,
+  'command.timedOut': ({ who, request }) => `${who}’s command to ${request} timed out`,
+  'command.confirmedLate': ({ who, request }) =>
+    `${who}’s command to ${request} was confirmed after it had timed out`,
   'invitation.sent': ({ who, what, where }) => `${who} invited ${what} to ${where}`,
   'invitation.revoked': ({ who, what, where }) => `${who} revoked the invitation of ${what} to ${where}`,
   'invitation.accepted': ({ who, where }) => `${who} accepted an invitation to ${where}`,
@@ -79,6 +79,11 @@ function getCommandValues({ before, after }: StoredAuditEntry): [AuditValues, Au
   ];
 }
 
+function describeRequest({ targetName, after }: StoredAuditEntry): string {
+  if (after?.isRunCommand) return `${after.value ? 'start' : 'stop'} ${targetName}`;
+  return `set ${targetName} to ${formatCommandValue(after?.value, after ?? {}) ?? 'a new value'}`;
+}
+
 export function describeAuditEntry(entry: StoredAuditEntry, context: ValueContext): AuditEntry {
   const category = getAuditCategory(entry.action);
   const [before, after] = category === 'commands' ? getCommandValues(entry) : [entry.before, entry.after];
@@ -86,7 +91,7 @@ export function describeAuditEntry(entry: StoredAuditEntry, context: ValueContex
     who: entry.userName ?? 'The server',
     what: entry.targetName,
     where: entry.sectionName ?? (entry.siteId === null ? 'the organisation' : 'the whole site'),
-    value: typeof after?.value === 'string' ? after.value : 'a new value',
+    request: describeRequest(entry),
     alarm: typeof after?.summary === 'string' ? ` (${after.summary})` : '',
   });
   // The sentence already gives the name of what was added or deleted.

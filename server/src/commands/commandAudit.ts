@@ -1,9 +1,10 @@
 import type { AuditAction } from '../audit/auditActions.js';
 import type { NewAuditEntry } from '../audit/writeAuditEntries.js';
 import type { CatalogTag } from '../plant/catalogTypes.js';
+import { getStateLabel } from '../plant/getStateLabel.js';
 import type { Command } from './commandSchemas.js';
 
-export type AuditedTag = Pick<CatalogTag, 'name' | 'unit' | 'options'>;
+export type AuditedTag = Pick<CatalogTag, 'name' | 'kind' | 'unit' | 'options'>;
 
 export function createAuditEntry(action: AuditAction, command: Command, tag: AuditedTag): NewAuditEntry {
   return {
@@ -15,8 +16,11 @@ export function createAuditEntry(action: AuditAction, command: Command, tag: Aud
     after: {
       value: command.requested,
       unit: tag.unit,
-      trueLabel: tag.options.trueLabel,
-      falseLabel: tag.options.falseLabel,
+      ...(typeof command.requested === 'boolean' && {
+        isRunCommand: tag.kind === 'runCommand',
+        trueLabel: getStateLabel(tag, true),
+        falseLabel: getStateLabel(tag, false),
+      }),
       commandId: command.id,
       reason: command.confirmedLateAt ? undefined : (command.reason ?? undefined),
     },

@@ -9,7 +9,7 @@ import { type AuditedTag, createAuditEntry, getOutcomeAction } from './commandAu
 import type { Command } from './commandSchemas.js';
 import { OPEN_STATES } from './commandTransitions.js';
 
-export type CommandTag = Pick<CatalogTag, 'name' | 'unit' | 'deviceId' | 'options'>;
+export type CommandTag = Pick<CatalogTag, 'name' | 'kind' | 'unit' | 'deviceId' | 'options'>;
 
 function convertRow(row: Selectable<Commands>): Command {
   return {
@@ -40,12 +40,12 @@ export async function selectOpenCommands(
     .selectFrom('commands')
     .innerJoin('tags', 'tags.id', 'commands.tagId')
     .selectAll('commands')
-    .select(['tags.name', 'tags.unit', 'tags.deviceId', 'tags.options'])
+    .select(['tags.name', 'tags.kind', 'tags.unit', 'tags.deviceId', 'tags.options'])
     .where('state', 'in', OPEN_STATES)
     .execute();
-  return rows.map(({ name, unit, deviceId, options, ...row }) => ({
+  return rows.map(({ name, kind, unit, deviceId, options, ...row }) => ({
     command: convertRow(row),
-    tag: { name, unit, deviceId, options: tagOptionsSchema.parse(options) },
+    tag: { name, kind, unit, deviceId, options: tagOptionsSchema.parse(options) },
   }));
 }
 

@@ -52,6 +52,17 @@ test('an on/off command is stated with the tag’s state labels', () => {
   expect(changes).toEqual([{ label: 'Value', before: 'Closed', after: 'Open' }]);
 });
 
+test.each([
+  [true, 'Elena asked to start Pump P-101'],
+  [false, 'Elena asked to stop Pump P-101'],
+])('a run command for %s is stated as “%s”', (value, expectedSummary) => {
+  const after = { value, isRunCommand: true };
+
+  const { summary } = describeEntry({ action: 'command.sent', targetName: 'Pump P-101', after });
+
+  expect(summary).toBe(expectedSummary);
+});
+
 test('an edit lists only the fields that changed, in words', () => {
   const { changes } = describeEntry({
     before: { name: 'Pressure', kind: 'measure', writable: false },
