@@ -9,6 +9,7 @@ import type { Widget } from '../../../protocol/generated';
 import { useListPadding } from '../../components';
 import { metrics, spacing } from '../../theme';
 import { CORNER_OVERHANG, EditableTile, LONG_PRESS_DELAY_MS, type TileActions } from './EditableTile';
+import { TouchGuard } from './TouchGuard';
 
 /** The drag starts after the long press has been recognised, so that its release is not a tap. */
 const DRAG_DELAY_MS = LONG_PRESS_DELAY_MS + 50;
@@ -46,6 +47,7 @@ export function SortableWidgets({ widgets, footer, onMove, ...actions }: Sortabl
             {widgets.map((widget) => (
               <View key={widget.id} style={{ width: isFullWidth(widget) ? fullWidth : halfWidth }}>
                 <EditableTile {...actions} widget={widget} onLongPress={haptics.signalSelection} />
+                <TouchGuard />
               </View>
             ))}
           </Sortable.Flex>
