@@ -4,7 +4,7 @@ import { runCreateAdmin } from '../server/test/support/runCreateAdmin.js';
 import { expect, test as base } from './support/fixtures.js';
 import { fillFields, pressButton } from './support/inputs.js';
 import { openTab, signIn } from './support/navigation.js';
-import { findMailCode, openSiteMenuItem, resetApp, toggleRole } from './support/people.js';
+import { findMailCode, openSiteMenuItem, toggleRole } from './support/people.js';
 
 const ADMINISTRATOR = { email: 'ada@example.com', name: 'Ada Mensah', password: 'a long first password' };
 const ENGINEER_EMAIL = 'nia@example.com';
@@ -22,6 +22,7 @@ const test = base.extend<{ mailCatcher: MailCatcher }>({
 
 test('an empty server becomes a running site, with nothing but create-admin and the app', async ({
   page,
+  secondPage,
   server,
   plc,
   mailCatcher,
@@ -44,28 +45,35 @@ test('an empty server becomes a running site, with nothing but create-admin and 
   });
 
   await test.step('the engineer accepts with the emailed code', async () => {
-    await resetApp(page);
-    await pressButton(page, 'I have an invitation code');
-    await fillFields(page, { 'Invitation code': findMailCode(mailCatcher.getLastMailText(ENGINEER_EMAIL)) });
-    await pressButton(page, 'Continue');
-    await fillFields(page, { 'Your name': 'Nia Okafor', 'New password': 'a new long password' });
-    await pressButton(page, 'Create account');
-    await pressButton(page, 'North Pump House');
+    await secondPage.goto('/');
+    await pressButton(secondPage, 'I have an invitation code');
+    await fillFields(secondPage, {
+      'Invitation code': findMailCode(mailCatcher.getLastMailText(ENGINEER_EMAIL)),
+    });
+    await pressButton(secondPage, 'Continue');
+    await fillFields(secondPage, { 'Your name': 'Nia Okafor', 'New password': 'a new long password' });
+    await pressButton(secondPage, 'Create account');
+    await pressButton(secondPage, 'North Pump House');
   });
 
   await test.step('the engineer adds a section, a Modbus device and a tag', async () => {
-    await openTab(page, 'Plant');
-    await page.getByRole('button', { name: 'Add a device' }).last().click();
-    await fillFields(page, { Name: 'Pump hall' });
-    await pressButton(page, 'Save');
-    await expect(page.getByRole('heading', { name: 'New device' })).toBeVisible();
-    await fillFields(page, { Name: 'Pump PLC', Address: plc.address });
-    await pressButton(page, 'Save');
-    await pressButton(page, 'Add a tag');
-    await fillFields(page, { Name: 'Outlet pressure', Unit: 'bar', Address: '40001', 'Multiply by': '0.1' });
-    await pressButton(page, 'Save');
-    await pressButton(page, 'Show in Plant');
+    await openTab(secondPage, 'Plant');
+    await secondPage.getByRole('button', { name: 'Add a device' }).last().click();
+    await fillFields(secondPage, { Name: 'Pump hall' });
+    await pressButton(secondPage, 'Save');
+    await expect(secondPage.getByRole('heading', { name: 'New device' })).toBeVisible();
+    await fillFields(secondPage, { Name: 'Pump PLC', Address: plc.address });
+    await pressButton(secondPage, 'Save');
+    await pressButton(secondPage, 'Add a tag');
+    await fillFields(secondPage, {
+      Name: 'Outlet pressure',
+      Unit: 'bar',
+      Address: '40001',
+      'Multiply by': '0.1',
+    });
+    await pressButton(secondPage, 'Save');
+    await pressButton(secondPage, 'Show in Plant');
   });
 
-  await expect(page.getByRole('button', { name: 'Outlet pressure, 6.3 bar' })).toBeVisible();
+  await expect(secondPage.getByRole('button', { name: 'Outlet pressure, 6.3 bar' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { TestServer } from '../server/test/support/TestServer.js';
 import { expect, test } from './support/fixtures.js';
 import { openSite, openTab, signIn } from './support/navigation.js';
-import { openSiteMenuItem, readLatestMail, resetApp, toggleRole } from './support/people.js';
+import { openSiteMenuItem, readLatestMail, toggleRole } from './support/people.js';
 
 async function arrangeSite(server: TestServer) {
   const { site } = await server.createPlant();
@@ -19,6 +19,7 @@ async function arrangeSite(server: TestServer) {
 
 test('acceptance check 10: an operator with a grant on one section sees no other section', async ({
   page,
+  secondPage,
   server,
 }) => {
   const { site, manager, operator } = await arrangeSite(server);
@@ -31,15 +32,15 @@ test('acceptance check 10: an operator with a grant on one section sees no other
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('button', { name: 'Omar Haddad' })).toContainText('Operator in Pump hall');
 
-  await resetApp(page);
-  await openSite(page, operator, site);
-  await openTab(page, 'Plant');
-  await expect(page.getByRole('heading', { name: 'Pump hall' })).toBeVisible();
-  await expect(page.getByText(/Dosing/)).toHaveCount(0);
+  await openSite(secondPage, operator, site);
+  await openTab(secondPage, 'Plant');
+  await expect(secondPage.getByRole('heading', { name: 'Pump hall' })).toBeVisible();
+  await expect(secondPage.getByText(/Dosing/)).toHaveCount(0);
 });
 
 test('an invited person creates an account with the emailed code and finds the site', async ({
   page,
+  secondPage,
   server,
 }) => {
   const { site, manager } = await arrangeSite(server);
@@ -51,15 +52,17 @@ test('an invited person creates an account with the emailed code and finds the s
   await page.getByRole('button', { name: 'Send invitation' }).click();
   await expect(page.getByRole('button', { name: 'nia@example.com' })).toBeVisible();
 
-  await resetApp(page);
-  await page.getByRole('button', { name: 'I have an invitation code' }).click();
-  await page.getByRole('textbox', { name: 'Invitation code' }).fill((await readLatestMail(server)).code);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Nia Okafor');
-  await page.getByRole('textbox', { name: 'New password' }).fill('a new long password');
-  await page.getByRole('button', { name: 'Create account' }).click();
+  await secondPage.goto('/');
+  await secondPage.getByRole('button', { name: 'I have an invitation code' }).click();
+  await secondPage
+    .getByRole('textbox', { name: 'Invitation code' })
+    .fill((await readLatestMail(server)).code);
+  await secondPage.getByRole('button', { name: 'Continue' }).click();
+  await secondPage.getByRole('textbox', { name: 'Your name' }).fill('Nia Okafor');
+  await secondPage.getByRole('textbox', { name: 'New password' }).fill('a new long password');
+  await secondPage.getByRole('button', { name: 'Create account' }).click();
 
-  await expect(page.getByRole('button', { name: site.name })).toContainText('Engineer');
+  await expect(secondPage.getByRole('button', { name: site.name })).toContainText('Engineer');
 });
 
 test('a signed-out account accepts an invitation link with its own password', async ({ page, server }) => {

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import { ModbusSimulator } from '../../server/dev/plant/ModbusSimulator.js';
 import { MqttBroker } from '../../server/dev/plant/MqttBroker.js';
 import type { OpcSimulator } from '../../server/dev/plant/OpcSimulator.js';
@@ -17,11 +17,23 @@ interface Fixtures {
   serverOptions: TestServerOptions;
   /** The real server on a database of its own. It also serves the preview, at `baseURL`. */
   server: TestServer;
+  /** Another phone: a page that shares no storage with `page`. */
+  secondPage: Page;
   /** A site with one simulated Modbus device. It and the simulators below start only for a test that names them. */
   plant: ModbusPlant;
   plc: ModbusSimulator;
   broker: MqttBroker;
   opcServer: OpcSimulator;
+}
+
+async function provideCheckedPage(page: Page, provide: (page: Page) => Promise<void>) {
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) errors.push(message.text());
+  });
+  await provide(page);
+  expect(errors, 'errors in the app’s console').toEqual([]);
 }
 
 export const test = base.extend<Fixtures>({
@@ -39,14 +51,13 @@ export const test = base.extend<Fixtures>({
   },
 
   async page({ page }, provide) {
-    const errors: string[] = [];
-    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
-    page.on('console', (message) => {
-      if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text()))
-        errors.push(message.text());
-    });
-    await provide(page);
-    expect(errors, 'errors in the app’s console').toEqual([]);
+    await provideCheckedPage(page, provide);
+  },
+
+  async secondPage({ browser, baseURL }, provide) {
+    const context = await browser.newContext({ baseURL });
+    await provideCheckedPage(await context.newPage(), provide);
+    await context.close();
   },
 
   async plant({ server }, provide) {

@@ -17,13 +17,6 @@ export async function toggleRole(page: Page, scopeName: string, role: 'Operator'
   await page.getByRole('button', { name: 'Done' }).click();
 }
 
-/** Continues as on another phone. */
-export async function resetApp(page: Page) {
-  await page.goto('/health');
-  await page.evaluate(() => localStorage.clear());
-  await page.goto('/');
-}
-
 export function findMailCode(mailText: string) {
   return /code: (\S+)/.exec(mailText)?.[1] ?? '';
 }
