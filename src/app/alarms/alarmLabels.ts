@@ -1,4 +1,4 @@
-import type { Alarm } from '../../protocol/generated';
+import type { Alarm, AlarmCounts } from '../../protocol/generated';
 import {
   formatDateTime,
   formatDuration,
@@ -65,4 +65,23 @@ export function isAlarmUrgent({ state, shelvedUntil }: Alarm): boolean {
 export function describeHistoryStatus(alarm: Alarm): string {
   if (alarm.clearedAt === null) return getStateLabel(alarm);
   return `Cleared after ${formatDuration(Date.parse(alarm.clearedAt) - Date.parse(alarm.raisedAt))}`;
+}
+
+/**
+ * `2 to acknowledge · 1 cleared, not yet seen`, as the Alarms tab groups them, or undefined if there are none.
+ * Before `openAlarms` has loaded, only those beyond the number of active alarms are known to have cleared.
+ */
+export function describeUnacknowledgedAlarms(
+  { critical, warning, info, unacknowledged }: AlarmCounts,
+  openAlarms: readonly Alarm[] | null,
+): string | undefined {
+  const activeCount =
+    openAlarms?.filter(isAlarmUrgent).length ?? Math.min(unacknowledged, critical + warning + info);
+  const clearedCount = unacknowledged - activeCount;
+  // No-break spaces keep each count beside its words on a narrow screen.
+  const phrases = [
+    activeCount > 0 && `${formatInteger(activeCount)}\u00a0to\u00a0acknowledge`,
+    clearedCount > 0 && `${formatInteger(clearedCount)}\u00a0cleared, not\u00a0yet\u00a0seen`,
+  ];
+  return phrases.filter(Boolean).join(' · ') || undefined;
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAlarmCounts, useConnection, useSite, useSiteState } from '../../../app';
-import { formatCount, formatInteger, formatTime } from '../../../app/formatting';
+import { describeUnacknowledgedAlarms } from '../../../app/alarms/alarmLabels';
+import { formatCount, formatTime } from '../../../app/formatting';
 import { Banner, SEVERITY_ICONS } from '../../components';
 import { metrics, spacing } from '../../theme';
 
@@ -12,6 +13,7 @@ const SEVERITIES_DESCENDING = ['critical', 'warning', 'info'] as const;
 export function AlarmBanner({ onPress }: { readonly onPress: () => void }): ReactElement {
   const { timezone } = useSite();
   const counts = useAlarmCounts();
+  const openAlarms = useSiteState((state) => state.alarms);
   const { isOnline } = useConnection();
   // Selected only while it is displayed, because every heartbeat changes it.
   const cachedAtMs = useSiteState((state) => (isOnline ? null : state.updatedAtMs));
@@ -33,14 +35,12 @@ export function AlarmBanner({ onPress }: { readonly onPress: () => void }): Reac
       />
     );
   }
-  // No-break spaces keep the phrase on one line of a narrow screen.
-  const acknowledgementText = `${formatInteger(counts.unacknowledged)}\u00a0to\u00a0acknowledge`;
   return (
     <Banner
       {...sharedProps}
       tone={severity ?? 'neutral'}
       title={severity ? formatCount(activeCount, 'active alarm') : 'No active alarms'}
-      message={counts.unacknowledged > 0 ? acknowledgementText : undefined}
+      message={describeUnacknowledgedAlarms(counts, openAlarms)}
     />
   );
 }

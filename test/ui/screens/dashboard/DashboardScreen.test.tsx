@@ -28,6 +28,19 @@ test('the banner counts active and unacknowledged alarms', async () => {
   );
 });
 
+test('the banner counts unacknowledged alarms that have cleared apart from active ones', async () => {
+  const alarms = [
+    buildAlarm(),
+    buildAlarm({ id: 'alarm-2', state: 'cleared', clearedAt: new Date().toISOString() }),
+  ];
+
+  await renderApp({ backend: new FakeBackend({ widgets: [buildWidget()], alarms }), route });
+
+  expect(screen.getByRole('button', { name: /active alarm/ })).toHaveTextContent(
+    '1 active alarm · 1 to acknowledge · 1 cleared, not yet seen',
+  );
+});
+
 test('offline, the banner reports alarms in the past tense', async () => {
   const { adapters } = await renderApp({
     backend: new FakeBackend({ widgets: [buildWidget()], alarms: [buildAlarm()] }),
