@@ -30,6 +30,11 @@ export function listColumnTitles({ tag, isRaw }: TableFormat): string[] {
     : ['Average', 'Min', 'Max'];
 }
 
+/** A bucket without any reading. One with only bad readings has the quality `bad`. */
+export function isEmptyBucket({ value, quality }: HistoryReading): boolean {
+  return value === null && quality === 'stale';
+}
+
 /** One text per column, or a single one for a bucket without a value. */
 export function listCells(format: TableFormat, { value, min, max, quality }: HistoryReading): string[] {
   const { tag, isRaw, decimals, meanDecimals } = format;

@@ -7,9 +7,9 @@ import { useConnection, useServices, useSiteTree } from '../../../app';
 import { useCsvExport } from '../../../app/exports/useCsvExport';
 import { NO_DATA_TEXT } from '../../../app/history/trendLabels';
 import { useReport, useReportRows } from '../../../app/reports/reportQueries';
-import { createTableFormat } from '../../../app/reports/tableCells';
+import { createTableFormat, isEmptyBucket } from '../../../app/reports/tableCells';
 import { useReportSelection } from '../../../app/reports/useReportSelection';
-import type { ExportReadingsData } from '../../../protocol/generated';
+import type { ExportReadingsData, HistoryReading } from '../../../protocol/generated';
 import { MessageView, PageBody, RaisedButton, RowGroup } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { ExportSheet } from '../../exports/ExportSheet';
@@ -22,6 +22,7 @@ import { ReportTableHeader, ReportTableRow } from './ReportTable';
 
 /** Rows are only ever appended, and a new report must not scroll the controls away. */
 const NO_POSITION_ANCHORING = { disabled: true };
+const NO_ROWS: readonly HistoryReading[] = [];
 
 function ReportView(): ReactElement {
   const { isOnline } = useConnection();
@@ -35,8 +36,13 @@ function ReportView(): ReactElement {
 
   const hasRows = tags.length > 0 && Boolean(reportQuery.data?.rowCount);
   const tableTag = hasRows ? (tags.find(({ id }) => id === tableTagId) ?? tags[0]) : undefined;
-  const { rows, isComplete, error, loadNextPage } = useReportRows(tableTag?.id, query);
+  const { rows: loadedRows, isComplete, error, loadNextPage } = useReportRows(tableTag?.id, query);
   const tableTrend = reportQuery.data?.trends.find(({ tagId }) => tagId === tableTag?.id);
+  const hasNoData =
+    tableTrend?.summary.mean === null &&
+    (isComplete || loadedRows.length > 0) &&
+    loadedRows.every(isEmptyBucket);
+  const rows = hasNoData ? NO_ROWS : loadedRows;
   const format =
     tableTag && tableTrend && createTableFormat(tableTag, tableTrend, selection.interval === 'raw');
 
@@ -72,8 +78,11 @@ function ReportView(): ReactElement {
   );
   const footer = tableTag && (
     <View style={styles.footer}>
-      {!isComplete && <LoadingState error={error} onRetry={loadNextPage} count={1} label="Loading rows" />}
-      {isComplete && rows.length === 0 && <MessageView isCompact kind="empty" title={NO_DATA_TEXT} />}
+      {!isComplete && !hasNoData && (
+        <LoadingState error={error} onRetry={loadNextPage} count={1} label="Loading rows" />
+      )}
+      {/* A single tag's chart already says so. */}
+      {hasNoData && tags.length > 1 && <MessageView isCompact kind="empty" title={NO_DATA_TEXT} />}
     </View>
   );
 
@@ -93,7 +102,7 @@ function ReportView(): ReactElement {
         }
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        onEndReached={error ? undefined : loadNextPage}
+        onEndReached={error || hasNoData ? undefined : loadNextPage}
         onEndReachedThreshold={3}
         // The tag picker's sheet is in the header, so this list would consume the first tap after a search.
         keyboardShouldPersistTaps="handled"

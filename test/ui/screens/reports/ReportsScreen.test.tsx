@@ -10,6 +10,13 @@ const TAGS = [
   buildTag({ id: 'tag-2', name: 'Inlet pressure' }),
   buildTag({ id: 'tag-3', name: 'Outlet flow', unit: 'm³/h' }),
 ];
+const EMPTY_BUCKET = {
+  ts: '2026-03-01T23:45:00Z',
+  value: null,
+  min: null,
+  max: null,
+  quality: 'stale',
+} as const;
 
 async function renderReports(tags: Tag[] = TAGS) {
   const backend = new FakeBackend({ tags });
@@ -21,7 +28,7 @@ async function renderReports(tags: Tag[] = TAGS) {
   });
   backend.http.setHandler(listReadings, ({ query }) => ({
     items: query.has('cursor')
-      ? [{ ts: '2026-03-01T23:45:00Z', value: null, min: null, max: null, quality: 'stale' as const }]
+      ? [EMPTY_BUCKET]
       : [{ ts: '2026-03-02T00:00:00Z', value: 5.4, min: 5, max: 5.9, quality: 'good' as const }],
     nextCursor: query.has('cursor') ? null : '1-0',
   }));
@@ -55,6 +62,26 @@ test('“Choose a tag” in the empty report leads to that tag’s chart', async
   await pressControl('radio', /Outlet flow/);
 
   expect(await screen.findByRole('adjustable', { name: /Outlet flow/ })).toBeOnTheScreen();
+});
+
+test('a report without data says so in place of its empty rows, and can still be exported', async () => {
+  const { backend } = await renderReports();
+  const trends = [buildTrend([null, null])];
+  backend.http.setHandler(getReport, () => ({
+    rowCount: 96,
+    maxRowCount: 100_000,
+    fittingInterval: null,
+    trends,
+  }));
+  backend.http.setHandler(listReadings, () => ({ items: [EMPTY_BUCKET], nextCursor: null }));
+
+  await pressControl('button', 'Choose a tag');
+  await pressControl('radio', /Outlet pressure/);
+  await screen.findByText('No data in this range');
+  await waitFor(() => expect(screen.queryByLabelText('Loading rows')).toBeNull());
+
+  expect(screen.queryByText('No data')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Export CSV' })).toBeEnabled();
 });
 
 test('a tag that the user may not report on is not offered', async () => {
