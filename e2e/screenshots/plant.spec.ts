@@ -173,6 +173,7 @@ test('gateway key, conflict and deletion', async ({ page, server }) => {
   await colleague.api
     .put(`/devices/${device.id}`)
     .send({ name: 'Renamed', protocol: 'proprietary', address: 'Office', version: 1 });
+  await fillFields(page, { Name: 'Office gateway' });
   await pressButton(page, 'Save');
   await captureWithText(page, /Someone else changed/, 'device-editor-conflict');
   await pressButton(page, 'Delete device');

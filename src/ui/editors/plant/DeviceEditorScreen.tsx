@@ -101,6 +101,7 @@ function DeviceForm({ section, device, onLoadLatest }: DeviceFormProps): ReactEl
       title={device ? 'Edit device' : 'New device'}
       subtitle={section.name}
       form={form}
+      isNew={!device}
       sendRequest={(client, values) => {
         const body = { name: values.name, ...createConnectionSettings(values, device) };
         return device

@@ -40,6 +40,8 @@ interface PlantEditorFrameProps<Values extends FieldValues, Result> {
   readonly onSaved?: (result: Result) => void;
   /** Offered after another user's edit. */
   readonly onLoadLatest?: () => void;
+  /** A new object can be submitted unchanged, which marks its required fields. */
+  readonly isNew?: boolean;
   readonly isSaveDisabled?: boolean;
   readonly deletion?: Deletion;
   /** Stays visible below the form. */
@@ -117,7 +119,7 @@ export function PlantEditorFrame<Values extends FieldValues, Result>(
         <TextLink
           label="Save"
           isBusy={saving.isPending}
-          isDisabled={!isOnline || props.isSaveDisabled}
+          isDisabled={!isOnline || !(isDirty || props.isNew) || props.isSaveDisabled}
           onPress={submitForm}
         />
       }

@@ -43,6 +43,7 @@ function SectionForm({ section, isDeviceNext, onLoadLatest }: SectionFormProps):
       title={section ? 'Edit section' : 'New section'}
       subtitle={siteName}
       form={form}
+      isNew={!section}
       sendRequest={(client, body) =>
         section
           ? updateSection({

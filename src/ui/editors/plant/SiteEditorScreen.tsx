@@ -32,6 +32,7 @@ function SiteForm({ site, onLoadLatest }: SiteFormProps): ReactElement {
       objectName="Site"
       title={site ? 'Site settings' : 'New site'}
       form={form}
+      isNew={!site}
       sendRequest={(client, body) =>
         site
           ? updateSite({ client, path: { siteId: site.id }, body: { ...body, version: site.version } })

@@ -44,6 +44,7 @@ function TagForm({ device, tag, onLoadLatest }: TagFormProps): ReactElement {
       title={tag ? 'Edit tag' : 'New tag'}
       subtitle={device.name}
       form={form}
+      isNew={!tag}
       sendRequest={(client, values) => {
         const body = createTagInput(profile, values);
         return tag

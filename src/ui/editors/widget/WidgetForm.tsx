@@ -93,7 +93,7 @@ export function WidgetForm({ type, widget, onReload, onClose }: WidgetFormProps)
         <TextLink
           label="Save"
           isBusy={save.isPending}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || (widget !== undefined && !formState.isDirty)}
           onPress={() => void form.handleSubmit(saveValues)()}
         />
       }

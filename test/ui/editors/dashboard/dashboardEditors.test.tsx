@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { moveWidget, updateWidget } from '../../../../src/protocol/generated';
 import { buildSite, buildWidget, OPERATOR_PERMISSIONS } from '../../../fakes/builders';
@@ -11,6 +12,9 @@ describe('Edit dashboard', () => {
   const route = { name: 'DashboardEditor', params: { siteId: 'site-1' } } as const;
   const createBackend = () =>
     new FakeBackend({ widgets: [buildWidget({ title: 'A' }), buildWidget({ id: 'widget-2', title: 'B' })] });
+
+  // Reanimated observes the scroll view by its native tag, and React Native's mock has none.
+  beforeAll(() => jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1));
 
   test('restores the order and gives the reason when a move is refused', async () => {
     const { backend } = await renderApp({ backend: createBackend(), route });
@@ -54,6 +58,14 @@ describe('the widget editor', () => {
     fireEvent.changeText(screen.getByLabelText('Title'), 'Discharge');
     return app;
   }
+
+  test('disables Save when the edit is undone', async () => {
+    await renderEditedWidget();
+
+    fireEvent.changeText(screen.getByLabelText('Title'), buildWidget().title);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
 
   test('asks before it discards an edit', async () => {
     await renderEditedWidget();

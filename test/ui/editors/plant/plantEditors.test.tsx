@@ -37,6 +37,12 @@ describe('the tag editor', () => {
     ]);
   });
 
+  test('Save is disabled until the tag is edited', async () => {
+    await renderApp({ route: EDIT_TAG_ROUTE });
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   test('a server error inside Advanced opens the group on its field', async () => {
     const { backend } = await renderApp({ route: EDIT_TAG_ROUTE });
     backend.http.setHandler(updateTag, () => {
@@ -44,6 +50,7 @@ describe('the tag editor', () => {
         'options.rangeMax': 'Must be above the start.',
       });
     });
+    enterText('Unit', 'kPa');
 
     await pressButton('Save');
 
@@ -55,6 +62,7 @@ describe('the tag editor', () => {
     backend.http.setHandler(updateTag, () => buildTag());
     backend.data.tags = [buildTag({ name: 'Renamed by a colleague', version: 2 })];
     await act(() => services.siteCache.reload());
+    enterText('Unit', 'kPa');
 
     await pressButton('Save');
 
@@ -67,6 +75,7 @@ describe('the tag editor', () => {
     backend.http.setHandler(updateTag, () => {
       throw createRefusal(409, 'versionConflict', 'Someone else changed this tag.');
     });
+    enterText('Unit', 'kPa');
     await pressButton('Save');
 
     await pressButton('Discard my changes and reload');
