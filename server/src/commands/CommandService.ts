@@ -7,7 +7,13 @@ import type { CatalogDevice, CatalogTag } from '../plant/catalogTypes.js';
 import { formatIsoTime } from '../runtime/clock.js';
 import { createAuditEntry } from './commandAudit.js';
 import type { CommandDependencies } from './commandDependencies.js';
-import { insertCommand, selectCommand, selectOpenCommands, updateCommand } from './commandQueries.js';
+import {
+  insertCommand,
+  isRefusedCommandId,
+  selectCommand,
+  selectOpenCommands,
+  updateCommand,
+} from './commandQueries.js';
 import { findRefusal, isPulseTag } from './commandRules.js';
 import type { Command, CommandRequest } from './commandSchemas.js';
 import { CommandTracker } from './CommandTracker.js';
@@ -17,7 +23,7 @@ import { PulseResets } from './PulseResets.js';
 import { ValueWatcher } from './ValueWatcher.js';
 import { WriteBehindQueue } from './WriteBehindQueue.js';
 
-/** Well beyond the latest expiry time that a request may carry. */
+/** Well beyond the latest expiry time that a request may carry. The audit log keeps refusals after that. */
 const SUBMISSION_RETENTION_MS = 60_000;
 const MAX_RETAINED_SUBMISSIONS = 10_000;
 
@@ -117,7 +123,7 @@ export class CommandService {
   private async timeOutStoredCommands(tagId?: string): Promise<void> {
     for (const { command, tag } of await selectOpenCommands(this.dependencies.database)) {
       if (tagId !== undefined && command.tagId !== tagId) continue;
-      this.tracker.trackCommand(command, tag).timeOut('The server restarted before the device confirmed it.');
+      this.tracker.trackCommand(command, tag).timeOutAfterRestart();
     }
     await this.writeBehindQueue.flushWrites();
   }
@@ -133,6 +139,7 @@ export class CommandService {
     const pulseTarget = createPulseTarget(tag, device);
     this.reservedTagIds.add(tag.id);
     try {
+      await this.assertNotRefusedEarlier(command.id);
       await this.storeCommand(command, tag, pulseTarget);
     } finally {
       this.reservedTagIds.delete(tag.id);
@@ -149,6 +156,7 @@ export class CommandService {
           tag,
           value: pulseTarget ? true : command.requested,
           deadlineMs: Date.parse(command.timeoutAt),
+          onSent: () => tracked.markSent(),
         });
     void writing.then((outcome) => tracked.handleWriteOutcome(outcome));
     if (pulseTarget) void this.pulseResets.resetAfter(writing, pulseTarget);
@@ -209,6 +217,11 @@ export class CommandService {
       finishedAt: null,
       confirmedLateAt: null,
     };
+  }
+
+  private async assertNotRefusedEarlier(commandId: string): Promise<void> {
+    if (!(await isRefusedCommandId(this.dependencies.database, commandId))) return;
+    throw new ApiError(409, 'alreadyRefused', 'This command has already been refused. Send a new one.');
   }
 
   private async storeCommand(command: Command, tag: CatalogTag, pulseTarget?: PulseTarget): Promise<void> {

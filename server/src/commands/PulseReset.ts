@@ -70,8 +70,17 @@ export class PulseReset {
     }
 
     const deadlineMs = clock.getTimeMs() + CONFIRMATION_TIMEOUT_MS;
-    this.isLatestValueFalse = false;
-    const outcome = await supervisor.writeValue({ commandId: this.writeId, tag, value: false, deadlineMs });
+    const discardEarlierValue = (): void => {
+      this.isLatestValueFalse = false;
+    };
+    discardEarlierValue();
+    const outcome = await supervisor.writeValue({
+      commandId: this.writeId,
+      tag,
+      value: false,
+      deadlineMs,
+      onSent: discardEarlierValue,
+    });
     if (this.isClosed) return;
     if (outcome.status !== 'refused') this.isAwaitingValue = true;
     if (outcome.status !== 'accepted') return this.retryAfter(RETRY_DELAY_MS);

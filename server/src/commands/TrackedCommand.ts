@@ -22,8 +22,10 @@ export interface TrackingOptions {
 
 /** Turns the write's outcome, readings, gateway reports and time into the transitions of one command. */
 export class TrackedCommand {
-  private hasWriteLeft: boolean;
-  private isLatestValueMatching = false;
+  /** Undefined until the write has left the server. */
+  private sentAtMs: number | undefined;
+  private hasOutcome = false;
+  private hasMatchingValue = false;
   private timeoutReason = 'The device did not confirm it within 15 s.';
   private isClosed = false;
   private cancelTimer: CancelTimer | undefined;
@@ -32,9 +34,7 @@ export class TrackedCommand {
   constructor(
     private command: Command,
     private readonly options: TrackingOptions,
-  ) {
-    this.hasWriteLeft = command.state === 'acknowledged';
-  }
+  ) {}
 
   getCommand(): Command {
     return this.command;
@@ -42,7 +42,9 @@ export class TrackedCommand {
 
   start(): void {
     const { clock, valueWatcher, confirmingTagId } = this.options;
-    this.unwatchTag = valueWatcher.watchTag(confirmingTagId, (value) => this.handleValue(value));
+    this.unwatchTag = valueWatcher.watchTag(confirmingTagId, (value, takenAtMs) =>
+      this.handleValue(value, takenAtMs),
+    );
     this.cancelTimer = clock.setTimer(this.getRemainingTimeMs(), () => this.timeOut(this.timeoutReason));
   }
 
@@ -56,11 +58,18 @@ export class TrackedCommand {
   /** From now on no reading confirms the command. A gateway report still does. */
   stopWatching(): void {
     this.unwatchTag?.();
-    this.isLatestValueMatching = false;
+    this.hasMatchingValue = false;
   }
 
-  timeOut(reason: string): void {
-    this.applySignal({ type: 'timeout', reason });
+  /** Only a value taken from now on can confirm the command. */
+  markSent(): void {
+    this.sentAtMs ??= this.options.clock.getTimeMs();
+  }
+
+  /** For a command that an earlier instance left open. */
+  timeOutAfterRestart(): void {
+    if (this.command.state === 'acknowledged') this.handleWriteOutcome({ status: 'accepted' });
+    this.timeOut('The server restarted before the device confirmed it.');
   }
 
   handleWriteOutcome(outcome: WriteOutcome): void {
@@ -71,14 +80,12 @@ export class TrackedCommand {
       this.applySignal({ type: isDue ? 'timeout' : 'refused', reason: outcome.cause });
       return;
     }
-    this.hasWriteLeft = true;
-    if (outcome.status === 'unknown') {
-      this.timeoutReason = outcome.cause;
-      return;
-    }
-    this.applySignal({ type: 'accepted' });
-    // A driver may deliver its read-back before it reports the outcome.
-    if (this.isLatestValueMatching) this.applySignal({ type: 'confirmed' });
+    this.markSent();
+    this.hasOutcome = true;
+    if (outcome.status === 'unknown') this.timeoutReason = outcome.cause;
+    else this.applySignal({ type: 'accepted' });
+    // The device's only echo may have arrived before the outcome.
+    if (this.hasMatchingValue) this.applySignal({ type: 'confirmed' });
   }
 
   handleReport({ state, reason }: ServerEventPayloads['commandReported']): void {
@@ -100,10 +107,16 @@ export class TrackedCommand {
     return Date.parse(this.command.timeoutAt) - this.options.clock.getTimeMs();
   }
 
-  private handleValue(value: TagValue): void {
-    this.isLatestValueMatching = isMatchingValue(value, this.command.requested);
-    // Until the outcome is known the write may still be refused, and a matching value may predate it.
-    if (this.isLatestValueMatching && this.hasWriteLeft) this.applySignal({ type: 'confirmed' });
+  private handleValue(value: TagValue, takenAtMs: number): void {
+    const isAfterWrite = this.sentAtMs !== undefined && takenAtMs >= this.sentAtMs;
+    if (!isAfterWrite || !isMatchingValue(value, this.command.requested)) return;
+    this.hasMatchingValue = true;
+    // Until the outcome is known the write may still be refused.
+    if (this.hasOutcome) this.applySignal({ type: 'confirmed' });
+  }
+
+  private timeOut(reason: string): void {
+    this.applySignal({ type: 'timeout', reason });
   }
 
   private applySignal(signal: CommandSignal): void {

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import type { Database } from '../database/database.js';
 import type { Commands } from '../database/generated/tables.js';
@@ -47,6 +47,17 @@ export async function selectOpenCommands(
     command: convertRow(row),
     tag: { name, kind, unit, deviceId, options: tagOptionsSchema.parse(options) },
   }));
+}
+
+export async function isRefusedCommandId(database: Database, commandId: string): Promise<boolean> {
+  const entry = await database
+    .selectFrom('auditEntries')
+    .select('id')
+    .where('action', '=', 'command.refused')
+    .where(sql`after ->> 'commandId'`, '=', commandId)
+    .limit(1)
+    .executeTakeFirst();
+  return entry !== undefined;
 }
 
 /** False if the id is taken or the tag has an open command. */

@@ -57,6 +57,11 @@ export interface WriteRequest {
   readonly value: TagValue;
   /** After this time on the server's clock, the write must not leave the server. */
   readonly deadlineMs: number;
+  /**
+   * Readings taken after this call can confirm the write. A driver calls it as the write leaves if readings can
+   * overtake the outcome, and otherwise before it reads back. Without the call, the outcome marks that time.
+   */
+  readonly onSent?: () => void;
 }
 
 export type WriteOutcome =

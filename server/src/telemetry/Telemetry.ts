@@ -44,12 +44,12 @@ export class Telemetry {
     const { catalog, clock } = this.dependencies;
     const receivedAtMs = clock.getTimeMs();
     const readings: Reading[] = [];
-    for (const { tagId, value, quality, deviceTimeMs, cause } of driverReadings) {
+    for (const { tagId, value, quality, deviceTimeMs, requestedAtMs, cause } of driverReadings) {
       const tag = catalog.getTag(tagId);
       if (!tag) continue;
       const hasDeviceTime = deviceTimeMs !== undefined && deviceTimeMs >= 0;
       const timeMs = hasDeviceTime ? Math.min(Math.floor(deviceTimeMs), receivedAtMs) : receivedAtMs;
-      readings.push({ tag, value, quality, timeMs, hasDeviceTime, receivedAtMs, cause });
+      readings.push({ tag, value, quality, timeMs, hasDeviceTime, receivedAtMs, requestedAtMs, cause });
     }
     return readings;
   }

@@ -8,6 +8,8 @@ export interface DriverReading {
   readonly value: TagValue | null;
   readonly quality: 'good' | 'bad';
   readonly deviceTimeMs?: number;
+  /** For a polled value, when its request left the server. */
+  readonly requestedAtMs?: number;
   /** Why the quality is bad, for the user. */
   readonly cause?: string;
 }
@@ -20,6 +22,7 @@ export interface Reading {
   readonly timeMs: number;
   readonly hasDeviceTime: boolean;
   readonly receivedAtMs: number;
+  readonly requestedAtMs?: number;
   readonly cause: string | undefined;
 }
 

@@ -96,6 +96,22 @@ test('refuses the duplicate of a refused request after its cause has gone', asyn
   expect(simulator.writes).toEqual([]);
 });
 
+test('refuses the duplicate of a refused request after a restart', async () => {
+  const { server, simulator, setpointTag, setSetpoint, createRequest, postRequest } =
+    await startCommandPlant();
+  const request = createRequest(setpointTag, 40, 35);
+  await postRequest(request).expect(409);
+  setSetpoint(35);
+  await server.restart();
+  await waitForValue(server, setpointTag, 35);
+  const { expiresAt } = createRequest(setpointTag, 40, 35);
+
+  const response = await postRequest({ ...request, expiresAt });
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'alreadyRefused' } });
+  expect(simulator.writes).toEqual([]);
+});
+
 test.each([false, true])(
   'reveals nothing to another user who repeats the id (restart: %s)',
   async (isRestarted) => {

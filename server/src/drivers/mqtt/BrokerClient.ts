@@ -4,7 +4,13 @@ import tls from 'node:tls';
 import { ErrorWithSubackPacket, MqttClient } from 'mqtt';
 import type { Clock } from '../../runtime/clock.js';
 import { splitIntoChunks } from '../../runtime/collections.js';
-import { DeviceError, type DriverDevice, type Endpoint, type WriteOutcome } from '../driver.js';
+import {
+  DeviceError,
+  type DriverDevice,
+  type Endpoint,
+  type WriteOutcome,
+  type WriteRequest,
+} from '../driver.js';
 import { PendingRequests } from '../network/PendingRequests.js';
 import { COMMAND_EXPIRED } from '../network/socketErrors.js';
 import { BROKER_CLOSED, BROKER_SILENT, describeBrokerError } from './brokerErrors.js';
@@ -122,14 +128,19 @@ export class BrokerClient {
    * The first round trip keeps the command out of the buffers of a stalled connection, and the second shows
    * that the broker took it. `encodeCommand` runs in between, and throws a DeviceError to refuse.
    */
-  async sendCommand(deadlineMs: number, encodeCommand: () => OutgoingMessage): Promise<WriteOutcome> {
+  async sendCommand(
+    { deadlineMs, onSent }: WriteRequest,
+    encodeCommand: () => OutgoingMessage,
+  ): Promise<WriteOutcome> {
     let isPublished = false;
     try {
       await this.completeRoundTrip();
       if (this.options.clock.getTimeMs() >= deadlineMs) {
         return { status: 'refused', cause: COMMAND_EXPIRED };
       }
-      this.publishMessage(encodeCommand());
+      const message = encodeCommand();
+      onSent?.();
+      this.publishMessage(message);
       isPublished = true;
       await this.completeRoundTrip();
       return { status: 'accepted' };

@@ -87,8 +87,9 @@ export class MqttConnection implements DeviceConnection {
     );
   }
 
-  writeValue({ tag, value, deadlineMs }: WriteRequest): Promise<WriteOutcome> {
-    return this.options.broker.sendCommand(deadlineMs, () => {
+  writeValue(request: WriteRequest): Promise<WriteOutcome> {
+    const { tag, value } = request;
+    return this.options.broker.sendCommand(request, () => {
       const topic = tag.options.commandTopic;
       if (!this.isAvailable) throw new DeviceError(ANNOUNCED_OFFLINE);
       if (!topic) throw new DeviceError('This tag has no command topic.');

@@ -78,7 +78,7 @@ export class OpcConnection implements BrowsableConnection {
     });
   }
 
-  async writeValue({ tag, value, deadlineMs }: WriteRequest): Promise<WriteOutcome> {
+  async writeValue({ tag, value, deadlineMs, onSent }: WriteRequest): Promise<WriteOutcome> {
     const tagsAtWrite = this.tags;
     let isSent = false;
     try {
@@ -92,6 +92,7 @@ export class OpcConnection implements BrowsableConnection {
 
       const status = await this.session.sendRequest((session) => {
         isSent = true;
+        onSent?.();
         return session.write({ nodeId, attributeId: AttributeIds.Value, value: { value: variant } });
       });
       void this.readBack(tag, nodeId, tagsAtWrite);

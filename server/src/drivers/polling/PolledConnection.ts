@@ -61,7 +61,7 @@ export class PolledConnection<Session> implements DeviceConnection {
     return Promise.resolve();
   }
 
-  async writeValue({ tag, value, deadlineMs }: WriteRequest): Promise<WriteOutcome> {
+  async writeValue({ tag, value, deadlineMs, onSent }: WriteRequest): Promise<WriteOutcome> {
     const { link, protocol, device, clock } = this.dependencies;
     const { readInFlight } = this;
     const assertSendable = (): void => {
@@ -71,19 +71,20 @@ export class PolledConnection<Session> implements DeviceConnection {
       if (clock.getTimeMs() > deadlineMs) throw new RequestError('undelivered', COMMAND_EXPIRED);
     };
 
+    let outcome: WriteOutcome = { status: 'accepted' };
     try {
       await link.runRequest('write', async (session) => {
         assertSendable();
         await protocol.writeTag(session, device, { tag, value, assertSendable });
       });
-      void this.readBack(tag);
-      return { status: 'accepted' };
     } catch (error) {
       const { failure, message: cause } = error as RequestError;
       if (failure !== 'unanswered') return { status: 'refused', cause };
-      void this.readBack(tag);
-      return { status: 'unknown', cause };
+      outcome = { status: 'unknown', cause };
     }
+    onSent?.();
+    void this.readBack(tag);
+    return outcome;
   }
 
   async inspectTag(tag: DriverTag): Promise<TestRead> {
@@ -151,7 +152,7 @@ export class PolledConnection<Session> implements DeviceConnection {
   ): Promise<void> {
     if (plan !== this.plan || !plan.blocks.has(block)) return;
     try {
-      this.reportResponse(plan, await this.runRead(priority, (session) => block.readTags(session)));
+      this.reportResponse(plan, await this.runRead(priority, (session) => this.readTags(session, block)));
     } catch (error) {
       if (!isRefusal(error)) {
         // Some devices ignore a request for a bad address. Moved last, that block cannot starve the others.
@@ -162,6 +163,11 @@ export class PolledConnection<Session> implements DeviceConnection {
       const readings = block.tags.map((tag) => createBadReading(tag.id, error.message));
       this.reportResponse(plan, readings);
     }
+  }
+
+  private async readTags(session: Session, block: ReadBlock<Session>): Promise<DriverReading[]> {
+    const requestedAtMs = this.dependencies.clock.getTimeMs();
+    return (await block.readTags(session)).map((reading) => ({ ...reading, requestedAtMs }));
   }
 
   /** Bisects a refused block, until the bad address is in a request of its own. */

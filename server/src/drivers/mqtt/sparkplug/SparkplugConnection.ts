@@ -91,8 +91,9 @@ export class SparkplugConnection implements DeviceConnection {
     else if (isOwnMessage) this.handleData(payload);
   }
 
-  writeValue({ tag, value, deadlineMs }: WriteRequest): Promise<WriteOutcome> {
-    return this.options.broker.sendCommand(deadlineMs, () => {
+  writeValue(request: WriteRequest): Promise<WriteOutcome> {
+    const { tag, value } = request;
+    return this.options.broker.sendCommand(request, () => {
       if (!this.metricTable) throw new DeviceError(this.offlineCause);
       const declaration = this.metricTable.entriesByName.get(tag.address)?.declaration;
       if (!declaration) throw new DeviceError(UNKNOWN_METRIC);
