@@ -1,10 +1,11 @@
 import { type MailCatcher, startMailCatcher } from '../server/dev/startMailCatcher.js';
 import { createSmtpSender } from '../server/src/mail/createSmtpSender.js';
+import { findMailCode } from '../server/test/support/findMailCode.js';
 import { runCreateAdmin } from '../server/test/support/runCreateAdmin.js';
 import { expect, test as base } from './support/fixtures.js';
 import { fillFields, pressButton } from './support/inputs.js';
 import { openTab, signIn } from './support/navigation.js';
-import { findMailCode, openSiteMenuItem, toggleRole } from './support/people.js';
+import { openSiteMenuItem, toggleRole } from './support/people.js';
 
 const ADMINISTRATOR = { email: 'ada@example.com', name: 'Ada Mensah', password: 'a long first password' };
 const ENGINEER_EMAIL = 'nia@example.com';

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { findMailCode } from '../../server/test/support/findMailCode.js';
 import type { TestServer } from '../../server/test/support/TestServer.js';
 import { expect } from './fixtures.js';
 
@@ -15,10 +16,6 @@ export async function toggleRole(page: Page, scopeName: string, role: 'Operator'
     .click();
   await page.getByRole('checkbox', { name: new RegExp(`^${role}`) }).click();
   await page.getByRole('button', { name: 'Done' }).click();
-}
-
-export function findMailCode(mailText: string) {
-  return /code: (\S+)/.exec(mailText)?.[1] ?? '';
 }
 
 /** The code of the newest email, and the preview's equivalent of its link. */

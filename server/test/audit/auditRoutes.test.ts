@@ -56,14 +56,18 @@ test('the end of a shelf is stated in words, in the site’s time', async () => 
   expect(body.items[0].changes).toMatchObject([{ after: '2 Jul 2026, 18:42' }]);
 });
 
-test('each filter selects its entries', async () => {
-  const { manager, sectionB, listTargets } = await arrangeLog();
+test.each([
+  ['category', () => 'alarms', ['A']],
+  ['sectionId', ({ sectionB }) => sectionB.id, ['B']],
+  ['userId', ({ manager }) => manager.id, ['B', 'Site']],
+  ['from', () => '2900-01-01T00:00:00Z', []],
+  ['to', () => '2000-01-01T00:00:00Z', []],
+])('the %s filter selects its entries', async (filterName, getFilterValue, expectedTargets) => {
+  const log = await arrangeLog();
 
-  expect(await listTargets(manager, { category: 'alarms' })).toEqual(['A']);
-  expect(await listTargets(manager, { sectionId: sectionB.id })).toEqual(['B']);
-  expect(await listTargets(manager, { userId: manager.id })).toEqual(['B', 'Site']);
-  expect(await listTargets(manager, { from: '2900-01-01T00:00:00Z' })).toEqual([]);
-  expect(await listTargets(manager, { to: '2000-01-01T00:00:00Z' })).toEqual([]);
+  const targets = await log.listTargets(log.manager, { [filterName]: getFilterValue(log) });
+
+  expect(targets).toEqual(expectedTargets);
 });
 
 test('a section engineer reads that section only, whatever the filter', async () => {

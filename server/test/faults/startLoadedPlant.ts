@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
 import { MqttBroker } from '../../dev/plant/MqttBroker.js';
 import { createDatabase, createPool } from '../../src/database/database.js';
 import { createLogger } from '../../src/runtime/logger.js';
+import { countStoredReadings } from '../support/countStoredReadings.js';
 import { ServerProcess } from '../support/ServerProcess.js';
 import { startTestServer } from '../support/startTestServer.js';
 import type { TestServerOptions } from '../support/TestServer.js';
@@ -69,14 +69,6 @@ export async function startLoadedPlant(options?: TestServerOptions) {
     return { socket, waitForRound };
   }
 
-  async function countStoredReadings() {
-    const { rows } = await sql<{ count: number }>`
-      select coalesce(sum(reading_count), 0)::int as count
-      from (select reading_count from reading_batches union all select reading_count from reading_minutes) as stored
-    `.execute(database);
-    return rows[0].count;
-  }
-
   /** Replaces the in-process server with the production entry, on the same data and port. */
   async function moveToChildProcess() {
     await server.suspend();
@@ -102,7 +94,7 @@ export async function startLoadedPlant(options?: TestServerOptions) {
     operator,
     publishRounds,
     watchRounds,
-    countStoredReadings,
+    countStoredReadings: () => countStoredReadings(database),
     moveToChildProcess,
     resumeInProcess,
   };

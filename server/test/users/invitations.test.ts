@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { arrangePeople, extractCode, NEW_PASSWORD, SITE_OPERATOR } from './userFixtures.js';
+import { findMailCode } from '../support/findMailCode.js';
+import { arrangePeople, NEW_PASSWORD, SITE_OPERATOR } from './userFixtures.js';
 
 const EIGHT_DAYS_MS = 8 * 24 * 3_600_000;
 
@@ -168,7 +169,7 @@ describe('accepting as a new account', () => {
     await manager.api.post(`/invitations/${id}/resend`).expect(200);
 
     expect((await acceptAsNewUser(code)).status).toBe(400);
-    expect((await acceptAsNewUser(extractCode(server.sentMail[1]))).status).toBe(200);
+    expect((await acceptAsNewUser(findMailCode(server.sentMail[1].text))).status).toBe(200);
   });
 
   test('refuses the code of a manager who has since been removed', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
+import { findMailCode } from '../support/findMailCode.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { extractCode, NEW_PASSWORD } from './userFixtures.js';
+import { NEW_PASSWORD } from './userFixtures.js';
 
 const WAIT_OPTIONS = { timeout: 15_000 };
 
@@ -12,7 +13,7 @@ async function arrangeResetCode() {
   const resetPassword = () =>
     server.api
       .post('/auth/reset-password')
-      .send({ code: extractCode(server.sentMail[0]), password: NEW_PASSWORD });
+      .send({ code: findMailCode(server.sentMail[0].text), password: NEW_PASSWORD });
   return { server, user, resetPassword };
 }
 

@@ -1,14 +1,10 @@
 import type { Grant } from '../../src/access/accessSchemas.js';
-import type { MailMessage } from '../../src/mail/MailSender.js';
+import { findMailCode } from '../support/findMailCode.js';
 import { startTestServer } from '../support/startTestServer.js';
 import type { TestServerOptions } from '../support/TestServer.js';
 
 export const NEW_PASSWORD = 'a new long password';
 export const SITE_OPERATOR: Grant[] = [{ sectionId: null, role: 'operator' }];
-
-export function extractCode(message: MailMessage | undefined) {
-  return /code: (\S+)/.exec(message?.text ?? '')?.[1] ?? '';
-}
 
 /** A site with two sections and its manager. */
 export async function arrangePeople(options?: TestServerOptions) {
@@ -23,7 +19,7 @@ export async function arrangePeople(options?: TestServerOptions) {
       .post(`/sites/${site.id}/invitations`)
       .send({ email, grants })
       .expect(201);
-    return { id: body.id as string, code: extractCode(server.sentMail.at(-1)) };
+    return { id: body.id as string, code: findMailCode(server.sentMail.at(-1)?.text ?? '') };
   };
   const acceptAsNewUser = (code: string) =>
     server.api.post('/auth/accept-invitation').send({ code, displayName: 'Nia New', password: NEW_PASSWORD });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { findMailCode } from '../findMailCode.js';
 
 /** The fields that the samples read from responses. */
 export interface ResponseFields {
@@ -173,7 +174,7 @@ export class SamplePlant {
 
   async readMailedCode(email: string, kind: 'Invitation' | 'Reset' = 'Invitation'): Promise<string> {
     for (;;) {
-      const code = new RegExp(`${kind} code: (\\S+)`).exec(await this.host.getLastMailText(email))?.[1];
+      const code = findMailCode(await this.host.getLastMailText(email), kind);
       if (code) return code;
       await sleep(10);
     }
