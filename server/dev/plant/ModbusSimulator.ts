@@ -1,4 +1,4 @@
-import { AREA_SIZE, isBitArea, type ModbusArea } from '../../src/drivers/modbus/modbusAddress.js';
+import { AREA_SIZE, isBitArea } from '../../src/drivers/modbus/modbusAddress.js';
 import { getOrCreate } from '../../src/runtime/collections.js';
 import { FrameServer } from './FrameServer.js';
 import {
@@ -20,6 +20,12 @@ function appendToLog(log: ModbusRequest[], request: ModbusRequest): void {
   if (log.push(request) > MAX_LOG_LENGTH) log.shift();
 }
 
+function coversAnyAddress({ area, offset, count }: ModbusRequest, addresses: ReadonlySet<string>): boolean {
+  return [...addresses]
+    .map(requireModbusAddress)
+    .some((address) => address.area === area && address.offset >= offset && address.offset < offset + count);
+}
+
 /** A Modbus TCP server on loopback, with switchable faults. Every unit id and address exists, and starts at 0. */
 export class ModbusSimulator {
   /** The latest requests that arrived, with or without a response. */
@@ -30,6 +36,8 @@ export class ModbusSimulator {
   readonly refusedFunctionCodes = new Set<number>();
   /** A request that covers one of these is rejected with exception 2. */
   readonly refusedAddresses = new Set<string>();
+  /** A request that covers one of these gets no response. */
+  readonly ignoredAddresses = new Set<string>();
   readonly silentUnitIds = new Set<number>();
   /** Drops every request, and leaves the sockets open. */
   isFrozen = false;
@@ -81,6 +89,7 @@ export class ModbusSimulator {
     const request = parseRequest(frame);
     appendToLog(this.requests, request);
     if (this.isFrozen || this.silentUnitIds.has(request.unitId)) return undefined;
+    if (coversAnyAddress(request, this.ignoredAddresses)) return undefined;
     const response = this.executeRequest(frame, request);
     await this.beforeResponse?.(request);
     return response;
@@ -92,7 +101,8 @@ export class ModbusSimulator {
       return createExceptionResponse(frame, ILLEGAL_FUNCTION);
     if (count < 1 || count > (isBitArea(area) ? 2000 : 125))
       return createExceptionResponse(frame, ILLEGAL_VALUE);
-    if (this.isRangeRefused(area, offset, count)) return createExceptionResponse(frame, ILLEGAL_ADDRESS);
+    if (offset + count > AREA_SIZE || coversAnyAddress(request, this.refusedAddresses))
+      return createExceptionResponse(frame, ILLEGAL_ADDRESS);
 
     const memory = this.getUnit(unitId).memory[area].subarray(offset, offset + count);
     if (!words) return createReadResponse(frame, area, [...memory]);
@@ -103,14 +113,5 @@ export class ModbusSimulator {
       functionCode === 22 ? memory.map((word) => (word & andMask) | (orMask & ~andMask)) : words;
     if (!this.isIgnoringWrites) memory.set(newWords);
     return createWriteResponse(frame);
-  }
-
-  private isRangeRefused(area: ModbusArea, offset: number, count: number): boolean {
-    const coversRefusedAddress = [...this.refusedAddresses]
-      .map(requireModbusAddress)
-      .some(
-        (refused) => refused.area === area && refused.offset >= offset && refused.offset < offset + count,
-      );
-    return coversRefusedAddress || offset + count > AREA_SIZE;
   }
 }

@@ -50,12 +50,16 @@ export class DeviceLink<Session> {
     if (!this.session) await this.queue.runTask('interactive', () => this.getSession());
   }
 
-  /** `sendRequest` runs once, when the connection is free. Rejects with a RequestError. */
+  /**
+   * `sendRequest` runs once, when the connection is free. Rejects with a RequestError. `lastResponseTimeMs` is
+   * that of the polled device.
+   */
   runRequest<Result>(
     priority: RequestPriority,
     sendRequest: (session: Session) => Promise<Result>,
+    lastResponseTimeMs = 0,
   ): Promise<Result> {
-    return this.queue.runTask(priority, async () => {
+    const executeRequest = async (): Promise<Result> => {
       const session = await this.getSession();
       try {
         const result = await this.awaitOperation(() => sendRequest(session), RESPONSE_TIMEOUT_MS);
@@ -64,7 +68,8 @@ export class DeviceLink<Session> {
       } catch (error) {
         throw this.handleFailure(error, priority);
       }
-    });
+    };
+    return this.queue.runTask(priority, executeRequest, lastResponseTimeMs);
   }
 
   /**
@@ -98,6 +103,8 @@ export class DeviceLink<Session> {
     if (isRefusal(error)) this.unansweredCount = 0;
     if (error.failure === 'unanswered') {
       this.unansweredCount += 1;
+      // Other devices may have fallen silent too. Those that answered last are the least likely to have.
+      this.queue.sortPolls();
       // An unanswered write may still be in the send buffer, and must not outlive its request.
       if (priority === 'write' || this.unansweredCount >= this.options.maxUnansweredCount)
         this.discardSession();

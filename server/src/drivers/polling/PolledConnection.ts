@@ -16,14 +16,14 @@ import { COMMAND_EXPIRED, CONNECTION_CLOSED, NO_RESPONSE_CAUSE } from '../networ
 import { createBadReading } from '../values/decodeValue.js';
 import type { DeviceLink } from './DeviceLink.js';
 import type { PolledProtocol, ReadBlock } from './PolledProtocol.js';
-import { isRefusal, RequestError } from './RequestError.js';
+import { ReadPlan } from './ReadPlan.js';
+import { isRefusal, isUnanswered, RequestError } from './RequestError.js';
 import type { RequestPriority } from './RequestQueue.js';
 
 const OFFLINE_FAILED_POLL_COUNT = 3;
 /** Each attempt on a silent device holds up the others on its link for a whole timeout. */
 const OFFLINE_RETRY_DELAY_MS = 5000;
-/** Blocks that were split are joined again this often, in case the refusal was temporary. */
-const REPLAN_INTERVAL_MS = 300_000;
+const ADDRESS_IGNORED = 'The device answers other requests, but not the one for this address.';
 
 interface PolledConnectionDependencies<Session> extends Pick<DriverContext, 'clock' | 'logger'> {
   readonly protocol: PolledProtocol<Session>;
@@ -32,20 +32,13 @@ interface PolledConnectionDependencies<Session> extends Pick<DriverContext, 'clo
   readonly listener: DeviceListener;
 }
 
-/** One list of tags. It is replaced, not edited, so that a response to an earlier list can be identified. */
-interface ReadPlan<Session> {
-  readonly tags: readonly DriverTag[];
-  readonly createdAtMs: number;
-  /** In polling order. */
-  readonly blocks: Set<ReadBlock<Session>>;
-}
-
 /** Polls and writes one device over a link that other devices may share. */
 export class PolledConnection<Session> implements DeviceConnection {
   private readonly releaseLink: () => void;
   private plan: ReadPlan<Session> | undefined;
   private cancelPollTimer: CancelTimer | undefined;
   private consecutiveFailureCount = 0;
+  private lastResponseTimeMs = 0;
   private readInFlight: { hasResponse: boolean } | undefined;
   private isClosed = false;
 
@@ -111,7 +104,7 @@ export class PolledConnection<Session> implements DeviceConnection {
   private startPlan(tags: readonly DriverTag[]): void {
     const { protocol, device, clock } = this.dependencies;
     this.cancelPollTimer?.();
-    this.plan = { tags, createdAtMs: clock.getTimeMs(), blocks: new Set(protocol.planReads(device, tags)) };
+    this.plan = new ReadPlan(tags, (blockTags) => protocol.planReads(device, blockTags), clock.getTimeMs());
     void this.runPoll(this.plan);
   }
 
@@ -121,8 +114,8 @@ export class PolledConnection<Session> implements DeviceConnection {
     const startTimeMs = clock.getTimeMs();
     let delayMs: number;
     try {
-      if (plan.blocks.size === 0) await this.probeDevice(plan);
-      for (const block of [...plan.blocks]) await this.readBlock(plan, block, 'poll');
+      await this.pollBlocks(plan);
+      await this.pollExcludedTags(plan);
       const elapsedMs = Math.max(0, clock.getTimeMs() - startTimeMs);
       delayMs = Math.max(0, intervalMs - elapsedMs);
     } catch (error) {
@@ -132,14 +125,47 @@ export class PolledConnection<Session> implements DeviceConnection {
 
     if (plan !== this.plan) return;
     this.cancelPollTimer = clock.setTimer(delayMs, () => {
-      if (clock.getTimeMs() - plan.createdAtMs > REPLAN_INTERVAL_MS) this.startPlan(plan.tags);
+      if (plan.isDueForReplan(clock.getTimeMs())) this.startPlan(plan.tags);
       else void this.runPoll(plan);
     });
   }
 
-  private async probeDevice(plan: ReadPlan<Session>): Promise<void> {
+  private async pollBlocks(plan: ReadPlan<Session>): Promise<void> {
     const { protocol, device } = this.dependencies;
-    await this.runRead('poll', (session) => protocol.probeDevice(session, device)).catch((error: unknown) => {
+    const blocks = plan.listBlocks();
+    if (blocks.length === 0) await this.probeDevice(plan, (session) => protocol.probeDevice(session, device));
+    for (const block of blocks) {
+      try {
+        const probe = this.isAnswering()
+          ? undefined
+          : plan.createProbe(block, this.consecutiveFailureCount - 1);
+        if (probe) await this.probeDevice(plan, (session) => probe.readTags(session));
+        await this.readBlock(plan, block, 'poll');
+      } catch (error) {
+        plan.moveBlockLast(block);
+        throw error;
+      }
+    }
+  }
+
+  /** Keeps their readings bad, with the cause, and now and then tries one again. */
+  private async pollExcludedTags(plan: ReadPlan<Session>): Promise<void> {
+    const { clock, logger, listener } = this.dependencies;
+    const readings = plan.listExcludedTags().map((tag) => createBadReading(tag.id, ADDRESS_IGNORED));
+    if (plan === this.plan && readings.length > 0) listener.onReadings(readings);
+    const block = plan.takeRetry(clock.getTimeMs());
+    if (!block) return;
+    await this.readBlock(plan, block, 'poll').catch((error: unknown) =>
+      logger.debug({ err: error, tagId: block.tags[0]?.id }, 'The device still ignores an address'),
+    );
+  }
+
+  private async probeDevice(
+    plan: ReadPlan<Session>,
+    sendRequest: (session: Session) => Promise<unknown>,
+  ): Promise<void> {
+    if (plan !== this.plan) return;
+    await this.runRead({ priority: 'poll', wasIgnored: false }, sendRequest).catch((error: unknown) => {
       if (!isRefusal(error)) throw error;
     });
     this.reportResponse(plan, []);
@@ -150,19 +176,23 @@ export class PolledConnection<Session> implements DeviceConnection {
     block: ReadBlock<Session>,
     priority: RequestPriority,
   ): Promise<void> {
-    if (plan !== this.plan || !plan.blocks.has(block)) return;
+    if (plan !== this.plan || !plan.hasBlock(block)) return;
+    let readings: DriverReading[];
     try {
-      this.reportResponse(plan, await this.runRead(priority, (session) => this.readTags(session, block)));
+      const wasIgnored = plan.wasIgnored(block);
+      readings = await this.runRead({ priority, wasIgnored }, (session) => this.readTags(session, block));
     } catch (error) {
-      if (!isRefusal(error)) {
-        // Some devices ignore a request for a bad address. Moved last, that block cannot starve the others.
-        if (plan.blocks.delete(block)) plan.blocks.add(block);
-        throw error;
+      // Some devices ignore a request for a bad address, instead of refusing it.
+      if (priority === 'poll' && isUnanswered(error) && this.isAnswering()) plan.recordIgnoredRequest(block);
+      if (!isRefusal(error)) throw error;
+      if (block.tags.length > 1) {
+        for (const part of plan.splitBlock(block)) await this.readBlock(plan, part, priority);
+        return;
       }
-      if (block.tags.length > 1) return this.splitBlock(plan, block, priority);
-      const readings = block.tags.map((tag) => createBadReading(tag.id, error.message));
-      this.reportResponse(plan, readings);
+      readings = block.tags.map((tag) => createBadReading(tag.id, error.message));
     }
+    plan.recordResponse(block);
+    this.reportResponse(plan, readings);
   }
 
   private async readTags(session: Session, block: ReadBlock<Session>): Promise<DriverReading[]> {
@@ -170,38 +200,26 @@ export class PolledConnection<Session> implements DeviceConnection {
     return (await block.readTags(session)).map((reading) => ({ ...reading, requestedAtMs }));
   }
 
-  /** Bisects a refused block, until the bad address is in a request of its own. */
-  private async splitBlock(
-    plan: ReadPlan<Session>,
-    block: ReadBlock<Session>,
-    priority: RequestPriority,
-  ): Promise<void> {
-    if (!plan.blocks.delete(block)) return;
-    const { protocol, device } = this.dependencies;
-    const middleIndex = Math.floor(block.tags.length / 2);
-    const halves = [block.tags.slice(0, middleIndex), block.tags.slice(middleIndex)];
-    const parts = halves.flatMap((tags) => protocol.planReads(device, tags));
-    for (const part of parts) plan.blocks.add(part);
-    for (const part of parts) await this.readBlock(plan, part, priority);
-  }
-
   private async runRead<Result>(
-    priority: RequestPriority,
+    { priority, wasIgnored }: { priority: RequestPriority; wasIgnored: boolean },
     sendRequest: (session: Session) => Promise<Result>,
   ): Promise<Result> {
     const { link } = this.dependencies;
     const read = { hasResponse: false };
     const sendRead = async (session: Session): Promise<Result> => {
-      this.readInFlight = read;
+      // That an answering device ignores the same request again is no sign of an outage.
+      if (!wasIgnored || !this.isAnswering()) this.readInFlight = read;
       try {
         return await sendRequest(session);
       } finally {
         read.hasResponse = true;
       }
     };
-    const isRetry = priority === 'poll' && this.consecutiveFailureCount > 0;
+    const isRetry = priority === 'poll' && !this.isAnswering();
     try {
-      return await (isRetry ? link.runRetry(sendRead) : link.runRequest(priority, sendRead));
+      return await (isRetry
+        ? link.runRetry(sendRead)
+        : link.runRequest(priority, sendRead, this.lastResponseTimeMs));
     } finally {
       if (this.readInFlight === read) this.readInFlight = undefined;
     }
@@ -210,9 +228,9 @@ export class PolledConnection<Session> implements DeviceConnection {
   private async readBack({ id, options }: DriverTag): Promise<void> {
     const { plan } = this;
     if (!plan) return;
-    const blocks = [...plan.blocks].filter((block) =>
-      block.tags.some((tag) => tag.id === id || tag.id === options.feedbackTagId),
-    );
+    const blocks = plan
+      .listBlocks()
+      .filter((block) => block.tags.some((tag) => tag.id === id || tag.id === options.feedbackTagId));
     try {
       for (const block of blocks) await this.readBlock(plan, block, 'interactive');
     } catch (error) {
@@ -223,6 +241,7 @@ export class PolledConnection<Session> implements DeviceConnection {
   private reportResponse(plan: ReadPlan<Session>, readings: readonly DriverReading[]): void {
     if (plan !== this.plan) return;
     this.consecutiveFailureCount = 0;
+    this.lastResponseTimeMs = performance.now();
     this.dependencies.listener.onOnline();
     if (readings.length > 0) this.dependencies.listener.onReadings(readings);
   }
@@ -233,6 +252,10 @@ export class PolledConnection<Session> implements DeviceConnection {
     this.consecutiveFailureCount += 1;
     if (this.isOffline())
       listener.onOffline(error instanceof DeviceError ? error.message : NO_RESPONSE_CAUSE);
+  }
+
+  private isAnswering(): boolean {
+    return this.consecutiveFailureCount === 0;
   }
 
   private isOffline(): boolean {

@@ -20,3 +20,7 @@ export class RequestError extends DeviceError {
 export function isRefusal(error: unknown): error is RequestError {
   return error instanceof RequestError && error.failure === 'refused';
 }
+
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof RequestError && error.failure === 'unanswered';
+}

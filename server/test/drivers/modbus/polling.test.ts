@@ -93,3 +93,17 @@ test('goes offline after exactly three unanswered polls', async () => {
   expect(simulator.requests.length - answeredCount).toBe(3);
   expect(status).toMatchObject({ cause: 'The device isn’t answering.' });
 });
+
+test('splits a block whose request the device ignores, and marks only that register bad', async () => {
+  const server = await startTestServer();
+  const { device, simulator, pressureTag, setPressure } = await startModbusPlant(server);
+  const changes = recordStatusChanges(server);
+  simulator.ignoredAddresses.add('40005');
+
+  const ignoredTag = await server.createTag(device, { name: 'Ignored', address: '40005' });
+  setPressure(6.3);
+
+  await waitForValue(server, pressureTag, 6.3);
+  expect(await waitForReading(server, ignoredTag)).toMatchObject({ quality: 'bad' });
+  expect(changes).toEqual([]);
+});
