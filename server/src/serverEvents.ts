@@ -12,12 +12,15 @@ export interface ServerEventPayloads {
   /** Readings that became their tag's latest value, in order of arrival. */
   liveReadings: readonly Reading[];
   deviceStatusChanged: { device: CatalogDevice; status: DeviceStatus };
-  /** The catalog already holds the change. The listed devices were added, edited or archived, or their tags were. */
-  catalogChanged: { siteId: string; deviceIds: readonly string[] };
+  /** The catalog already holds the change. The listed devices and tags may have been added, edited or archived. */
+  catalogChanged: { siteId: string; deviceIds: readonly string[]; tagIds: readonly string[] };
   /** These tags were archived, or now decode another source, so their latest readings no longer apply. */
   tagSourcesChanged: readonly CatalogTag[];
-  /** Phones that see one of the sections must reload the site. `sectionIds: null` means every phone on the site. */
-  configurationChanged: { siteId: string; sectionIds: readonly string[] | null };
+  /**
+   * Phones that see one of the sections must reload the site. `sectionIds: null` means every phone on the site.
+   * `tagId` is set if only that tag changed.
+   */
+  configurationChanged: { siteId: string; sectionIds: readonly string[] | null; tagId?: string };
   /** Emit after committing a change to the user's grants or organisation role. */
   accessChanged: { userId: string };
   sessionsEnded: { sessionIds: readonly string[] };

@@ -45,6 +45,7 @@ function createOutlineSchema<Value>(shape: Record<keyof Value, z.ZodType>): z.Zo
 const listSchema = z.custom(Array.isArray);
 const siteListSchema = createOutlineSchema<CachedSiteList>({ sites: listSchema, updatedAtMs: z.number() });
 const treeSchema = createOutlineSchema<SiteTree>({
+  version: z.string(),
   sections: listSchema,
   devices: listSchema,
   tags: listSchema,

@@ -2,6 +2,7 @@ import {
   getCurrentUser,
   getDashboard,
   getSiteTree,
+  getTreeChanges,
   listSites,
   refreshSession,
   signIn,
@@ -70,10 +71,15 @@ export class FakeBackend {
     http.setHandler(getSiteTree, ({ path }) => {
       const { id } = this.requireSite(path.siteId);
       return {
+        version: 'version-1',
         sections: filterBySite(data.sections, id),
         devices: filterBySite(data.devices, id),
         tags: this.listTags(id),
       };
+    });
+    http.setHandler(getTreeChanges, ({ path }) => {
+      this.requireSite(path.siteId);
+      throw createRefusal(409, 'treeOutdated', 'This site has changed. Load it again.');
     });
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CatalogTag } from '../plant/catalogTypes.js';
 import type { PlantCatalog } from '../plant/PlantCatalog.js';
 import type { Clock } from '../runtime/clock.js';
-import type { ServerEvents } from '../serverEvents.js';
+import type { ServerEventPayloads, ServerEvents } from '../serverEvents.js';
 import type { DeviceStatuses } from '../telemetry/DeviceStatuses.js';
 import type { Reading } from '../telemetry/reading.js';
 import type { Telemetry } from '../telemetry/Telemetry.js';
@@ -44,16 +44,15 @@ export class AlarmMonitor {
   /** The store must have started. */
   start(): void {
     const { catalog, events } = this.dependencies;
-    for (const device of catalog.listDevices()) this.rebuildDeviceRules(device.id);
+    for (const { id } of catalog.listDevices().flatMap((device) => [device, ...device.tags]))
+      this.rebuildRules(id);
     this.restoreRaisedState();
     this.removeListeners = [
       events.on('liveReadings', (readings) => this.evaluateReadings(readings)),
-      events.on('deviceStatusChanged', ({ device }) => {
-        this.evaluateRules(
-          this.rules.listDeviceRules(device.id).filter(({ condition }) => !condition.source.tagId),
-        );
-      }),
-      events.on('catalogChanged', ({ deviceIds }) => this.applyCatalogChange(deviceIds)),
+      events.on('deviceStatusChanged', ({ device }) =>
+        this.evaluateRules(this.rules.listOwnerRules(device.id)),
+      ),
+      events.on('catalogChanged', (change) => this.applyCatalogChange(change)),
     ];
   }
 
@@ -147,21 +146,30 @@ export class AlarmMonitor {
     rule.delay = undefined;
   }
 
-  private applyCatalogChange(deviceIds: readonly string[]): void {
-    const affectedIds = [...this.rules.listAffectedDeviceIds(deviceIds)];
-    for (const deviceId of affectedIds) this.rebuildDeviceRules(deviceId);
+  private applyCatalogChange({ siteId, deviceIds, tagIds }: ServerEventPayloads['catalogChanged']): void {
+    const ownerIds = [...new Set([...deviceIds, ...tagIds, ...this.listDependentTagIds(siteId, tagIds)])];
+    for (const ownerId of ownerIds) this.rebuildRules(ownerId);
     this.clearRemovedPulseResetAlarms();
     this.evaluateRules(
-      affectedIds.flatMap((deviceId) => this.rules.listDeviceRules(deviceId)),
+      ownerIds.flatMap((ownerId) => this.rules.listOwnerRules(ownerId)),
       EDIT_REASON,
     );
   }
 
-  private rebuildDeviceRules(deviceId: string): void {
-    const previousRules = new Map(
-      this.rules.removeDeviceRules(deviceId).map((rule) => [rule.sourceKey, rule]),
-    );
-    const rules = this.createConditions(deviceId).map((condition): MonitoredRule => {
+  /** The tags whose deviation rule names one of `setpointTagIds`. Such a rule may be missing from the index. */
+  private listDependentTagIds(siteId: string, setpointTagIds: readonly string[]): string[] {
+    const idSet = new Set(setpointTagIds);
+    const isDependent = ({ alarmRule }: CatalogTag): boolean =>
+      alarmRule?.kind === 'deviation' && idSet.has(alarmRule.setpointTagId);
+    const devices =
+      this.dependencies.catalog.getSite(siteId)?.sections.flatMap((section) => section.devices) ?? [];
+    return devices.flatMap((device) => device.tags.filter(isDependent)).map(({ id }) => id);
+  }
+
+  /** `ownerId` is a tag's or a device's id. */
+  private rebuildRules(ownerId: string): void {
+    const previousRules = new Map(this.rules.removeOwnerRules(ownerId).map((rule) => [rule.sourceKey, rule]));
+    const rules = this.createConditions(ownerId).map((condition): MonitoredRule => {
       const sourceKey = getSourceKey(condition.source);
       const previous = previousRules.get(sourceKey);
       previousRules.delete(sourceKey);
@@ -169,7 +177,7 @@ export class AlarmMonitor {
       const delay = previous?.delay && { startTimeMs: previous.delay.startTimeMs, cancelTimer: undefined };
       return { sourceKey, condition, isRaised: previous?.isRaised ?? false, delay };
     });
-    this.rules.addDeviceRules(deviceId, rules);
+    this.rules.addOwnerRules(ownerId, rules);
 
     for (const removed of previousRules.values()) {
       this.resetDelay(removed);
@@ -178,22 +186,18 @@ export class AlarmMonitor {
     }
   }
 
-  private createConditions(deviceId: string): Condition[] {
+  private createConditions(ownerId: string): Condition[] {
     const { catalog, deviceStatuses, telemetry } = this.dependencies;
-    const device = catalog.getDevice(deviceId);
-    if (!device) return [];
-    const tagConditions = device.tags.flatMap((tag) =>
-      createTagConditions(tag, (tagId) => catalog.getTag(tagId)),
-    );
-    for (const condition of tagConditions) {
+    const device = catalog.getDevice(ownerId);
+    if (device) return createCommunicationConditions(device, () => deviceStatuses.getStatus(ownerId));
+    const ownerTag = catalog.getTag(ownerId);
+    const conditions = ownerTag ? createTagConditions(ownerTag, (tagId) => catalog.getTag(tagId)) : [];
+    for (const condition of conditions) {
       for (const reading of condition.inputTags.flatMap((tag) => telemetry.getLatestReading(tag) ?? [])) {
         condition.recordReading?.(reading);
       }
     }
-    return [
-      ...createCommunicationConditions(device, () => deviceStatuses.getStatus(deviceId)),
-      ...tagConditions,
-    ];
+    return conditions;
   }
 
   private clearRemovedPulseResetAlarms(): void {

@@ -13,34 +13,25 @@ export interface MonitoredRule {
 
 const NO_RULES: readonly MonitoredRule[] = [];
 
-/** The monitored rules, by the device that owns them and by the tags that they read. */
+/** The monitored rules, by their owner (a tag, or a device for its offline alarm) and by the tags that they read. */
 export class RuleIndex {
-  private readonly rulesByDeviceId = new Map<string, readonly MonitoredRule[]>();
+  private readonly rulesByOwnerId = new Map<string, readonly MonitoredRule[]>();
   private readonly rulesByTagKey = new Map<number, readonly MonitoredRule[]>();
 
   listTagRules(tagKey: number): readonly MonitoredRule[] {
     return this.rulesByTagKey.get(tagKey) ?? NO_RULES;
   }
 
-  listDeviceRules(deviceId: string): readonly MonitoredRule[] {
-    return this.rulesByDeviceId.get(deviceId) ?? NO_RULES;
+  listOwnerRules(ownerId: string): readonly MonitoredRule[] {
+    return this.rulesByOwnerId.get(ownerId) ?? NO_RULES;
   }
 
   listRules(): MonitoredRule[] {
-    return [...this.rulesByDeviceId.values()].flat();
+    return [...this.rulesByOwnerId.values()].flat();
   }
 
-  /** `deviceIds`, and the devices with a rule that reads one of their tags. */
-  listAffectedDeviceIds(deviceIds: readonly string[]): Set<string> {
-    const changedIds = new Set(deviceIds);
-    const dependentRules = this.listRules().filter(({ condition }) =>
-      condition.inputTags.some((tag) => changedIds.has(tag.deviceId)),
-    );
-    return new Set([...deviceIds, ...dependentRules.map(({ condition }) => condition.source.deviceId)]);
-  }
-
-  addDeviceRules(deviceId: string, rules: readonly MonitoredRule[]): void {
-    this.rulesByDeviceId.set(deviceId, rules);
+  addOwnerRules(ownerId: string, rules: readonly MonitoredRule[]): void {
+    if (rules.length > 0) this.rulesByOwnerId.set(ownerId, rules);
     for (const rule of rules) {
       for (const { key } of rule.condition.inputTags)
         this.rulesByTagKey.set(key, [...this.listTagRules(key), rule]);
@@ -48,9 +39,9 @@ export class RuleIndex {
   }
 
   /** Gives the removed rules. */
-  removeDeviceRules(deviceId: string): readonly MonitoredRule[] {
-    const rules = this.listDeviceRules(deviceId);
-    this.rulesByDeviceId.delete(deviceId);
+  removeOwnerRules(ownerId: string): readonly MonitoredRule[] {
+    const rules = this.listOwnerRules(ownerId);
+    this.rulesByOwnerId.delete(ownerId);
     for (const rule of rules) {
       for (const { key } of rule.condition.inputTags) {
         this.rulesByTagKey.set(

@@ -3,7 +3,7 @@ import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { assertNoFieldErrors, createValidationError, createVersionConflictError } from '../http/ApiError.js';
 import { versionSchema } from '../http/commonSchemas.js';
 import { defineRoute } from '../http/defineRoute.js';
-import { assertCurrentVersion, commitPlantChange } from '../plant/commitPlantChange.js';
+import { assertCurrentVersion, commitPlantChange, commitTagChange } from '../plant/commitPlantChange.js';
 import { updateVersionedRow } from '../plant/plantQueries.js';
 import { deviceParamsSchema, siteParamsSchema, tagParamsSchema, tagSchema } from '../plant/plantSchemas.js';
 import { describeTag } from '../plant/plantViews.js';
@@ -42,11 +42,7 @@ export const alarmRuleRoutes = [
       const tag = authorizer.requireTag(actor, params.tagId, 'canConfigure');
       if (body.version !== undefined) assertCurrentVersion(tag, body.version, 'tag');
       assertNoFieldErrors(validateTagRules(catalog, tag, body));
-      await commitPlantChange(services, {
-        siteId: tag.siteId,
-        changedDeviceIds: [tag.deviceId],
-        applyChange: (transaction) => saveTagRules(transaction, actor, tag, body),
-      });
+      await commitTagChange(services, tag, (transaction) => saveTagRules(transaction, actor, tag, body));
       return describeTag(services, actor, authorizer.requireTag(actor, tag.id));
     },
   }),
@@ -78,7 +74,6 @@ export const alarmRuleRoutes = [
       assertCurrentVersion(device, version, 'device');
       await commitPlantChange(services, {
         siteId: device.siteId,
-        changedDeviceIds: [device.id],
         async applyChange(transaction) {
           await updateVersionedRow(transaction, 'devices', device, {
             communicationRule: JSON.stringify(rule),

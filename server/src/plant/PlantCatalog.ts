@@ -3,14 +3,37 @@ import type { Clock } from '../runtime/clock.js';
 import type { Logger } from '../runtime/logger.js';
 import { SerialQueue } from '../runtime/SerialQueue.js';
 import type { ServerEvents } from '../serverEvents.js';
-import { type KeptTagsLookup, selectCatalogSite, selectSiteIds } from './catalogQueries.js';
+import { type KeptTagsLookup, selectCatalogSite, selectCatalogTag, selectSiteIds } from './catalogQueries.js';
 import type { CatalogDevice, CatalogSection, CatalogSite, CatalogTag } from './catalogTypes.js';
+import { appendTagChange } from './changeLog.js';
 import { hasSameDeviceSource, hasSameTagSource } from './tagSource.js';
 
 const RELOAD_RETRY_DELAY_MS = 1000;
 
 function listSiteDevices(site: CatalogSite | undefined): CatalogDevice[] {
   return site?.sections.flatMap((section) => section.devices) ?? [];
+}
+
+function listUniqueIds(items: readonly { id: string }[]): string[] {
+  return [...new Set(items.map(({ id }) => id))];
+}
+
+/** True if the values that a tag copies from its device are equal. */
+function hasSameTagContext(first: Omit<CatalogDevice, 'tags'>, second: Omit<CatalogDevice, 'tags'>): boolean {
+  return (
+    first.sectionId === second.sectionId &&
+    first.options.staleTimeoutSeconds === second.options.staleTimeoutSeconds
+  );
+}
+
+/** Appends `current` if there is no `previous`, and removes `previous` if there is no `current`. */
+function replaceItem<Item>(
+  items: readonly Item[],
+  previous: Item | undefined,
+  current: Item | undefined,
+): Item[] {
+  const index = previous ? items.indexOf(previous) : items.length;
+  return current ? items.toSpliced(index, 1, current) : items.toSpliced(index, 1);
 }
 
 /** The unarchived plant configuration, in memory. Its objects are immutable and replaced on reload. */
@@ -62,49 +85,92 @@ export class PlantCatalog {
    * Call after committing a change. Reads the site, its sections and its devices again, and the tags and
    * thresholds of `changedDeviceIds` only. Then informs the drivers, the alarms and the phones.
    */
-  async reloadSite(siteId: string, changedDeviceIds: readonly string[] = []): Promise<void> {
-    const { database, clock, logger } = this.dependencies;
-    const getKeptTags: KeptTagsLookup = ({ id, version }) => {
-      const device = this.devices.get(id);
-      // A new version of an unlisted device is a concurrent edit, whose own reload would find no difference.
-      return device?.version === version && !changedDeviceIds.includes(id) ? device.tags : undefined;
+  reloadSite(siteId: string, changedDeviceIds: readonly string[] = []): Promise<void> {
+    const getKeptTags: KeptTagsLookup = (row) => {
+      const device = this.devices.get(row.id);
+      const isKept = device && hasSameTagContext(device, row) && !changedDeviceIds.includes(row.id);
+      return isKept ? device.tags : undefined;
     };
+    return this.runReload(async () => {
+      this.replaceSite(siteId, await selectCatalogSite(this.dependencies.database, siteId, getKeptTags));
+    });
+  }
+
+  /** Like `reloadSite`, after a change that only added, edited or archived one tag. Reads that tag alone. */
+  reloadTag({ id, deviceId }: Pick<CatalogTag, 'id' | 'deviceId'>): Promise<void> {
+    return this.runReload(async () => {
+      const device = this.devices.get(deviceId);
+      if (device) this.replaceTag(device, id, await selectCatalogTag(this.dependencies.database, device, id));
+    });
+  }
+
+  private async runReload(reload: () => Promise<void>): Promise<void> {
+    const { clock, logger } = this.dependencies;
     try {
-      await this.reloadQueue.runTask(async () => {
-        this.replaceSite(siteId, await selectCatalogSite(database, siteId, getKeptTags));
-      });
+      await this.reloadQueue.runTask(reload);
     } catch (error) {
       // The change is committed, so the drivers must receive it once the database is back.
       clock.setTimer(RELOAD_RETRY_DELAY_MS, () => {
         if (this.isStopped) return;
-        this.reloadSite(siteId, changedDeviceIds).catch(() =>
-          logger.warn({ siteId }, 'Catalog reload failed again'),
-        );
+        this.runReload(reload).catch((err: unknown) => logger.warn({ err }, 'Catalog reload failed again'));
       });
       throw error;
     }
+  }
+
+  private replaceTag(previousDevice: CatalogDevice, tagId: string, tag: CatalogTag | undefined): void {
+    const { id: deviceId, sectionId, siteId } = previousDevice;
+    const previousTag = this.tags.get(tagId);
+    const previousSection = this.sections.get(sectionId);
+    const previousSite = this.sites.get(siteId);
+    if (!previousSection || !previousSite)
+      throw new Error(`Device ${deviceId} has no section or site in the catalog`);
+
+    const device = { ...previousDevice, tags: replaceItem(previousDevice.tags, previousTag, tag) };
+    const section = {
+      ...previousSection,
+      devices: replaceItem(previousSection.devices, previousDevice, device),
+    };
+    this.sites.set(siteId, {
+      ...previousSite,
+      sections: replaceItem(previousSite.sections, previousSection, section),
+      changeLog: appendTagChange(previousSite.changeLog, { id: tagId, deviceId, sectionId }),
+    });
+    this.sections.set(sectionId, section);
+    this.devices.set(deviceId, device);
+    if (tag) this.tags.set(tagId, tag);
+    else this.tags.delete(tagId);
+
+    const { events } = this.dependencies;
+    if (previousTag && this.hasSourceChanged(previousTag)) events.emit('tagSourcesChanged', [previousTag]);
+    events.emit('catalogChanged', { siteId, deviceIds: [], tagIds: [tagId] });
+    events.emit('configurationChanged', { siteId, sectionIds: [sectionId], tagId });
   }
 
   private replaceSite(siteId: string, site: CatalogSite | undefined): void {
     const previousSite = this.sites.get(siteId);
     const previousDevices = new Map(listSiteDevices(previousSite).map((device) => [device.id, device]));
     const currentDevices = new Map(listSiteDevices(site).map((device) => [device.id, device]));
-    const outdatedDevices = [...previousDevices.values()].filter(
-      ({ id, tags }) => currentDevices.get(id)?.tags !== tags,
-    );
-    const updatedDevices = [...currentDevices.values()].filter(
-      ({ id, tags }) => previousDevices.get(id)?.tags !== tags,
-    );
+    const hasOtherTags = ({ id }: CatalogDevice): boolean =>
+      previousDevices.get(id)?.tags !== currentDevices.get(id)?.tags;
+    // The version also reveals a concurrent edit, whose own reload would then find no difference.
+    const isChanged = (device: CatalogDevice): boolean =>
+      hasOtherTags(device) ||
+      previousDevices.get(device.id)?.version !== currentDevices.get(device.id)?.version;
+    const outdatedDevices = [...previousDevices.values()].filter(isChanged);
+    const updatedDevices = [...currentDevices.values()].filter(isChanged);
+    const outdatedTags = outdatedDevices.filter(hasOtherTags).flatMap((device) => device.tags);
+    const updatedTags = updatedDevices.filter(hasOtherTags).flatMap((device) => device.tags);
 
     this.sites.delete(siteId);
     for (const section of previousSite?.sections ?? []) this.sections.delete(section.id);
     for (const deviceId of previousDevices.keys()) this.devices.delete(deviceId);
-    for (const tag of outdatedDevices.flatMap((device) => device.tags)) this.tags.delete(tag.id);
+    for (const tag of outdatedTags) this.tags.delete(tag.id);
 
     if (site) this.sites.set(siteId, site);
     for (const section of site?.sections ?? []) this.sections.set(section.id, section);
     for (const device of currentDevices.values()) this.devices.set(device.id, device);
-    for (const tag of updatedDevices.flatMap((device) => device.tags)) this.tags.set(tag.id, tag);
+    for (const tag of updatedTags) this.tags.set(tag.id, tag);
 
     const { events } = this.dependencies;
     const changedDevices = [...outdatedDevices, ...updatedDevices];
@@ -115,7 +181,8 @@ export class PlantCatalog {
     );
     events.emit('catalogChanged', {
       siteId,
-      deviceIds: [...new Set(changedDevices.map((device) => device.id))],
+      deviceIds: listUniqueIds(changedDevices),
+      tagIds: listUniqueIds([...outdatedTags, ...updatedTags]),
     });
     events.emit('configurationChanged', { siteId, sectionIds });
   }
@@ -123,9 +190,13 @@ export class PlantCatalog {
   private listTagsWithChangedSource(previousDevice: CatalogDevice): readonly CatalogTag[] {
     const device = this.devices.get(previousDevice.id);
     if (!device || !hasSameDeviceSource(previousDevice, device)) return previousDevice.tags;
-    return previousDevice.tags.filter((previousTag) => {
-      const tag = this.tags.get(previousTag.id);
-      return !tag || !hasSameTagSource(previousTag, tag);
-    });
+    return previousDevice.tags === device.tags
+      ? []
+      : previousDevice.tags.filter((tag) => this.hasSourceChanged(tag));
+  }
+
+  private hasSourceChanged(previousTag: CatalogTag): boolean {
+    const tag = this.tags.get(previousTag.id);
+    return !tag || !hasSameTagSource(previousTag, tag);
   }
 }

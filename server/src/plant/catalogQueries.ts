@@ -9,11 +9,10 @@ import {
 } from '../drivers/driverOptions.js';
 import { groupBy } from '../runtime/collections.js';
 import type { CatalogDevice, CatalogSite, CatalogTag } from './catalogTypes.js';
+import { createChangeLog } from './changeLog.js';
 
 /** Gives the tags to keep for a device, or undefined to have them read again. */
-export type KeptTagsLookup = (
-  device: Pick<CatalogDevice, 'id' | 'version'>,
-) => readonly CatalogTag[] | undefined;
+export type KeptTagsLookup = (device: DeviceRow) => readonly CatalogTag[] | undefined;
 
 type DeviceRow = Omit<CatalogDevice, 'tags'>;
 
@@ -45,11 +44,13 @@ async function selectDevices(database: Database, siteId: string): Promise<Device
 async function selectTagsByDevice(
   database: Database,
   devices: readonly DeviceRow[],
+  onlyTagId?: string,
 ): Promise<Map<string, CatalogTag[]>> {
-  const tagQuery = database
+  let tagQuery = database
     .selectFrom('tags')
     .where('deviceId', '=', sql<string>`any(${devices.map(({ id }) => id)})`)
     .where('archivedAt', 'is', null);
+  if (onlyTagId !== undefined) tagQuery = tagQuery.where('tags.id', '=', onlyTagId);
   const tagRows = await tagQuery.selectAll().orderBy('sortOrder').orderBy('key').execute();
   const thresholds = await tagQuery
     .innerJoin('thresholds', 'thresholds.tagId', 'tags.id')
@@ -81,6 +82,15 @@ async function selectTagsByDevice(
       version: row.version,
     }));
   return new Map(devices.map((device) => [device.id, createTags(device)]));
+}
+
+/** Undefined for an archived tag. */
+export async function selectCatalogTag(
+  database: Database,
+  device: CatalogDevice,
+  tagId: string,
+): Promise<CatalogTag | undefined> {
+  return (await selectTagsByDevice(database, [device], tagId)).get(device.id)?.[0];
 }
 
 /** Undefined for an archived site. */
@@ -119,6 +129,7 @@ export async function selectCatalogSite(
   return {
     ...site,
     sections: sections.map((section) => ({ ...section, devices: devicesBySectionId.get(section.id) ?? [] })),
+    changeLog: createChangeLog(),
   };
 }
 

@@ -51,6 +51,16 @@ export interface CatalogSection {
   readonly devices: readonly CatalogDevice[];
 }
 
+/** Identifies a tag, also one that has been archived. */
+export type TagReference = Pick<CatalogTag, 'id' | 'deviceId' | 'sectionId'>;
+
+/** The single-tag changes of a site since it was last read. Any other change begins a log with a new `id`. */
+export interface ChangeLog {
+  readonly id: string;
+  /** Oldest first. */
+  readonly changedTags: readonly TagReference[];
+}
+
 export interface CatalogSite {
   readonly id: string;
   readonly name: string;
@@ -58,4 +68,5 @@ export interface CatalogSite {
   readonly createdAt: Date;
   readonly version: number;
   readonly sections: readonly CatalogSection[];
+  readonly changeLog: ChangeLog;
 }

@@ -4,6 +4,7 @@ import type { Database } from '../database/database.js';
 import { isUniqueViolation } from '../database/databaseErrors.js';
 import { ApiError, createVersionConflictError } from '../http/ApiError.js';
 import type { Services } from '../services.js';
+import type { CatalogTag } from './catalogTypes.js';
 
 const DUPLICATE_NAME_REASONS = {
   sections_unique_name: 'This site already has a section with this name.',
@@ -11,12 +12,14 @@ const DUPLICATE_NAME_REASONS = {
   tags_unique_name: 'This device already has a tag with this name.',
 };
 
+/** Makes the change, and gives the audit entries that describe it. */
+type ApplyChange = (transaction: Database) => Promise<readonly NewAuditEntry[]>;
+
 export interface PlantChange {
   readonly siteId: string;
-  /** Devices that are added, edited or archived, or whose tags are. */
+  /** Devices whose tags must be read again. */
   readonly changedDeviceIds?: readonly string[];
-  /** Makes the change, and gives the audit entries that describe it. */
-  readonly applyChange: (transaction: Database) => Promise<readonly NewAuditEntry[]>;
+  readonly applyChange: ApplyChange;
 }
 
 function convertDuplicateNameError(error: unknown): unknown {
@@ -27,20 +30,37 @@ function convertDuplicateNameError(error: unknown): unknown {
   return error;
 }
 
-/** Stores a change with its audit entries, then passes it to the drivers and the phones. */
-export async function commitPlantChange(
-  { database, catalog }: Pick<Services, 'database' | 'catalog'>,
-  { siteId, changedDeviceIds, applyChange }: PlantChange,
+async function commitChange(
+  database: Database,
+  applyChange: ApplyChange,
+  reloadCatalog: () => Promise<void>,
 ): Promise<void> {
   try {
     await commitAndPublish(
       database,
       async (transaction) => writeAuditEntries(transaction, await applyChange(transaction)),
-      () => catalog.reloadSite(siteId, changedDeviceIds),
+      reloadCatalog,
     );
   } catch (error) {
     throw convertDuplicateNameError(error);
   }
+}
+
+/** Stores a change with its audit entries, then passes it to the drivers and the phones. */
+export function commitPlantChange(
+  { database, catalog }: Pick<Services, 'database' | 'catalog'>,
+  { siteId, changedDeviceIds, applyChange }: PlantChange,
+): Promise<void> {
+  return commitChange(database, applyChange, () => catalog.reloadSite(siteId, changedDeviceIds));
+}
+
+/** The same for a change that only adds, edits or archives `tag`. */
+export function commitTagChange(
+  { database, catalog }: Pick<Services, 'database' | 'catalog'>,
+  tag: Pick<CatalogTag, 'id' | 'deviceId'>,
+  applyChange: ApplyChange,
+): Promise<void> {
+  return commitChange(database, applyChange, () => catalog.reloadTag(tag));
 }
 
 /** The audit entry's `before` comes from the catalog, so the edit must be based on that very version. */

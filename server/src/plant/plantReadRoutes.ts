@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { ApiError } from '../http/ApiError.js';
 import { createListSchema } from '../http/commonSchemas.js';
 import { defineRoute } from '../http/defineRoute.js';
 import {
@@ -9,8 +11,11 @@ import {
   siteTreeSchema,
   tagParamsSchema,
   tagSchema,
+  treeChangesSchema,
+  treeVersionSchema,
 } from './plantSchemas.js';
 import { describeDevice, describeSection, describeSite, describeTag } from './plantViews.js';
+import { describeTree, describeTreeChanges } from './treeViews.js';
 
 export const plantReadRoutes = [
   defineRoute({
@@ -41,15 +46,22 @@ export const plantReadRoutes = [
     summary: 'Get every visible section, device and tag of a site',
     params: siteParamsSchema,
     result: siteTreeSchema,
-    handle({ actor, params, services }) {
+    handle: ({ actor, params, services }) =>
+      describeTree(services, actor, services.authorizer.requireSite(actor, params.siteId)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/sites/:siteId/tree/changes',
+    operationId: 'getTreeChanges',
+    summary: 'Get the tags that changed since a version of the tree. 409 means: get the whole tree',
+    params: siteParamsSchema,
+    query: z.object({ since: treeVersionSchema }),
+    result: treeChangesSchema,
+    handle({ actor, params, query, services }) {
       const site = services.authorizer.requireSite(actor, params.siteId);
-      const sections = services.authorizer.listSections(actor, site);
-      const devices = sections.flatMap((section) => section.devices);
-      return {
-        sections: sections.map((section) => describeSection(actor, section)),
-        devices: devices.map((device) => describeDevice(services, actor, device)),
-        tags: devices.flatMap((device) => device.tags).map((tag) => describeTag(services, actor, tag)),
-      };
+      const changes = describeTreeChanges(services, actor, site, query.since);
+      if (!changes) throw new ApiError(409, 'treeOutdated', 'This site has changed. Load it again.');
+      return changes;
     },
   }),
   defineRoute({

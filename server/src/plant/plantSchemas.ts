@@ -93,7 +93,30 @@ export const tagSchema = z
   .meta({ id: 'Tag' });
 export type Tag = z.infer<typeof tagSchema>;
 
+export const treeVersionSchema = z
+  .string()
+  .max(100)
+  .describe('Opaque. It changes with the configuration, with the user’s permissions and at a server restart');
+
 export const siteTreeSchema = z
-  .object({ sections: z.array(sectionSchema), devices: z.array(deviceSchema), tags: z.array(tagSchema) })
+  .object({
+    version: treeVersionSchema,
+    sections: z.array(sectionSchema),
+    devices: z.array(deviceSchema),
+    tags: z.array(tagSchema),
+  })
   .describe('Each list is in display order')
   .meta({ id: 'SiteTree' });
+export type SiteTree = z.infer<typeof siteTreeSchema>;
+
+export const treeChangesSchema = z
+  .object({
+    version: treeVersionSchema,
+    devices: z.array(deviceSchema).describe('The devices of the changed and the deleted tags'),
+    tags: z
+      .array(tagSchema)
+      .describe('Edited tags keep their position. Added ones follow their device’s last tag'),
+    deletedTagIds: z.array(idSchema),
+  })
+  .meta({ id: 'TreeChanges' });
+export type TreeChanges = z.infer<typeof treeChangesSchema>;

@@ -4,7 +4,7 @@ import { assertNoFieldErrors } from '../http/ApiError.js';
 import { defineRoute } from '../http/defineRoute.js';
 import type { Services } from '../services.js';
 import type { CatalogDevice } from './catalogTypes.js';
-import { assertCurrentVersion, commitPlantChange } from './commitPlantChange.js';
+import { assertCurrentVersion, commitTagChange } from './commitPlantChange.js';
 import { assertNotUsedAsFeedback } from './feedbackRules.js';
 import { tagInputSchema, versionShape } from './plantInputSchemas.js';
 import { selectNextSortOrder, updateVersionedRow } from './plantQueries.js';
@@ -34,19 +34,13 @@ export const tagRoutes = [
       await assertValidEdit(services, device, { storedTag: undefined, settings });
       const tagId = randomUUID();
 
-      await commitPlantChange(services, {
-        siteId: device.siteId,
-        changedDeviceIds: [deviceId],
-        async applyChange(transaction) {
-          await transaction
-            .insertInto('tags')
-            .values({ ...settings, id: tagId, deviceId, sortOrder: selectNextSortOrder('tags', deviceId) })
-            .execute();
-          const target = { id: tagId, name: settings.name };
-          return [
-            { actor, scope: device, action: 'tag.created', target, after: flattenTagSettings(settings) },
-          ];
-        },
+      await commitTagChange(services, { id: tagId, deviceId }, async (transaction) => {
+        await transaction
+          .insertInto('tags')
+          .values({ ...settings, id: tagId, deviceId, sortOrder: selectNextSortOrder('tags', deviceId) })
+          .execute();
+        const target = { id: tagId, name: settings.name };
+        return [{ actor, scope: device, action: 'tag.created', target, after: flattenTagSettings(settings) }];
       });
       return describeTag(services, actor, services.authorizer.requireTag(actor, tagId));
     },
@@ -66,15 +60,11 @@ export const tagRoutes = [
       const settings = convertTagInput(body);
       await assertValidEdit(services, device, { storedTag: tag, settings });
 
-      await commitPlantChange(services, {
-        siteId: tag.siteId,
-        changedDeviceIds: [tag.deviceId],
-        async applyChange(transaction) {
-          await updateVersionedRow(transaction, 'tags', tag, settings);
-          const target = { id: tagId, name: settings.name };
-          const [before, after] = [tag, settings].map(flattenTagSettings);
-          return [{ actor, scope: tag, action: 'tag.updated', target, before, after }];
-        },
+      await commitTagChange(services, tag, async (transaction) => {
+        await updateVersionedRow(transaction, 'tags', tag, settings);
+        const target = { id: tagId, name: settings.name };
+        const [before, after] = [tag, settings].map(flattenTagSettings);
+        return [{ actor, scope: tag, action: 'tag.updated', target, before, after }];
       });
       return describeTag(services, actor, services.authorizer.requireTag(actor, tagId));
     },
@@ -89,14 +79,10 @@ export const tagRoutes = [
       const tag = services.authorizer.requireTag(actor, tagId, 'canConfigure');
       assertNotUsedAsFeedback(services.catalog, tag.sectionId, [tag]);
       services.commands.assertNoRunningPulse([tag]);
-      await commitPlantChange(services, {
-        siteId: tag.siteId,
-        changedDeviceIds: [tag.deviceId],
-        async applyChange(transaction) {
-          const archivedAt = new Date(services.clock.getTimeMs());
-          await updateVersionedRow(transaction, 'tags', tag, { archivedAt });
-          return [{ actor, scope: tag, action: 'tag.deleted', target: tag, before: flattenTagSettings(tag) }];
-        },
+      await commitTagChange(services, tag, async (transaction) => {
+        const archivedAt = new Date(services.clock.getTimeMs());
+        await updateVersionedRow(transaction, 'tags', tag, { archivedAt });
+        return [{ actor, scope: tag, action: 'tag.deleted', target: tag, before: flattenTagSettings(tag) }];
       });
     },
   }),

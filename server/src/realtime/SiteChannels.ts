@@ -1,7 +1,7 @@
 import type { Authorizer } from '../access/authorize.js';
 import { canViewSite, type Scope } from '../access/permissions.js';
 import { createNotFoundError } from '../http/ApiError.js';
-import type { ServerEvents } from '../serverEvents.js';
+import type { ServerEventPayloads, ServerEvents } from '../serverEvents.js';
 import { createSnapshot, type SnapshotSources } from './createSnapshot.js';
 import type { ServerMessage } from './messageSchemas.js';
 import { ReadingBroadcaster } from './ReadingBroadcaster.js';
@@ -35,9 +35,7 @@ export class SiteChannels {
         ...deviceStatuses.describeStatus(device),
       });
     });
-    events.on('configurationChanged', ({ siteId, sectionIds }) =>
-      this.announceConfigurationChange(siteId, sectionIds),
-    );
+    events.on('configurationChanged', (change) => this.announceConfigurationChange(change));
   }
 
   stop(): void {
@@ -88,14 +86,18 @@ export class SiteChannels {
     return true;
   }
 
-  private announceConfigurationChange(siteId: string, sectionIds: readonly string[] | null): void {
+  private announceConfigurationChange({
+    siteId,
+    sectionIds,
+    tagId,
+  }: ServerEventPayloads['configurationChanged']): void {
     for (const client of [...this.subscriptions.getSiteClients(siteId)]) {
       if (client.pendingReloadCount > 0) continue;
       const isAffected = (): boolean => sectionIds?.some((id) => client.visibleSectionIds.has(id)) ?? true;
       // Checked on both sides of the update, because the change may have removed or added the section.
       const wasAffected = isAffected();
       this.updateVisibleSections(client, siteId);
-      if (wasAffected || isAffected()) client.sendMessage({ type: 'configuration.changed', siteId });
+      if (wasAffected || isAffected()) client.sendMessage({ type: 'configuration.changed', siteId, tagId });
     }
   }
 

@@ -48,7 +48,11 @@ export const serverMessageSchema = z
       .describe('For this user, from any site. The app presents it'),
     z.object({ type: z.literal('command.state'), command: commandSchema }),
     z.object({ type: z.literal('device.online'), ...deviceStatusEntrySchema.shape }),
-    z.object({ type: z.literal('configuration.changed'), siteId: idSchema }),
+    z.object({
+      type: z.literal('configuration.changed'),
+      siteId: idSchema,
+      tagId: idSchema.optional().describe('Set if only this tag was added, edited or deleted'),
+    }),
     z.object({
       type: z.literal('heartbeat'),
       serverTime: timeSchema,

@@ -64,7 +64,14 @@ export const ACCESS_RULES: { statuses: (number | typeof OK)[]; operationIds: str
   {
     // Any role anywhere on the site
     statuses: [401, 404, OK, OK, OK, OK, OK, 401],
-    operationIds: ['getSite', 'getSiteTree', 'listSections', 'getDashboard', 'getAlarmSettings'],
+    operationIds: [
+      'getSite',
+      'getSiteTree',
+      'getTreeChanges',
+      'listSections',
+      'getDashboard',
+      'getAlarmSettings',
+    ],
   },
   {
     // Any role in the section

@@ -193,6 +193,25 @@ describe('deviation rules', () => {
     ]);
   });
 
+  test('resumes when its setpoint tag is a number again', async () => {
+    const { server, device, engineer, putRules, publishValues } = await arrangeEngineer({ thresholds: [] });
+    const setpointTag = await server.createTag(device, { name: 'Pressure setpoint' });
+    await putRules({ alarmRule: { ...DEVIATION_RULE, setpointTagId: setpointTag.id } }).expect(200);
+    const { name } = setpointTag;
+    await engineer.api
+      .put(`/tags/${setpointTag.id}`)
+      .send({ name, dataType: 'bool', version: 1 })
+      .expect(200);
+
+    await engineer.api
+      .put(`/tags/${setpointTag.id}`)
+      .send({ name, dataType: 'number', version: 2 })
+      .expect(200);
+    server.publishValue(setpointTag, 6);
+
+    expect(await publishValues(9)).toMatchObject([{ kind: 'deviation' }]);
+  });
+
   test('refuses a setpoint tag in another section', async () => {
     const { server, site, putRules } = await arrangeEngineer();
     const otherTag = await server.createTag(

@@ -2,7 +2,14 @@ import { createStore } from 'zustand/vanilla';
 import { SITE_TREE_TIMEOUT_MS } from '../../config/timeouts';
 import { isRefusalWithStatus } from '../../protocol/apiErrors';
 import type { ApiClient } from '../../protocol/createApiClient';
-import { getDashboard, getSiteTree, type LiveReading, type Tag } from '../../protocol/generated';
+import {
+  getDashboard,
+  getSiteTree,
+  getTreeChanges,
+  type LiveReading,
+  type SiteTree,
+  type Tag,
+} from '../../protocol/generated';
 import type { OfflineCache } from '../../storage/OfflineCache';
 import { ReadingRegistry } from '../live/ReadingRegistry';
 import type { ServerClock } from '../live/ServerClock';
@@ -15,6 +22,7 @@ import {
   replaceDeviceStatuses,
   type SiteState,
 } from './siteState';
+import { applyTreeChanges } from './treeChanges';
 
 interface SiteCacheDependencies {
   readonly apiClient: ApiClient;
@@ -27,6 +35,16 @@ interface SiteVisit {
   readonly siteId: string;
   requestCount: number;
   readonly appliedRequestIndexes: { dashboard: number; tree: number };
+  pendingDashboardCount: number;
+  /** The latest tree from the server. The stored one is no base for changes, because its readings may be old. */
+  fetchedTree?: SiteTree;
+  storedTree?: SiteTree;
+}
+
+interface TreeUpdate {
+  readonly tree: SiteTree;
+  /** The tags that came with the response. */
+  readonly fetchedTags: readonly Tag[];
 }
 
 function listLatestReadings(tags: readonly Tag[]): LiveReading[] {
@@ -45,7 +63,12 @@ export class SiteCache {
   openSite(siteId: string): boolean {
     if (this.visit?.siteId === siteId) return false;
     this.persistSite();
-    this.visit = { siteId, requestCount: 0, appliedRequestIndexes: { dashboard: 0, tree: 0 } };
+    this.visit = {
+      siteId,
+      requestCount: 0,
+      appliedRequestIndexes: { dashboard: 0, tree: 0 },
+      pendingDashboardCount: 0,
+    };
     this.readings.clear();
     this.store.setState(createSiteState(siteId), true);
     void this.restoreSite(this.visit);
@@ -66,20 +89,49 @@ export class SiteCache {
   }
 
   /** Loads the site, its widgets and the watchlist, without the tree. */
-  reloadDashboard(): Promise<void> {
-    return this.loadPart(
+  async reloadDashboard(): Promise<void> {
+    const { visit } = this;
+    if (!visit) return;
+    visit.pendingDashboardCount += 1;
+    await this.loadPart(
       'dashboard',
-      (siteId) => getDashboard({ client: this.dependencies.apiClient, path: { siteId } }),
-      (dashboard) => {
+      () => getDashboard({ client: this.dependencies.apiClient, path: { siteId: visit.siteId } }),
+      ({ data: dashboard }) => {
         this.applyFetchedReadings(dashboard.tags);
         this.store.setState((state) => applyDashboard(state, dashboard));
         this.persistSite();
       },
     );
+    visit.pendingDashboardCount -= 1;
   }
 
-  /** Stores the current values, alarms and device statuses for an offline start. */
+  /** Loads only the changed tags where the server can give them. */
+  reloadTree(): Promise<void> {
+    return this.loadPart(
+      'tree',
+      (visit) => this.fetchTree(visit),
+      ({ tree, fetchedTags }, visit) => {
+        const isUnchanged = tree.tags === visit.fetchedTree?.tags;
+        visit.fetchedTree = tree;
+        this.applyFetchedReadings(fetchedTags);
+        this.store.setState((state) => (isUnchanged ? { treeError: null } : applyTree(state, tree)));
+        // Storing a tree costs as much as loading it, so one with a few changes waits for `persistSite`.
+        if (fetchedTags === tree.tags) this.persistTree();
+      },
+    );
+  }
+
+  /** False if a change to the tag cannot affect the dashboard, or a response for it that is still to arrive. */
+  canAffectDashboard(tagId: string): boolean {
+    const { dashboard } = this.store.getState();
+    return (
+      !dashboard || this.visit?.pendingDashboardCount !== 0 || dashboard.tags.some(({ id }) => id === tagId)
+    );
+  }
+
+  /** Stores the current values, alarms, device statuses and tree for an offline start. */
   persistSite(): void {
+    this.persistTree();
     const { offlineCache, serverClock } = this.dependencies;
     const { dashboard, alarms, deviceStatuses, updatedAtMs } = this.store.getState();
     if (!dashboard || !alarms || !deviceStatuses || updatedAtMs === null) return;
@@ -106,17 +158,25 @@ export class SiteCache {
     void offlineCache.getLastSiteIdRecord().remove();
   }
 
-  private reloadTree(): Promise<void> {
-    const { apiClient, offlineCache } = this.dependencies;
-    return this.loadPart(
-      'tree',
-      (siteId) => getSiteTree({ client: apiClient, path: { siteId }, timeout: SITE_TREE_TIMEOUT_MS }),
-      (tree, siteId) => {
-        this.applyFetchedReadings(tree.tags);
-        this.store.setState((state) => applyTree(state, tree));
-        void offlineCache.getTreeRecord(siteId).write(tree);
-      },
-    );
+  private async fetchTree({ siteId, fetchedTree }: SiteVisit): Promise<TreeUpdate> {
+    const options = { client: this.dependencies.apiClient, path: { siteId }, timeout: SITE_TREE_TIMEOUT_MS };
+    if (fetchedTree) {
+      try {
+        const { data: changes } = await getTreeChanges({ ...options, query: { since: fetchedTree.version } });
+        return { tree: applyTreeChanges(fetchedTree, changes), fetchedTags: changes.tags };
+      } catch (error) {
+        if (!isRefusalWithStatus(error, 409)) throw error;
+      }
+    }
+    const { data: tree } = await getSiteTree(options);
+    return { tree, fetchedTags: tree.tags };
+  }
+
+  private persistTree(): void {
+    const { visit } = this;
+    if (!visit?.fetchedTree || visit.fetchedTree.tags === visit.storedTree?.tags) return;
+    visit.storedTree = visit.fetchedTree;
+    void this.dependencies.offlineCache.getTreeRecord(visit.siteId).write(visit.fetchedTree);
   }
 
   /** The server discards a tag's reading when an edit changes its source, and so must the cache. */
@@ -131,17 +191,17 @@ export class SiteCache {
 
   private async loadPart<Data>(
     part: 'dashboard' | 'tree',
-    sendRequest: (siteId: string) => Promise<{ data: Data }>,
-    applyData: (data: Data, siteId: string) => void,
+    sendRequest: (visit: SiteVisit) => Promise<Data>,
+    applyData: (data: Data, visit: SiteVisit) => void,
   ): Promise<void> {
     const { visit } = this;
     if (!visit) return;
     const requestIndex = ++visit.requestCount;
     const isCurrent = (): boolean => visit === this.visit && requestIndex > visit.appliedRequestIndexes[part];
     try {
-      const { data } = await sendRequest(visit.siteId);
+      const data = await sendRequest(visit);
       if (!isCurrent()) return;
-      applyData(data, visit.siteId);
+      applyData(data, visit);
       visit.appliedRequestIndexes[part] = requestIndex;
     } catch (error) {
       if (!isCurrent()) return;

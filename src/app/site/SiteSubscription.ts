@@ -25,6 +25,7 @@ export class SiteSubscription {
   private readonly subscribeTask = new DelayedTask(SUBSCRIBE_DELAY_MS, () => this.sendSubscribe());
   private readonly alarmTask = new DelayedTask(ALARM_DELAY_MS, () => this.applyPendingAlarms());
   private readonly reloadTask = new DelayedTask(RELOAD_DELAY_MS, () => void this.siteCache.reload());
+  private readonly treeReloadTask = new DelayedTask(RELOAD_DELAY_MS, () => void this.siteCache.reloadTree());
   private readonly retryTask = new DelayedTask(RETRY_DELAY_MS, () => this.retryIfIncomplete());
   private readonly persistTask = new DelayedTask(PERSIST_DELAY_MS, () => this.siteCache.persistSite());
 
@@ -37,7 +38,7 @@ export class SiteSubscription {
   openSite(siteId: string): void {
     if (!this.siteCache.openSite(siteId)) return;
     this.pendingAlarms = [];
-    // Before the socket opens, only the small response is worth loading: `attachSocket` loads everything again.
+    // Before the socket opens, only the small response is worth loading: the snapshot causes a reload.
     if (this.sendMessage) this.resynchronizeSite();
     else void this.siteCache.reloadDashboard();
   }
@@ -53,6 +54,7 @@ export class SiteSubscription {
     this.sendMessage = null;
     this.subscribeTask.cancel();
     this.reloadTask.cancel();
+    this.treeReloadTask.cancel();
     this.retryTask.cancel();
     this.alarmTask.runNow();
     this.persistTask.runNow();
@@ -83,10 +85,16 @@ export class SiteSubscription {
         return store.setState((state) => applyDeviceStatus(state, entry));
       }
       case 'configuration.changed':
-        return this.reloadTask.schedule();
+        return this.scheduleReload(message.tagId);
       case 'heartbeat':
         return this.handleHeartbeat(message.serverTime);
     }
+  }
+
+  private scheduleReload(changedTagId: string | undefined): void {
+    if (changedTagId === undefined || this.siteCache.canAffectDashboard(changedTagId))
+      this.reloadTask.schedule();
+    else this.treeReloadTask.schedule();
   }
 
   /** The refusal names no site, so the reload decides whether the open one is gone. */
@@ -111,7 +119,6 @@ export class SiteSubscription {
     // The server sends only readings when the subscribed site stays the same.
     this.sendMessage?.({ type: 'unsubscribe' });
     this.subscribeTask.runNow();
-    this.reloadTask.runNow();
   }
 
   private sendSubscribe(): void {
@@ -132,6 +139,8 @@ export class SiteSubscription {
       updatedAtMs: Date.parse(serverTime),
     }));
     this.persistTask.runNow();
+    // Not earlier: a change between the responses and the subscription would be in neither.
+    this.reloadTask.runNow();
   }
 
   private applyPendingAlarms(): void {

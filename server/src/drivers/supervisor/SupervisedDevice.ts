@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { CatalogDevice } from '../../plant/catalogTypes.js';
+import type { CatalogDevice, CatalogTag } from '../../plant/catalogTypes.js';
 import type { CancelTimer, Clock } from '../../runtime/clock.js';
+import { getOrCreate } from '../../runtime/collections.js';
 import type { Logger } from '../../runtime/logger.js';
 import type { DeviceStatuses } from '../../telemetry/DeviceStatuses.js';
 import type { DriverReading } from '../../telemetry/reading.js';
@@ -21,12 +22,20 @@ export interface SupervisedDeviceDependencies {
   readonly secretKey: Buffer;
 }
 
+interface CheckedTag {
+  /** Undefined for a tag without an address. */
+  readonly tag: DriverTag | undefined;
+  readonly problem: string | undefined;
+}
+
 /** One attempt to connect. Events of any attempt but the current one are ignored. */
 interface Attempt {
   open?: {
     readonly device: DriverDevice;
     readonly connection: DeviceConnection;
     readonly tagStream: TagStream;
+    /** The catalog replaces only an edited tag's object, so the others need no second check. */
+    readonly checkedTags: WeakMap<CatalogTag, CheckedTag>;
   };
 }
 
@@ -61,6 +70,7 @@ export class SupervisedDevice {
 
   applyConfiguration(device: CatalogDevice): void {
     const previousDevice = this.device;
+    if (device === previousDevice) return;
     this.device = device;
     if (!isDeepStrictEqual(getConnectionSettings(previousDevice), getConnectionSettings(device))) {
       this.disconnect();
@@ -83,7 +93,7 @@ export class SupervisedDevice {
       const device = convertToDriverDevice(this.device, secretKey);
       const connection = await connector.openConnection(device, this.createListener(attempt));
       if (attempt !== this.attempt) return await connector.closeConnection(connection);
-      attempt.open = { device, connection, tagStream: new TagStream(connection) };
+      attempt.open = { device, connection, tagStream: new TagStream(connection), checkedTags: new WeakMap() };
       await this.streamTags(attempt);
     } catch (error) {
       this.handleError(attempt, error);
@@ -115,16 +125,22 @@ export class SupervisedDevice {
   private async streamTags(attempt: Attempt): Promise<void> {
     if (!attempt.open) return;
     const { connector, telemetry } = this.dependencies;
+    const { device, checkedTags, tagStream } = attempt.open;
+    const checkTag = (catalogTag: CatalogTag): CheckedTag => {
+      const tag = convertToDriverTag(catalogTag);
+      return { tag, problem: tag && connector.findTagProblem(tag, device) };
+    };
     const validTags: DriverTag[] = [];
     const badReadings: DriverReading[] = [];
     try {
-      for (const tag of this.device.tags.flatMap((catalogTag) => convertToDriverTag(catalogTag) ?? [])) {
-        const problem = connector.findTagProblem(tag, attempt.open.device);
+      for (const catalogTag of this.device.tags) {
+        const { tag, problem } = getOrCreate(checkedTags, catalogTag, () => checkTag(catalogTag));
+        if (!tag) continue;
         if (problem) badReadings.push(createBadReading(tag.id, problem));
         else validTags.push(tag);
       }
       if (badReadings.length > 0) telemetry.ingestReadings(badReadings);
-      await attempt.open.tagStream.setTags(validTags);
+      await tagStream.setTags(validTags);
     } catch (error) {
       this.handleError(attempt, error);
     }

@@ -55,6 +55,14 @@ export const SAMPLE_REQUESTS: Record<string, SampleBuilder> = {
       version: await plant.getVersion(`/sites/${plant.ids.siteId}`),
     },
   }),
+  async getTreeChanges(plant, { accessToken }) {
+    // A version holds for one user's permissions. A caller who is refused the tree has none.
+    const tree = await plant
+      .send('GET', `/sites/${plant.ids.siteId}/tree`, undefined, accessToken)
+      .catch(() => undefined);
+    await plant.createTag();
+    return { query: { since: String(tree?.version) } };
+  },
   createSection: () => ({ body: { name: createUniqueName() } }),
   async updateSection(plant) {
     const { items } = await plant.send('GET', `/sites/${plant.ids.siteId}/sections`);
