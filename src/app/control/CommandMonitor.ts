@@ -5,11 +5,15 @@ import { getCommand, sendCommand, type Command } from '../../protocol/generated'
 import type { ServerMessageBus } from '../events/ServerMessageBus';
 import type { ServerClock } from '../live/ServerClock';
 import type { SessionManager } from '../session/SessionManager';
-import { createStoredProgress, getOutcome, isNewerCommand, type CommandProgress } from './commandProgress';
+import {
+  COMMAND_EXPIRY_MS,
+  EXPIRY_MARGIN_MS,
+  createStoredProgress,
+  getOutcome,
+  isNewerCommand,
+  type CommandProgress,
+} from './commandProgress';
 
-const COMMAND_EXPIRY_MS = 5000;
-/** Covers the error in the estimate of the server's clock. */
-const EXPIRY_MARGIN_MS = 1000;
 const LOOKUP_INTERVAL_MS = 2000;
 export const PROGRESS_RETENTION_MS = 15 * 60_000;
 

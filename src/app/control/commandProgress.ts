@@ -1,6 +1,12 @@
 import type { Command } from '../../protocol/generated';
 import type { TagValue } from './controlRules';
 
+export const COMMAND_EXPIRY_MS = 5000;
+/** Covers the error in the estimate of the server's clock. */
+export const EXPIRY_MARGIN_MS = 1000;
+/** The server ends a command this long after accepting it. */
+const COMMAND_TIMEOUT_MS = 15_000;
+
 interface ProgressBase {
   readonly id: string;
   readonly tagId: string;
@@ -44,6 +50,12 @@ export function getOutcome(progress: CommandProgress): CommandOutcome | null {
   if (progress.phase !== 'stored') return null;
   const { state } = progress.command;
   return state === 'pending' || state === 'acknowledged' ? null : state;
+}
+
+/** False once the outcome is known, or the server has ended the command even if it accepted it at its expiry. */
+export function canBeInProgress(progress: CommandProgress, nowMs: number): boolean {
+  const latestEndMs = progress.startedAtMs + COMMAND_EXPIRY_MS + EXPIRY_MARGIN_MS + COMMAND_TIMEOUT_MS;
+  return getOutcome(progress) === null && nowMs <= latestEndMs;
 }
 
 /** The tag's unfinished command, or else its latest one. */

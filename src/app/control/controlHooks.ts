@@ -6,7 +6,7 @@ import { useServerTime } from '../live/useServerTime';
 import { useDevice, useOpenCommand } from '../site/siteHooks';
 import { useServices } from '../useServices';
 import { PROGRESS_RETENTION_MS } from './CommandMonitor';
-import { findCurrentProgress, type CommandProgress } from './commandProgress';
+import { canBeInProgress, findCurrentProgress, type CommandProgress } from './commandProgress';
 import { listCommandSteps, type CommandStep } from './commandSteps';
 import { quoteCommandValue, type ControlConditions } from './controlRules';
 
@@ -34,13 +34,17 @@ export function useCommandSteps(tag: Tag, progress: CommandProgress): CommandSte
 export function useControlConditions(tag: Tag): ControlConditions {
   const { isOnline, isDatabaseAvailable } = useConnection();
   const hasOpenCommand = useOpenCommand(tag.id) !== undefined;
-  const isSending = useTagProgress(tag.id)?.phase === 'sending';
+  const progress = useTagProgress(tag.id);
+  const hasUnresolvedCommand = useStore(
+    useServices().serverClock.store,
+    ({ nowMs }) => progress !== undefined && canBeInProgress(progress, nowMs),
+  );
   return {
     tag,
     isOnline,
     isDatabaseAvailable,
     isDeviceOnline: useDevice(tag.deviceId)?.online ?? false,
-    isBusy: hasOpenCommand || isSending,
+    isBusy: hasOpenCommand || hasUnresolvedCommand,
     reading: useLiveReading(tag.id),
     feedbackReading: useLiveReading(tag.options.feedbackTagId),
   };

@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { sendCommand } from '../../../src/protocol/generated';
-import { createRefusal } from '../../fakes/FakeHttpServer';
+import { getCommand, sendCommand } from '../../../src/protocol/generated';
+import { buildCommand } from '../../fakes/builders';
+import { createLostResponse, createRefusal } from '../../fakes/FakeHttpServer';
 import { enterPin } from '../../support/pinPad';
 import { advanceTime } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
@@ -105,6 +106,42 @@ test('a lost request is unknown until it has expired, and then not sent', async 
 
   expect(getSheet().getByText('Not sent')).toBeOnTheScreen();
   expect(listSentRequests()).toHaveLength(1);
+});
+
+describe('a command without a response', () => {
+  async function arrangeUnansweredCommand() {
+    const control = await renderControl();
+    control.commands.lostPart = 'request';
+    control.backend.http.setHandler(getCommand, () => Promise.reject(createLostResponse()));
+    await sendSetpoint();
+    await pressButton('Close');
+    return control;
+  }
+
+  test('keeps the control disabled while it can still be in progress', async () => {
+    await arrangeUnansweredCommand();
+
+    await advanceTime(19_000);
+
+    expect(screen.getByRole('button', { name: 'Set value' })).toBeDisabled();
+  });
+
+  test('frees the control once its expiry and its timeout have both passed', async () => {
+    await arrangeUnansweredCommand();
+
+    await advanceTime(23_000);
+
+    expect(screen.getByRole('button', { name: 'Set value' })).toBeEnabled();
+  });
+
+  test('frees the control once a lookup gives its outcome', async () => {
+    const { backend } = await arrangeUnansweredCommand();
+    backend.http.setHandler(getCommand, ({ path }) => buildCommand({ id: path.commandId, state: 'applied' }));
+
+    await advanceTime(2100);
+
+    expect(screen.getByRole('button', { name: 'Set value' })).toBeEnabled();
+  });
 });
 
 test('an outcome that was missed offline is unknown, and is fetched on reconnecting', async () => {
