@@ -1,12 +1,6 @@
 import type { Alarm, Tag } from '../../protocol/generated';
-import {
-  formatAge,
-  formatTagValueWithUnit,
-  LEVEL_LABELS,
-  QUALITY_LABELS,
-  SEVERITY_LABELS,
-} from '../formatting';
-import type { LiveValue } from '../live/liveValue';
+import { formatAge, formatTagValueWithUnit, LEVEL_LABELS, SEVERITY_LABELS } from '../formatting';
+import { formatLiveQuality, type LiveValue } from '../live/liveValue';
 
 /** Everything that a tile, a row or a flow symbol shows of one tag. */
 export interface TagDisplay {
@@ -65,7 +59,7 @@ export function describeTagDisplay(title: string, { tag, reading, alarm }: TagDi
     reading && formatTagValueWithUnit(tag, reading.value),
     alarm && `${SEVERITY_LABELS[alarm.severity]} alarm`,
     alarm?.level && LEVEL_LABELS[alarm.level],
-    reading ? `${QUALITY_LABELS[reading.quality]}, ${formatAge(reading.ageMs)}` : getMissingReadingText(tag),
+    reading ? `${formatLiveQuality(reading)}, ${formatAge(reading.ageMs)}` : getMissingReadingText(tag),
   ];
   return parts.filter(Boolean).join(', ');
 }

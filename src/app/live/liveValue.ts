@@ -1,9 +1,10 @@
 import type { LiveReading } from '../../protocol/generated';
-import { MINUTE_MS, SECOND_MS } from '../formatting';
+import { MINUTE_MS, QUALITY_LABELS, SECOND_MS } from '../formatting';
 import type { ClockState } from './ServerClock';
 
-/** A reading as it is displayed: `quality` includes staleness. */
+/** A reading as it is displayed: a `quality` of `good` becomes `stale` with age, and `bad` stays `bad`. */
 export interface LiveValue extends LiveReading {
+  readonly isStale: boolean;
   /** Rounded down to the unit that is displayed, so that it changes no more often than its text. */
   readonly ageMs: number;
 }
@@ -22,5 +23,9 @@ export function computeLiveValue(
   // Without the server's time, nothing shows that the reading is recent.
   const isStale = !clock.isSynchronized || ageMs > staleTimeoutSeconds * SECOND_MS;
   const quality = reading.quality === 'good' && isStale ? 'stale' : reading.quality;
-  return { ...reading, quality, ageMs: roundAge(ageMs) };
+  return { ...reading, quality, isStale, ageMs: roundAge(ageMs) };
+}
+
+export function formatLiveQuality({ quality, isStale }: Pick<LiveValue, 'quality' | 'isStale'>): string {
+  return quality === 'bad' && isStale ? 'Stale, bad quality' : QUALITY_LABELS[quality];
 }

@@ -15,13 +15,7 @@ export function TagAlarmBadge({ alarm }: { readonly alarm: Alarm | undefined }):
 }
 
 export function TagQualityLine({ display: { tag, reading } }: TagDisplayProps): ReactElement {
-  return (
-    <QualityLine
-      quality={reading?.quality ?? null}
-      ageMs={reading?.ageMs ?? null}
-      emptyText={getMissingReadingText(tag)}
-    />
-  );
+  return <QualityLine reading={reading} emptyText={getMissingReadingText(tag)} />;
 }
 
 /** Scaled by the tag's range, or else by its write limits, or else by its thresholds. */

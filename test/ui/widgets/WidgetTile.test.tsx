@@ -41,6 +41,15 @@ test('a tile labels a reading of bad quality', async () => {
   expect(screen.getByText('Bad quality · 1 s ago')).toBeOnTheScreen();
 });
 
+test('a reading of bad quality becomes stale too after 60 s', async () => {
+  const { backend } = await renderInSite(<WidgetTile widget={buildWidget()} />);
+  act(() => backend.socket.replayReadings({ value: null, quality: 'bad' }));
+
+  await advanceTime(62_000);
+
+  expect(screen.getByText('Stale, bad quality · 1 min ago')).toBeOnTheScreen();
+});
+
 test('the accessible name of a tile includes its most severe alarm', async () => {
   const alarms = [buildAlarm(), buildAlarm({ id: 'alarm-2', level: 'HH', severity: 'critical' })];
   const { backend } = await renderInSite(<WidgetTile widget={buildWidget()} onOpenTag={jest.fn()} />, {

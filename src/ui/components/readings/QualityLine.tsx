@@ -3,31 +3,25 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAge, QUALITY_LABELS } from '../../../app/formatting';
+import { formatAge } from '../../../app/formatting';
+import { formatLiveQuality, type LiveValue } from '../../../app/live/liveValue';
 import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 
 interface QualityLineProps {
-  /** Null when the tag has no reading. */
-  readonly quality: keyof typeof QUALITY_LABELS | null;
-  readonly ageMs: number | null;
-  /** Shown when `quality` is null. */
+  readonly reading: Pick<LiveValue, 'quality' | 'isStale' | 'ageMs'> | null;
+  /** Shown when `reading` is null. */
   readonly emptyText?: string;
 }
 
 /** "Good · 1 s ago", with a clock when stale and a warning icon when bad. */
-export function QualityLine({
-  quality,
-  ageMs,
-  emptyText = 'No reading yet',
-}: QualityLineProps): ReactElement {
-  const ageSuffix = ageMs === null ? '' : ` · ${formatAge(ageMs)}`;
+export function QualityLine({ reading, emptyText = 'No reading yet' }: QualityLineProps): ReactElement {
   return (
     <View style={styles.line}>
-      {quality === 'stale' && <Icon icon={Clock} size={13} />}
-      {quality === 'bad' && <Icon icon={TriangleAlert} color="warning" size={13} />}
+      {reading?.quality === 'stale' && <Icon icon={Clock} size={13} />}
+      {reading?.quality === 'bad' && <Icon icon={TriangleAlert} color="warning" size={13} />}
       <AppText variant="caption" style={styles.text}>
-        {quality === null ? emptyText : QUALITY_LABELS[quality] + ageSuffix}
+        {reading ? `${formatLiveQuality(reading)} · ${formatAge(reading.ageMs)}` : emptyText}
       </AppText>
     </View>
   );

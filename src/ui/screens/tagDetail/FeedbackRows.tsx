@@ -2,17 +2,18 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useConnection, useLiveReading } from '../../../app';
 import { createTagDisplay, type TagDisplay } from '../../../app/dashboard/tagDisplay';
 import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
-import { formatTagValueWithUnit, QUALITY_LABELS } from '../../../app/formatting';
+import { formatTagValueWithUnit } from '../../../app/formatting';
+import { formatLiveQuality } from '../../../app/live/liveValue';
 import type { Tag } from '../../../protocol/generated';
 import { RowGroup, ValueRow } from '../../components';
 import { useRootNavigation } from '../../navigation/routes';
 
 function describeReading({ tag, reading, isCurrent }: TagDisplay): Partial<ComponentProps<typeof ValueRow>> {
+  const cause = reading?.isStale ? undefined : reading?.cause;
   return {
     value: formatTagValueWithUnit(tag, reading?.value),
     valueColor: isCurrent ? 'text' : 'secondary',
-    hint:
-      reading && reading.quality !== 'good' ? (reading.cause ?? QUALITY_LABELS[reading.quality]) : undefined,
+    hint: reading && reading.quality !== 'good' ? (cause ?? formatLiveQuality(reading)) : undefined,
   };
 }
 

@@ -75,8 +75,7 @@ export function FlowWidget({ widget, onOpenTag, contentStyle }: WidgetProps): Re
     <Tile style={styles.tile} contentStyle={contentStyle}>
       <WidgetTitle title={widget.title}>
         <QualityLine
-          quality={isIncomplete ? null : (worstReading?.quality ?? null)}
-          ageMs={worstReading?.ageMs ?? null}
+          reading={isIncomplete ? null : (worstReading ?? null)}
           emptyText={isIncomplete ? 'Some readings missing' : undefined}
         />
       </WidgetTitle>
