@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { PlatformAdapters, Unsubscribe } from '../../platform/PlatformAdapters';
-import type { Alarm, AlarmNotification } from '../../protocol/generated';
+import { filterNotifiedAlarms, type Alarm, type AlarmNotification } from '../../protocol/generated';
 import type { ServerMessageBus } from '../events/ServerMessageBus';
 import { formatCount } from '../formatting';
 import type { SessionManager } from '../session/SessionManager';
@@ -74,18 +74,35 @@ export class NotificationInbox {
   }
 
   /** For alarms whose notification the socket did not deliver. */
-  announceAlarms(alarms: readonly Alarm[]): void {
+  async announceAlarms(alarms: readonly Alarm[]): Promise<void> {
+    const { store: sessionStore } = this.dependencies.session;
+    const userId = sessionStore.getState().user?.id;
     const newAlarms = alarms.filter(({ id }) => !this.knownAlarms?.ids.has(id));
+    if (newAlarms.length === 0) return;
     for (const { id } of newAlarms) this.knownAlarms?.ids.add(id);
-    const [first, second] = newAlarms;
-    if (second) this.showInApp(formatCount(newAlarms.length, 'new alarm'));
+    const notifiedAlarms = await this.applyDeliveryRule(newAlarms);
+    if (sessionStore.getState().user?.id !== userId) return;
+    const [first, second] = notifiedAlarms;
+    if (second) this.showInApp(formatCount(notifiedAlarms.length, 'new alarm'));
     else if (first) this.showInApp(`${first.sourceName}\n${first.summary}`);
+  }
+
+  /** The server applies quiet hours and the per-tag switch. If the request fails, no alarm is withheld. */
+  private async applyDeliveryRule(alarms: readonly Alarm[]): Promise<readonly Alarm[]> {
+    const client = this.dependencies.session.apiClient;
+    try {
+      const { data } = await filterNotifiedAlarms({ client, body: { alarmIds: alarms.map(({ id }) => id) } });
+      const notifiedIds = new Set(data.alarmIds);
+      return alarms.filter(({ id }) => notifiedIds.has(id));
+    } catch {
+      return alarms;
+    }
   }
 
   /** The server does not repeat a notification that it sent while the socket was down. */
   private announceMissedAlarms(siteId: string, alarms: readonly Alarm[]): void {
     if (this.knownAlarms?.siteId === siteId) {
-      this.announceAlarms(
+      void this.announceAlarms(
         alarms.filter(({ ackAt, shelvedUntil }) => ackAt === null && shelvedUntil === null),
       );
     }

@@ -19,7 +19,7 @@ function applyPolledAlarms(services: Services, alarms: readonly Alarm[], newAlar
   siteCache.store.setState((state) =>
     replaceAlarms([...(state.alarms ?? []), ...alarms.filter(({ siteId }) => siteId === state.siteId)]),
   );
-  notificationInbox.announceAlarms(newAlarms);
+  void notificationInbox.announceAlarms(newAlarms);
 }
 
 function startPolling(services: Services): () => void {

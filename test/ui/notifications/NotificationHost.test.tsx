@@ -1,9 +1,16 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { listAlarms, registerPhone, unregisterPhone, type Alarm } from '../../../src/protocol/generated';
+import {
+  filterNotifiedAlarms,
+  listAlarms,
+  registerPhone,
+  unregisterPhone,
+  type Alarm,
+} from '../../../src/protocol/generated';
 import { buildAlarm, buildSite, ENGINEER_PERMISSIONS } from '../../fakes/builders';
 import { createFakeAdapters } from '../../fakes/fakeAdapters';
 import { FAKE_PASSWORD, FakeBackend } from '../../fakes/FakeBackend';
+import { createLostResponse } from '../../fakes/FakeHttpServer';
 import { advanceTime, renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
@@ -18,6 +25,7 @@ function createPhone({ isGranted = true, backend = new FakeBackend() } = {}) {
   backend.http.setHandler(registerPhone, () => undefined);
   backend.http.setHandler(unregisterPhone, () => undefined);
   backend.http.setHandler(listAlarms, () => ({ items: activeAlarms, nextCursor: null }));
+  backend.http.setHandler(filterNotifiedAlarms, ({ body }) => body);
   const sendNotification = async (): Promise<void> => {
     act(() => backend.socket.sendMessage({ type: 'notification', notification: NOTIFICATION }));
     await advanceTime(50);
@@ -112,18 +120,6 @@ describe('presentation', () => {
     expect(sheet.getByText('Outlet pressure High', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
-  test('announces an alarm that was raised while the socket was down', async () => {
-    const phone = createPhone();
-    await renderApp({ ...phone, route: { name: 'Site', params: { siteId: 'site-1' } } });
-    act(() => phone.adapters.network.setConnected(false));
-    phone.backend.data.alarms = [buildAlarm({ summary: 'High' })];
-
-    act(() => phone.adapters.network.setConnected(true));
-    await advanceTime(200);
-
-    expect(screen.getByText('Outlet pressure High')).toBeOnTheScreen();
-  });
-
   test('does not announce a known alarm again on reconnecting', async () => {
     const phone = createPhone({ backend: new FakeBackend({ alarms: [buildAlarm({ summary: 'High' })] }) });
     await renderApp({ ...phone, route: { name: 'Site', params: { siteId: 'site-1' } } });
@@ -142,6 +138,46 @@ describe('presentation', () => {
     await act(() => services.session.signOut());
 
     expect(phone.system.dismissNotifications).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('an alarm that was raised while the socket was down', () => {
+  async function arrangeMissedAlarm() {
+    const phone = createPhone();
+    await renderApp({ ...phone, route: { name: 'Site', params: { siteId: 'site-1' } } });
+    act(() => phone.adapters.network.setConnected(false));
+    phone.backend.data.alarms = [buildAlarm({ summary: 'High' })];
+    const reconnect = async (): Promise<void> => {
+      act(() => phone.adapters.network.setConnected(true));
+      await advanceTime(200);
+    };
+    return { ...phone, reconnect };
+  }
+
+  test('is announced on reconnecting', async () => {
+    const { reconnect } = await arrangeMissedAlarm();
+
+    await reconnect();
+
+    expect(screen.getByText('Outlet pressure High')).toBeOnTheScreen();
+  });
+
+  test('is not announced if the server’s delivery rule withholds it', async () => {
+    const { backend, adapters, reconnect } = await arrangeMissedAlarm();
+    backend.http.setHandler(filterNotifiedAlarms, () => ({ alarmIds: [] }));
+
+    await reconnect();
+
+    expect(adapters.haptics.signalFailure).not.toHaveBeenCalled();
+  });
+
+  test('is announced if the request for the delivery rule fails', async () => {
+    const { backend, reconnect } = await arrangeMissedAlarm();
+    backend.http.setHandler(filterNotifiedAlarms, () => Promise.reject(createLostResponse()));
+
+    await reconnect();
+
+    expect(screen.getByText('Outlet pressure High')).toBeOnTheScreen();
   });
 });
 
@@ -237,5 +273,17 @@ describe('polling', () => {
     await advanceTime(10_100);
 
     expect(screen.getByText('Outlet pressure High · 6.3 bar, limit 6')).toBeOnTheScreen();
+  });
+
+  test('announces only the new alarms that the server’s delivery rule passes', async () => {
+    const phone = createPhone({ isGranted: false });
+    phone.backend.socket.mode = 'unreachable';
+    phone.backend.http.setHandler(filterNotifiedAlarms, () => ({ alarmIds: ['alarm-2'] }));
+    await renderApp(phone);
+
+    phone.activeAlarms.push(buildAlarm(), buildAlarm({ id: 'alarm-2', summary: 'High-high' }));
+    await advanceTime(10_100);
+
+    expect(screen.getByText('Outlet pressure High-high')).toBeOnTheScreen();
   });
 });
