@@ -11,6 +11,7 @@ import { ServerClock } from './live/ServerClock';
 import { RouteMemory } from './navigation/RouteMemory';
 import { NotificationInbox } from './notifications/NotificationInbox';
 import { PushRegistration } from './notifications/PushRegistration';
+import { RevocationQueue } from './session/RevocationQueue';
 import { SessionManager } from './session/SessionManager';
 import { SiteCache } from './site/SiteCache';
 import { SiteSubscription } from './site/SiteSubscription';
@@ -22,6 +23,7 @@ export interface Services {
   readonly apiClient: ApiClient;
   readonly queryClient: QueryClient;
   readonly session: SessionManager;
+  readonly revocationQueue: RevocationQueue;
   readonly connection: ConnectionManager;
   readonly serverClock: ServerClock;
   readonly serverMessages: ServerMessageBus;
@@ -37,7 +39,8 @@ export interface Services {
 /** Wires the services together. Nothing runs until `startServices`. */
 export function createServices(adapters: PlatformAdapters, settings: AppSettings): Services {
   const offlineCache = new OfflineCache(adapters.cacheStorage);
-  const session = new SessionManager(adapters, settings, offlineCache);
+  const revocationQueue = new RevocationQueue(adapters);
+  const session = new SessionManager(adapters, settings, offlineCache, revocationQueue);
   const { apiClient } = session;
   const queryClient = createQueryClient();
   const serverClock = new ServerClock();
@@ -58,13 +61,14 @@ export function createServices(adapters: PlatformAdapters, settings: AppSettings
     apiClient,
     queryClient,
     session,
+    revocationQueue,
     connection,
     serverClock,
     serverMessages,
     offlineCache,
     siteCache,
     siteSubscription,
-    routeMemory: new RouteMemory(),
+    routeMemory: new RouteMemory(adapters.preferenceStorage, session),
     commandMonitor: new CommandMonitor({ adapters, session, serverClock, serverMessages }),
     pushRegistration: new PushRegistration({ adapters, session, connection, queryClient }),
     notificationInbox: new NotificationInbox({ adapters, session, serverMessages }),

@@ -7,7 +7,13 @@ export interface RunningServices {
 }
 
 /** A start with a stored session opens the last site, so that its cached values show without a network. */
-async function restoreSession({ session, offlineCache, routeMemory }: Services): Promise<void> {
+async function restoreSession({
+  session,
+  revocationQueue,
+  offlineCache,
+  routeMemory,
+}: Services): Promise<void> {
+  await Promise.all([revocationQueue.restoreRevocations(), routeMemory.restoreState()]);
   await session.restoreSession();
   const { user } = session.store.getState();
   const siteId = await offlineCache.getLastSiteIdRecord().read();
@@ -19,16 +25,19 @@ async function restoreSession({ session, offlineCache, routeMemory }: Services):
 }
 
 export function startServices(services: Services): RunningServices {
-  const { session, connection, siteCache, queryClient, routeMemory } = services;
-  const { commandMonitor, pushRegistration, notificationInbox } = services;
-  const stopFunctions = [commandMonitor, pushRegistration, notificationInbox, connection].map((service) =>
-    service.start(),
-  );
-  const unsubscribeFromSession = session.store.subscribe(({ user, expiredUser }, previous) => {
+  const { session, siteCache, queryClient } = services;
+  const stopFunctions = [
+    services.revocationQueue,
+    services.routeMemory,
+    services.commandMonitor,
+    services.pushRegistration,
+    services.notificationInbox,
+    services.connection,
+  ].map((service) => service.start());
+  const unsubscribeFromSession = session.store.subscribe(({ user }, previous) => {
     if (user || !previous.user) return;
     siteCache.closeSite();
     queryClient.clear();
-    if (!expiredUser) routeMemory.clear();
   });
   return {
     restoration: restoreSession(services),

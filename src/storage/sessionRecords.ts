@@ -7,6 +7,9 @@ export interface StoredSession extends Session {
   readonly serverAddress: string;
 }
 
+/** A sign-out that its server has not confirmed. */
+export type Revocation = Pick<StoredSession, 'serverAddress' | 'refreshToken'>;
+
 const userIdentitySchema = z.object({ id: z.string(), email: z.string(), displayName: z.string() });
 
 export function createSessionRecord(secureStorage: KeyValueStorage): VersionedRecord<StoredSession> {
@@ -22,6 +25,13 @@ export function createSessionRecord(secureStorage: KeyValueStorage): VersionedRe
     ...record,
     write: (session) => record.write({ ...session, user: { ...session.user, grants: [] } }),
   };
+}
+
+export function createRevocationsRecord(
+  secureStorage: KeyValueStorage,
+): VersionedRecord<readonly Revocation[]> {
+  const schema = z.array(z.object({ serverAddress: z.string(), refreshToken: z.string() })).readonly();
+  return createVersionedRecord({ storage: secureStorage, key: 'revocations', version: 1, schema });
 }
 
 export function createServerAddressRecord(preferenceStorage: KeyValueStorage): VersionedRecord<string> {

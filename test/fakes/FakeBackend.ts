@@ -60,7 +60,9 @@ export class FakeBackend {
       if (body.refreshToken === this.refreshToken) return this.issueSession();
       throw createRefusal(401, 'sessionExpired', 'Your session has ended. Sign in again.');
     });
-    this.http.setHandler(signOut, () => this.expireSession());
+    this.http.setHandler(signOut, ({ body }) => {
+      if (body.refreshToken === this.refreshToken) this.expireSession();
+    });
     this.http.setHandler(getCurrentUser, () => this.data.user);
   }
 

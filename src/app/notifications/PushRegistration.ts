@@ -44,7 +44,6 @@ export class PushRegistration {
       }),
       // The user may return from the system settings with another permission.
       adapters.appState.subscribeToForeground((isForeground) => isForeground && this.scheduleRefresh()),
-      session.addSignOutHandler((client) => unregisterPhone({ client, body: { token: this.token } })),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }

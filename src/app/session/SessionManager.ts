@@ -3,7 +3,7 @@ import type { AppSettings } from '../../config/AppSettings';
 import type { PlatformAdapters } from '../../platform/PlatformAdapters';
 import { isRefusalWithStatus } from '../../protocol/apiErrors';
 import { createApiClient, type AccessTokenSource, type ApiClient } from '../../protocol/createApiClient';
-import { getCurrentUser, refreshSession, signOut, type Session, type User } from '../../protocol/generated';
+import { getCurrentUser, refreshSession, type Session, type User } from '../../protocol/generated';
 import type { OfflineCache } from '../../storage/OfflineCache';
 import {
   createServerAddressRecord,
@@ -11,6 +11,7 @@ import {
   type StoredSession,
 } from '../../storage/sessionRecords';
 import { readValueOrNull, type VersionedRecord } from '../../storage/versionedRecord';
+import type { RevocationQueue } from './RevocationQueue';
 
 export interface SessionStoreState {
   readonly serverAddress: string | null;
@@ -18,9 +19,6 @@ export interface SessionStoreState {
   /** The user whose session the server ended, until the next sign-in. */
   readonly expiredUser: User | null;
 }
-
-/** Receives a client that stays authorised as the departing user until the server revokes the session. */
-export type SignOutHandler = (apiClient: ApiClient) => Promise<unknown>;
 
 interface ActiveSession {
   stored: StoredSession;
@@ -40,7 +38,6 @@ export class SessionManager implements AccessTokenSource {
   readonly publicApiClient: ApiClient;
 
   private session: ActiveSession | null = null;
-  private readonly signOutHandlers = new Set<SignOutHandler>();
   private readonly sessionRecord: VersionedRecord<StoredSession>;
   private readonly serverAddressRecord: VersionedRecord<string>;
 
@@ -48,6 +45,7 @@ export class SessionManager implements AccessTokenSource {
     private readonly adapters: PlatformAdapters,
     private readonly settings: AppSettings,
     private readonly offlineCache: OfflineCache,
+    private readonly revocationQueue: RevocationQueue,
   ) {
     this.apiClient = this.createClient(() => this.getServerAddress(), this);
     this.publicApiClient = this.createClient(() => this.getServerAddress());
@@ -97,26 +95,17 @@ export class SessionManager implements AccessTokenSource {
     await this.persistSession();
   }
 
-  /** Registers a request to send at sign-out, before the session is revoked. It does not run on expiry. */
-  addSignOutHandler(handler: SignOutHandler): () => void {
-    this.signOutHandlers.add(handler);
-    return () => this.signOutHandlers.delete(handler);
-  }
-
-  /** Erases the local session and cache at once, offline too, then notifies the server if it is reachable. */
+  /** Erases the local session and cache at once, offline too. The server is told as soon as it is reachable. */
   async signOut(): Promise<void> {
-    const { session } = this;
-    if (!session) return;
-    const handlers = [...this.signOutHandlers];
+    if (!this.session) return;
+    const { serverAddress, refreshToken } = this.session.stored;
     this.session = null;
     this.store.setState({ user: null, expiredUser: null });
-    await Promise.all([this.persistSession(), this.offlineCache.eraseRecords()]);
-
-    const client = this.createClient(() => session.stored.serverAddress, {
-      runAuthorized: (sendRequest) => this.runWithSession(session, sendRequest),
-    });
-    await Promise.allSettled(handlers.map((handler) => handler(client)));
-    await Promise.allSettled([signOut({ client })]);
+    await Promise.all([
+      this.revocationQueue.addRevocation({ serverAddress, refreshToken }),
+      this.persistSession(),
+      this.offlineCache.eraseRecords(),
+    ]);
   }
 
   /** Also for requests that bypass `apiClient`, such as a download; they must reject with `ApiRefusalError`. */
@@ -138,13 +127,15 @@ export class SessionManager implements AccessTokenSource {
       return await sendRequest(accessToken);
     } catch (error) {
       if (!isRefusalWithStatus(error, 401)) throw error;
-    }
-    // A concurrent request may already have replaced the token that this one used.
-    if (session.stored.accessToken === accessToken) {
-      session.pendingRefresh ??= this.refreshTokens(session).finally(() => {
-        session.pendingRefresh = null;
-      });
-      await session.pendingRefresh;
+      // A concurrent request may already have replaced the token that this one used.
+      if (session.stored.accessToken === accessToken) {
+        session.pendingRefresh ??= this.refreshTokens(session).finally(() => {
+          session.pendingRefresh = null;
+        });
+        await session.pendingRefresh;
+      }
+      // After sign-out, using the new access token would invalidate the refresh token that is queued for revocation.
+      if (session !== this.session) throw error;
     }
     return sendRequest(session.stored.accessToken);
   }

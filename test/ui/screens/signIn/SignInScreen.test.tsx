@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listAuditEntries, signIn } from '../../../../src/protocol/generated';
 import { buildUser } from '../../../fakes/builders';
 import { FAKE_PASSWORD, FakeBackend } from '../../../fakes/FakeBackend';
-import { advanceTime, renderApp } from '../../../support/renderApp';
+import { advanceTime, renderApp, type RenderedApp } from '../../../support/renderApp';
 
 async function submitCredentials(email = 'engineer@example.com', password = FAKE_PASSWORD) {
   fireEvent.changeText(screen.getByLabelText('Work email'), email);
@@ -55,10 +55,15 @@ describe('after the session expires on the Audit log', () => {
   async function arrangeExpiry() {
     const backend = new FakeBackend();
     backend.http.setHandler(listAuditEntries, () => ({ items: [], nextCursor: null }));
-    await renderApp({ backend, route: { name: 'AuditLog', params: { siteId: 'site-1' } } });
+    const app = await renderApp({ backend, route: { name: 'AuditLog', params: { siteId: 'site-1' } } });
     act(() => backend.expireSession());
     await screen.findByText(/Your session has ended/);
-    return backend;
+    return app;
+  }
+
+  async function restartApp({ backend, adapters }: RenderedApp): Promise<RenderedApp> {
+    screen.unmount();
+    return renderApp({ backend, adapters, isSignedIn: false });
   }
 
   test('the same user returns to that screen', async () => {
@@ -69,8 +74,27 @@ describe('after the session expires on the Audit log', () => {
     expect(await screen.findByRole('heading', { name: 'Audit log' })).toBeOnTheScreen();
   });
 
+  test('the same user returns to that screen after a restart', async () => {
+    await restartApp(await arrangeExpiry());
+
+    await submitCredentials();
+
+    expect(await screen.findByRole('heading', { name: 'Audit log' })).toBeOnTheScreen();
+  });
+
+  test('a later sign-out and restart lead to the Site picker', async () => {
+    const app = await arrangeExpiry();
+    await submitCredentials();
+    await act(() => app.services.session.signOut());
+    await restartApp(app);
+
+    await submitCredentials();
+
+    expect(await screen.findByRole('heading', { name: 'Sites' })).toBeOnTheScreen();
+  });
+
   test('another user starts at the Site picker', async () => {
-    const backend = await arrangeExpiry();
+    const { backend } = await arrangeExpiry();
     backend.data.user = buildUser({ id: 'user-2', email: 'other@example.com' });
 
     await submitCredentials('other@example.com');
