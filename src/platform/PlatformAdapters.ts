@@ -16,7 +16,7 @@ export interface CacheStorage extends KeyValueStorage {
 export interface SocketHandlers {
   readonly onOpen: () => void;
   readonly onMessage: (text: string) => void;
-  readonly onClose: () => void;
+  readonly onClose: (closeCode: number) => void;
 }
 
 export interface SocketConnection {

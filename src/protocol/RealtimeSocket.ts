@@ -16,6 +16,8 @@ export interface RealtimeSocketOptions {
 
 /** A connection that closes sooner than this counts as a failure, so that a flapping link backs off. */
 const STABLE_CONNECTION_MS = 5000;
+/** The server closes a healthy socket with it whenever its access token expires, which is not an outage. */
+const CLOSE_CODE_UNAUTHORIZED = 4401;
 
 function parseMessage(text: string): ServerMessage | null {
   try {
@@ -64,7 +66,7 @@ export class RealtimeSocket {
       this.connection = this.options.openSocket(url, {
         onOpen: () => signal.aborted || this.handleOpen(),
         onMessage: (text) => signal.aborted || this.handleMessage(text),
-        onClose: () => signal.aborted || this.handleClose(),
+        onClose: (closeCode) => signal.aborted || this.handleClose(closeCode),
       });
     } catch {
       if (!signal.aborted) this.handleFailure();
@@ -83,9 +85,9 @@ export class RealtimeSocket {
     if (message) this.options.onMessage(message);
   }
 
-  private handleClose(): void {
-    // The server closes a healthy socket whenever its access token expires, which is not an outage.
-    if (this.openedAtMs !== null && performance.now() - this.openedAtMs >= STABLE_CONNECTION_MS) {
+  private handleClose(closeCode: number): void {
+    const wasStable = this.openedAtMs !== null && performance.now() - this.openedAtMs >= STABLE_CONNECTION_MS;
+    if (wasStable || closeCode === CLOSE_CODE_UNAUTHORIZED) {
       this.failureCount = 0;
       this.scheduleReconnect();
     } else {

@@ -4,6 +4,7 @@ import { buildReading } from './builders';
 import { filterBySite, type FakeData } from './fakeData';
 
 const HEARTBEAT_INTERVAL_MS = 3000;
+const CLOSE_CODE_ABNORMAL = 1006;
 
 type Subscription = Extract<ClientMessage, { type: 'subscribe' }>;
 
@@ -51,8 +52,8 @@ export class FakeSocketServer {
     }
   }
 
-  closeSockets(): void {
-    for (const client of this.clients) this.closeClient(client);
+  closeSockets(closeCode?: number): void {
+    for (const client of this.clients) this.closeClient(client, closeCode);
   }
 
   readonly openSocket = (_url: string, handlers: SocketHandlers): SocketConnection => {
@@ -79,9 +80,9 @@ export class FakeSocketServer {
     this.sendHeartbeat(client);
   }
 
-  private closeClient(client: FakeClient): void {
+  private closeClient(client: FakeClient, closeCode = CLOSE_CODE_ABNORMAL): void {
     clearInterval(client.heartbeatTimer);
-    if (this.clients.delete(client)) client.handlers.onClose();
+    if (this.clients.delete(client)) client.handlers.onClose(closeCode);
   }
 
   private handleMessage(client: FakeClient, message: ClientMessage): void {

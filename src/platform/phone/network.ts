@@ -6,7 +6,7 @@ function openSocket(url: string, handlers: SocketHandlers): SocketConnection {
   const socket = new WebSocket(url);
   socket.onopen = () => handlers.onOpen();
   socket.onmessage = (event) => handlers.onMessage(String(event.data));
-  socket.onclose = () => handlers.onClose();
+  socket.onclose = (event) => handlers.onClose(event.code);
   return { sendText: (text) => socket.send(text), close: () => socket.close() };
 }
 

@@ -71,6 +71,15 @@ test('an access token that expires is renewed without going offline', async () =
   expect(backend.socket.getSubscription()?.tagIds).toEqual(['tag-1']);
 });
 
+test('an access token that expires just after connecting is renewed without going offline', async () => {
+  const { backend } = await renderInSite(<SiteProbe />);
+  backend.expireAccessToken();
+
+  act(() => backend.socket.closeSockets(4401));
+
+  expect(screen.getByText('online')).toBeOnTheScreen();
+});
+
 test('attempts to reconnect back off', async () => {
   const { backend } = await renderInSite(<SiteProbe />);
   backend.socket.mode = 'unreachable';
