@@ -12,7 +12,7 @@ import type {
 import { createVersionedRecord, readValueOrNull, type VersionedRecord } from './versionedRecord';
 
 /** Increment it when a cached API type changes incompatibly; older records then count as corrupt. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 export interface CachedSiteList {
   readonly sites: readonly Site[];

@@ -150,6 +150,11 @@ export function buildWidget(overrides: Partial<Widget> = {}): Widget {
 }
 
 export function buildAlarm(overrides: Partial<Alarm> = {}): Alarm {
+  const { severity = 'warning', state, ackAt, shelvedUntil } = overrides;
+  const countedAs = [
+    ...(state === 'cleared' ? [] : [severity]),
+    ...(ackAt ? [] : ['unacknowledged' as const]),
+  ];
   return {
     id: 'alarm-1',
     siteId: 'site-1',
@@ -161,12 +166,13 @@ export function buildAlarm(overrides: Partial<Alarm> = {}): Alarm {
     unit: 'bar',
     kind: 'limit',
     level: 'H',
-    severity: 'warning',
+    severity,
     value: 6.3,
     limit: 6,
     summary: 'High · 6.3 bar, limit 6',
     state: 'active',
-    isOpen: overrides.state !== 'cleared' || !overrides.ackAt,
+    isOpen: state !== 'cleared' || !ackAt,
+    countedAs: shelvedUntil ? [] : countedAs,
     earlierCount: 0,
     raisedAt: formatNow(),
     ackBy: null,

@@ -42,6 +42,14 @@ export function getAlarmState(record: AlarmRecord): AlarmState {
   return record.ackAt ? 'acknowledged' : 'active';
 }
 
+function listCountNames(record: AlarmRecord): Alarm['countedAs'] {
+  if (record.shelvedUntil || !isAlarmOpen(record)) return [];
+  return [
+    ...(record.clearedAt ? [] : [record.severity]),
+    ...(record.ackAt ? [] : ['unacknowledged' as const]),
+  ];
+}
+
 export function describeAlarm(record: AlarmRecord): Alarm {
   return {
     id: record.id,
@@ -60,6 +68,7 @@ export function describeAlarm(record: AlarmRecord): Alarm {
     summary: record.summary,
     state: getAlarmState(record),
     isOpen: isAlarmOpen(record),
+    countedAs: listCountNames(record),
     earlierCount: record.earlierCount,
     raisedAt: record.raisedAt.toISOString(),
     ackBy: record.ackBy,

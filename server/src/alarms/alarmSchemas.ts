@@ -10,6 +10,14 @@ const alarmKindSchema = z
   .enum(['limit', 'state', 'deviation', 'communication', 'pulseReset'])
   .meta({ id: 'AlarmKind' });
 
+export const alarmCountsSchema = z
+  .object({ critical: z.int(), warning: z.int(), info: z.int(), unacknowledged: z.int() })
+  .describe(
+    'Uncleared alarms by severity, and open alarms that wait for acknowledgement. Shelved ones are left out',
+  )
+  .meta({ id: 'AlarmCounts' });
+export type AlarmCounts = z.infer<typeof alarmCountsSchema>;
+
 export const alarmSchema = z
   .object({
     id: idSchema,
@@ -28,6 +36,9 @@ export const alarmSchema = z
     summary: z.string().describe('For the user, such as “High · 6.3 bar, limit 6”'),
     state: alarmStateSchema,
     isOpen: z.boolean().describe('Uncleared, shelved, or the latest of its rule to clear unacknowledged'),
+    countedAs: z
+      .array(alarmCountsSchema.keyof())
+      .describe('The fields of AlarmCounts that this alarm adds to'),
     earlierCount: z
       .int()
       .describe(
@@ -46,11 +57,3 @@ export const alarmSchema = z
   })
   .meta({ id: 'Alarm' });
 export type Alarm = z.infer<typeof alarmSchema>;
-
-export const alarmCountsSchema = z
-  .object({ critical: z.int(), warning: z.int(), info: z.int(), unacknowledged: z.int() })
-  .describe(
-    'Uncleared alarms by severity, and open alarms that wait for acknowledgement. Shelved ones are left out',
-  )
-  .meta({ id: 'AlarmCounts' });
-export type AlarmCounts = z.infer<typeof alarmCountsSchema>;

@@ -72,15 +72,8 @@ export function useAreAlarmsLoaded(): boolean {
 
 /** Uncleared alarms by severity, and open ones that are unacknowledged. Shelved alarms are not counted. */
 export function useAlarmCounts(): AlarmCounts {
-  const alarms = useSiteState((state) => state.alarms);
-  const { alarmCounts } = useSite();
-  if (!alarms) return alarmCounts;
-  const counts = { critical: 0, warning: 0, info: 0, unacknowledged: 0 };
-  for (const alarm of alarms.filter(({ shelvedUntil }) => shelvedUntil === null)) {
-    if (alarm.state !== 'cleared') counts[alarm.severity] += 1;
-    if (alarm.ackAt === null) counts.unacknowledged += 1;
-  }
-  return counts;
+  const site = useSite();
+  return useSiteState((state) => state.alarmCounts) ?? site.alarmCounts;
 }
 
 export function useDeviceCounts(): Pick<Site, 'deviceCount' | 'onlineDeviceCount'> {

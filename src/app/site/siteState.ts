@@ -1,5 +1,6 @@
 import type {
   Alarm,
+  AlarmCounts,
   Command,
   Dashboard,
   Device,
@@ -29,6 +30,8 @@ export interface SiteState {
   readonly deviceStatuses: ReadonlyMap<string, DeviceStatusEntry> | null;
   /** Open alarms, newest first. Null until the first snapshot. */
   readonly alarms: readonly Alarm[] | null;
+  /** Of `alarms`. */
+  readonly alarmCounts: AlarmCounts | null;
   readonly alarmsByTagId: ReadonlyMap<string, readonly Alarm[]>;
   readonly commandsByTagId: ReadonlyMap<string, Command>;
 }
@@ -49,6 +52,7 @@ export function createSiteState(siteId: string | null): SiteState {
     devicesById: new Map(),
     deviceStatuses: null,
     alarms: null,
+    alarmCounts: null,
     alarmsByTagId: new Map(),
     commandsByTagId: new Map(),
   };
@@ -123,11 +127,13 @@ export function replaceAlarms(candidates: readonly Alarm[]): SiteUpdate {
       (first, second) => Number(first.raisedAt < second.raisedAt) - Number(first.raisedAt > second.raisedAt),
     );
   const alarmsByTagId = new Map<string, Alarm[]>();
+  const alarmCounts = { critical: 0, warning: 0, info: 0, unacknowledged: 0 };
   for (const alarm of alarms) {
+    for (const name of alarm.countedAs) alarmCounts[name] += 1;
     if (alarm.tagId !== null)
       alarmsByTagId.set(alarm.tagId, [...(alarmsByTagId.get(alarm.tagId) ?? []), alarm]);
   }
-  return { alarms, alarmsByTagId };
+  return { alarms, alarmCounts, alarmsByTagId };
 }
 
 export function applyCommand(state: SiteState, command: Command): SiteUpdate {

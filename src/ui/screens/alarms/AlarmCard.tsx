@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { isAlarmUrgent } from '../../../app/alarms/alarmLabels';
 import type { Alarm } from '../../../protocol/generated';
@@ -21,7 +21,7 @@ export interface AlarmCardProps {
 
 const ACKNOWLEDGE_ACTIONS = [{ name: 'acknowledge', label: 'Acknowledge' }];
 
-export function AlarmCard({
+export const AlarmCard = memo(function AlarmCard({
   alarm,
   timeText,
   statusText,
@@ -77,7 +77,7 @@ export function AlarmCard({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   edge: { paddingBottom: metrics.tileEdge, borderRadius: metrics.radius, backgroundColor: colors.edge },

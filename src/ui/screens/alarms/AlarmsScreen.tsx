@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAlarmCounts, useSite } from '../../../app';
 import { EMPTY_ALARM_FILTER } from '../../../app/alarms/alarmGroups';
@@ -24,10 +24,13 @@ export function AlarmsScreen({ navigation }: SiteTabScreenProps<'Alarms'>): Reac
     { value: 'active', label: activeCount > 0 ? `Active · ${formatInteger(activeCount)}` : 'Active' },
     { value: 'history', label: 'History' },
   ] as const;
-  const openSource = ({ tagId, deviceId }: Alarm): void => {
-    if (tagId === null) navigation.navigate('DeviceDetail', { siteId, deviceId });
-    else navigation.navigate('TagDetail', { siteId, tagId });
-  };
+  const openSource = useCallback(
+    ({ tagId, deviceId }: Alarm): void => {
+      if (tagId === null) navigation.navigate('DeviceDetail', { siteId, deviceId });
+      else navigation.navigate('TagDetail', { siteId, tagId });
+    },
+    [navigation, siteId],
+  );
   const List = view === 'active' ? OpenAlarmList : AlarmHistoryList;
 
   return (

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAreAlarmsLoaded, useConnection, useOpenAlarms, useServices } from '../../../app';
 import {
@@ -83,7 +83,7 @@ export function OpenAlarmList({
   const listPadding = useListPadding();
   const refreshControl = useSiteRefreshControl();
   const [alarmsToConfirm, setAlarmsToConfirm] = useState<readonly Alarm[] | null>(null);
-  const acknowledging = useAlarmMutation((client, { id }: Alarm) =>
+  const { mutateAsync: sendAcknowledgement } = useAlarmMutation((client, { id }: Alarm) =>
     acknowledgeAlarm({ client, path: { alarmId: id } }),
   );
   const items = useMemo(
@@ -93,11 +93,15 @@ export function OpenAlarmList({
   const canAcknowledge = (alarm: Alarm): boolean =>
     alarm.ackAt === null && alarm.shelvedUntil === null && canOperate(alarm);
 
-  const acknowledgeOneAlarm = (alarm: Alarm): Promise<void> =>
-    acknowledging.mutateAsync(alarm).then(
-      () => showToast('Alarm acknowledged'),
-      (error: unknown) => showToast(getErrorMessage(error), 'error'),
-    );
+  // Every prop of a card is stable, so that one alarm's change renders one card.
+  const acknowledgeOneAlarm = useCallback(
+    (alarm: Alarm): Promise<void> =>
+      sendAcknowledgement(alarm).then(
+        () => showToast('Alarm acknowledged'),
+        (error: unknown) => showToast(getErrorMessage(error), 'error'),
+      ),
+    [sendAcknowledgement],
+  );
 
   const renderHeading = ({ name, alarms }: AlarmGroup): ReactElement => {
     const action = {

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Alarm } from '../../../protocol/generated';
@@ -26,7 +26,7 @@ function renderAction(): ReactElement {
 }
 
 /** Key it by the alarm's id: a recycled row would otherwise keep its swipe position. */
-export function SwipeableAlarmCard({
+export const SwipeableAlarmCard = memo(function SwipeableAlarmCard({
   onAcknowledge,
   onPress,
   onShowDetails,
@@ -56,7 +56,7 @@ export function SwipeableAlarmCard({
       />
     </ReanimatedSwipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // It extends under the card's rounded corners.
