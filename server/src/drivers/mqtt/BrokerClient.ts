@@ -14,7 +14,10 @@ import {
 import { PendingRequests } from '../network/PendingRequests.js';
 import { COMMAND_EXPIRED } from '../network/socketErrors.js';
 import { BROKER_CLOSED, BROKER_SILENT, describeBrokerError } from './brokerErrors.js';
+import { createTruncatingStream } from './createTruncatingStream.js';
+import { MAX_PACKET_BYTES } from './limits.js';
 import type { BrokerAddress } from './mqttAddress.js';
+import { PacketTruncator } from './PacketTruncator.js';
 
 const RESPONSE_TIMEOUT_MS = 5000;
 const SUBSCRIBE_TIMEOUT_MS = 30_000;
@@ -42,6 +45,7 @@ interface BrokerClientOptions {
 export class BrokerClient {
   private readonly socket: net.Socket;
   private readonly client: MqttClient;
+  private readonly truncator = new PacketTruncator(MAX_PACKET_BYTES);
   private readonly subscribedTopics = new Set<string>();
   private readonly pendingRequests = new PendingRequests(BROKER_SILENT, (cause) =>
     this.abortConnection(cause),
@@ -53,7 +57,7 @@ export class BrokerClient {
   constructor(private readonly options: BrokerClientOptions) {
     const { credentials } = options.device;
     this.socket = new net.Socket().on('error', (error) => this.abortConnection(describeBrokerError(error)));
-    this.client = new MqttClient(() => this.openStream(), {
+    this.client = new MqttClient(() => createTruncatingStream(this.openStream(), this.truncator), {
       // MQTT 3.1.1 guarantees client ids of up to 23 letters and digits only.
       clientId: `gaugehouse${randomBytes(6).toString('hex')}`,
       username: credentials?.username,
@@ -93,16 +97,14 @@ export class BrokerClient {
   /** The broker sends its retained messages again, also for a topic that is subscribed already. */
   async subscribe(topics: string[]): Promise<string[]> {
     const qos = this.options.device.options.qos ?? 0;
-    const returnCodes = await this.awaitResponse(
-      () =>
-        this.client.subscribeAsync(topics, { qos }).then(
-          () => [],
-          (error: unknown) => {
-            if (error instanceof ErrorWithSubackPacket && error.packet) return error.packet.granted;
-            throw error;
-          },
-        ),
-      SUBSCRIBE_TIMEOUT_MS,
+    const returnCodes = await this.awaitSubscriptionResponse(() =>
+      this.client.subscribeAsync(topics, { qos }).then(
+        () => [],
+        (error: unknown) => {
+          if (error instanceof ErrorWithSubackPacket && error.packet) return error.packet.granted;
+          throw error;
+        },
+      ),
     );
     const refusedTopics = topics.filter((_, index) => returnCodes[index] === SUBSCRIPTION_REFUSED);
     for (const topic of topics) if (!refusedTopics.includes(topic)) this.subscribedTopics.add(topic);
@@ -111,12 +113,12 @@ export class BrokerClient {
 
   async unsubscribe(topics: string[]): Promise<void> {
     for (const topic of topics) this.subscribedTopics.delete(topic);
-    await this.awaitResponse(() => this.client.unsubscribeAsync(topics), SUBSCRIBE_TIMEOUT_MS);
+    await this.awaitSubscriptionResponse(() => this.client.unsubscribeAsync(topics));
   }
 
-  /** Resolves once the broker has handled every earlier packet. Unlike a ping, UNSUBSCRIBE has a packet id. */
-  async completeRoundTrip(): Promise<void> {
-    await this.awaitResponse(() => this.client.unsubscribeAsync(ROUND_TRIP_TOPIC));
+  /** Retained messages follow the acknowledgement of their subscription, and precede any later response. */
+  waitForRetainedMessages(): Promise<void> {
+    return this.unsubscribe([ROUND_TRIP_TOPIC]);
   }
 
   /** At QoS 0 and not retained, so that the broker cannot deliver it later. */
@@ -155,6 +157,11 @@ export class BrokerClient {
     this.abortConnection('The connection was closed.');
   }
 
+  /** Resolves once the broker has handled every earlier packet. Unlike a ping, UNSUBSCRIBE has a packet id. */
+  private async completeRoundTrip(): Promise<void> {
+    await this.awaitResponse(() => this.client.unsubscribeAsync(ROUND_TRIP_TOPIC));
+  }
+
   private openStream(): net.Socket {
     const { device, address, endpoint } = this.options;
     this.socket.connect(endpoint).setNoDelay();
@@ -174,7 +181,13 @@ export class BrokerClient {
   private startIdleChecks(): void {
     let lastByteCount = 0;
     let idleCheckCount = 0;
+    const hasDiscardedBytes = this.createDiscardCheck();
     this.idleCheckTimer = setInterval(() => {
+      // An oversized message can outlast the keep-alive interval, after which either end would disconnect.
+      if (hasDiscardedBytes()) {
+        this.client.sendPing();
+        this.client.reschedulePing(true);
+      }
       idleCheckCount = this.socket.bytesRead === lastByteCount ? idleCheckCount + 1 : 0;
       lastByteCount = this.socket.bytesRead;
       if (idleCheckCount === 1) this.client.sendPing();
@@ -182,14 +195,30 @@ export class BrokerClient {
     }, IDLE_CHECK_INTERVAL_MS);
   }
 
+  /** Each call of the result tells whether part of an oversized message has arrived since the previous one. */
+  private createDiscardCheck(): () => boolean {
+    let lastByteCount = this.truncator.discardedByteCount;
+    return () => {
+      const previousByteCount = lastByteCount;
+      lastByteCount = this.truncator.discardedByteCount;
+      return lastByteCount > previousByteCount;
+    };
+  }
+
+  /** Outwaits an oversized retained message, which the broker would send again after each reconnection. */
+  private awaitSubscriptionResponse<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+    return this.awaitResponse(sendRequest, SUBSCRIBE_TIMEOUT_MS, this.createDiscardCheck());
+  }
+
   /** Rejects with a DeviceError if the connection ends first. A timeout ends the connection. */
   private async awaitResponse<Result>(
     sendRequest: () => Promise<Result>,
     timeoutMs = RESPONSE_TIMEOUT_MS,
+    isExtended?: () => boolean,
   ): Promise<Result> {
     if (this.closeCause !== undefined) throw new DeviceError(this.closeCause);
     try {
-      return await this.pendingRequests.awaitResponse(sendRequest(), timeoutMs);
+      return await this.pendingRequests.awaitResponse(sendRequest(), timeoutMs, isExtended);
     } catch {
       throw new DeviceError(this.closeCause ?? BROKER_CLOSED);
     }

@@ -67,8 +67,7 @@ export class MqttConnection implements DeviceConnection {
         throw new DeviceError('The broker doesn’t let this user read the availability topic.');
       this.batcher.addReadings(this.decodersByTopic.get(topic)?.markTagsBad(TOPIC_REFUSED) ?? []);
     }
-    // Retained messages follow the acknowledgement of their subscription.
-    if (availabilityTopic) await broker.completeRoundTrip();
+    if (availabilityTopic) await broker.waitForRetainedMessages();
     this.reportAvailability();
   }
 

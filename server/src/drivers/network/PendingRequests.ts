@@ -14,12 +14,21 @@ export class PendingRequests {
     this.timeoutError = new DeviceError(timeoutCause);
   }
 
-  async awaitResponse<Result>(response: Promise<Result>, timeoutMs: number): Promise<Result> {
+  async awaitResponse<Result>(
+    response: Promise<Result>,
+    timeoutMs: number,
+    isExtended?: () => boolean,
+  ): Promise<Result> {
     let rejectRequest: (error: DeviceError) => void = () => undefined;
     const rejection = new Promise<never>((_resolve, reject) => (rejectRequest = reject));
     this.rejections.add(rejectRequest);
     try {
-      return await awaitWithTimeout(Promise.race([response, rejection]), timeoutMs, () => this.timeoutError);
+      return await awaitWithTimeout(
+        Promise.race([response, rejection]),
+        timeoutMs,
+        () => this.timeoutError,
+        isExtended,
+      );
     } catch (error) {
       if (error === this.timeoutError) this.abortConnection(this.timeoutError.message);
       throw error;

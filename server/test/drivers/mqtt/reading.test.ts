@@ -1,6 +1,7 @@
 import type { AuthenticateError } from 'aedes';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { MqttConnection } from '../../../src/drivers/mqtt/MqttConnection.js';
 import { getCurrentQuality } from '../../../src/telemetry/reading.js';
 import { createDriverTag } from '../../support/createDriverTag.js';
 import { createUnsavedDevice } from '../../support/deviceActions.js';
@@ -105,6 +106,22 @@ test('marks a tag bad for a payload over 1 MB, and reads the next one', async ()
 
   await waitForValue(server, tags[0], 2);
   expect(reading).toMatchObject({ quality: 'bad', cause: 'The message is larger than the limit of 1 MB.' });
+});
+
+test('holds about 1 MB of an oversized retained message, and reads the device’s other tags', async () => {
+  const { server, broker, device, tags } = await startMqttPlant([LEVEL_TAG], { availabilityTopic: 'status' });
+  const handleMessage = vi.spyOn(MqttConnection.prototype, 'handleMessage');
+  onTestFinished(() => handleMessage.mockRestore());
+  await broker.publishMessage('pressure', Buffer.alloc(20_000_000), { retain: true });
+
+  await server.createTag(device, PRESSURE_TAG);
+  await expect.poll(() => handleMessage.mock.calls.length).toBeGreaterThan(0);
+  await broker.publishMessage('level', '1');
+
+  await waitForValue(server, tags[0], 1);
+  const [[topic, payload]] = handleMessage.mock.calls;
+  expect(topic).toBe('pressure');
+  expect(payload.length).toBeLessThan(1_200_000);
 });
 
 test('marks only the tag bad whose topic the broker refuses', async () => {
