@@ -14,7 +14,7 @@ export function ChartHeading({ title, note }: ChartHeadingProps): ReactElement {
       <AppText variant="label" role="heading" style={styles.title}>
         {title}
       </AppText>
-      <AppText variant="detail" aria-live="polite" style={styles.note}>
+      <AppText variant="detail" aria-live="polite">
         {note}
       </AppText>
     </View>
@@ -22,7 +22,6 @@ export function ChartHeading({ title, note }: ChartHeadingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  note: { flexShrink: 0 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
   title: { flexShrink: 1 },
 });

@@ -49,12 +49,16 @@ export function CommandTimeline({ tag, progress }: CommandTimelineProps): ReactE
             {index < steps.length - 1 && <View style={styles.connector} />}
           </View>
           <View style={[styles.texts, index < steps.length - 1 && styles.spacedTexts]}>
-            <AppText variant="bodyStrong">{step.title}</AppText>
+            <View style={styles.titleLine}>
+              <AppText variant="bodyStrong" style={styles.texts}>
+                {step.title}
+              </AppText>
+              {step.time ? (
+                <AppText variant="caption">{formatTimeWithSeconds(step.time, timezone)}</AppText>
+              ) : null}
+            </View>
             <AppText variant="caption">{step.detail}</AppText>
           </View>
-          {step.time ? (
-            <AppText variant="caption">{formatTimeWithSeconds(step.time, timezone)}</AppText>
-          ) : null}
         </View>
       ))}
       {timeZoneNote !== null && (
@@ -73,5 +77,6 @@ const styles = StyleSheet.create({
   icon: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center' },
   connector: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.divider },
   texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   spacedTexts: { paddingBottom: 14 },
 });

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnection, useDeviceCounts, useSite } from '../../app';
 import { formatDevicesOnline } from '../../app/site/siteLabels';
 import { AppText, Icon, IconButton, StatusLine, Touchable, useDisclosure } from '../components';
-import { metrics, spacing } from '../theme';
+import { MAX_HEADER_FONT_SCALE, metrics, spacing } from '../theme';
 import { useRootNavigation } from './routes';
 import { SiteMenuSheet } from './SiteMenuSheet';
 
@@ -29,12 +29,17 @@ export function SiteHeader({ isDashboardSelected }: { readonly isDashboardSelect
         style={styles.siteButton}
       >
         <View style={styles.nameRow}>
-          <AppText variant="title" numberOfLines={1} style={styles.name}>
+          <AppText
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.name}
+          >
             {site.name}
           </AppText>
           <Icon icon={ChevronDown} size={18} />
         </View>
-        <StatusLine status={isOnline ? 'online' : 'unknown'} text={statusText} />
+        <StatusLine status={isOnline ? 'online' : 'unknown'} text={statusText} numberOfLines={2} />
       </Touchable>
       {isDashboardSelected && site.permissions.canConfigure && (
         <IconButton

@@ -24,13 +24,16 @@ function AlarmCountBadge(): ReactElement | null {
 export function SiteTabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const isInSecondHalf = state.index > state.routes.length / 2;
-  const isCompact = useWindowDimensions().width < state.routes.length * MIN_REGULAR_TAB_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width < state.routes.length * MIN_REGULAR_TAB_WIDTH * fontScale;
+  // Enlarged tabs scroll anyway, so they keep their spacing.
+  const isDense = isCompact && fontScale <= 1;
 
   // The tabs overflow with large text.
   useEffect(() => {
     if (isInSecondHalf) scrollRef.current?.scrollToEnd();
     else scrollRef.current?.scrollTo({ x: 0 });
-  }, [isInSecondHalf]);
+  }, [isInSecondHalf, fontScale]);
 
   return (
     <View>
@@ -52,7 +55,7 @@ export function SiteTabBar({ state, navigation }: MaterialTopTabBarProps): React
                   role="tab"
                   aria-selected={isSelected}
                   onPress={() => navigation.navigate(route.name)}
-                  style={[styles.tab, isCompact && styles.compactTab, isSelected && styles.selectedTab]}
+                  style={[styles.tab, isDense && styles.denseTab, isSelected && styles.selectedTab]}
                 >
                   <AppText
                     variant={isCompact ? 'label' : regularVariant}
@@ -87,6 +90,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.transparent,
   },
-  compactTab: { minWidth: metrics.touchTarget, paddingHorizontal: 2 },
+  denseTab: { minWidth: metrics.touchTarget, paddingHorizontal: 2 },
   selectedTab: { borderBottomColor: colors.brand },
 });

@@ -30,3 +30,9 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The limit of the phone's text size for text that cannot scroll or wrap freely, such as a header's title. */
+export const MAX_HEADER_FONT_SCALE = 1.15;
+
+/** An upper bound for the width of a digit, as a fraction of the font size. */
+export const DIGIT_WIDTH = 0.62;

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { groupIntoRows, isFullWidth, type WidgetRow } from '../../app/dashboard/widgetLayout';
 import type { Widget } from '../../protocol/generated';
+import { useIsSingleColumn } from './useIsSingleColumn';
 
 interface WidgetGridProps extends Pick<
   FlashListProps<WidgetRow>,
@@ -14,13 +15,19 @@ interface WidgetGridProps extends Pick<
   readonly rowStyle: ViewStyle;
 }
 
-/** A virtualised two-column grid, so that only the tiles near the viewport subscribe to their tags. */
+/** A virtualised grid, so that only the tiles near the viewport subscribe to their tags. */
 export function WidgetGrid({ widgets, renderWidget, rowStyle, ...listProps }: WidgetGridProps): ReactElement {
-  const rows = useMemo(() => groupIntoRows(widgets), [widgets]);
+  const isSingleColumn = useIsSingleColumn();
+  const rows = useMemo(
+    () => (isSingleColumn ? widgets.map((widget): WidgetRow => [widget]) : groupIntoRows(widgets)),
+    [widgets, isSingleColumn],
+  );
   const renderRow = ({ item: [first, second] }: { item: WidgetRow }): ReactElement => (
     <View style={[styles.row, rowStyle]}>
       <View style={styles.cell}>{renderWidget(first)}</View>
-      {!isFullWidth(first) && <View style={styles.cell}>{second && renderWidget(second)}</View>}
+      {!isSingleColumn && !isFullWidth(first) && (
+        <View style={styles.cell}>{second && renderWidget(second)}</View>
+      )}
     </View>
   );
   return (

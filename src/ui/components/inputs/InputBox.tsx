@@ -5,13 +5,14 @@ import {
   Platform,
   StyleSheet,
   TextInput,
+  useWindowDimensions,
   View,
   type StyleProp,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
 
-import { colors, metrics, opacities, spacing, typography } from '../../theme';
+import { colors, DIGIT_WIDTH, metrics, opacities, spacing, typography } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { useIsDisabled } from '../basics/Fieldset';
 import { Icon, type IconComponent } from '../basics/Icon';
@@ -54,6 +55,14 @@ export interface InputBoxProps extends Omit<
   readonly ref?: Ref<TextInput>;
 }
 
+const MAX_FITTED_CHARACTER_COUNT = 17;
+
+/** The width in which a number and its unit show whole. A number that scrolls inside its box is misread. */
+function getFittingWidth(text: string, unit: string, fontScale: number): number {
+  const characterCount = Math.min(text.length + unit.length, MAX_FITTED_CHARACTER_COUNT);
+  return characterCount * DIGIT_WIDTH * typography.body.fontSize * fontScale + 3 * spacing.md;
+}
+
 /** The outlined text input inside `TextField`, `InputRow` and `SearchField`. */
 export function InputBox({
   label,
@@ -71,12 +80,15 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const isReadOnly = useIsDisabled(isDisabled);
+  const { fontScale } = useWindowDimensions();
+  const isNumeric = kind === 'number' || kind === 'digits';
   const hasButton = kind === 'password' || Boolean(trailing);
   return (
     <View
       aria-disabled={isReadOnly}
       style={[
         styles.box,
+        isNumeric && { minWidth: getFittingWidth(inputProps.value, unit ?? '', fontScale) },
         isInset && styles.inset,
         hasButton && styles.boxWithButton,
         isFocused && styles.focused,

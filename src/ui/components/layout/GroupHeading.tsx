@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 6 },
   // The 48-point target overlaps the gaps around the heading, so that an action does not change its height.
   action: { marginVertical: -spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../theme';
+import { colors, MAX_HEADER_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { IconButton } from '../basics/IconButton';
 
@@ -22,11 +22,16 @@ export function PageHeader({ title, subtitle, onBack, actions }: PageHeaderProps
     <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
       {onBack && <IconButton icon={ArrowLeft} label="Back" color="text" onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.rootTitles]}>
-        <AppText role="heading" variant={onBack ? 'title' : 'headline'} numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={onBack ? 'title' : 'headline'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" numberOfLines={1}>
+          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {subtitle}
           </AppText>
         )}

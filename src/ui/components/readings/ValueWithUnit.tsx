@@ -33,7 +33,8 @@ export function ValueWithUnit({
       <AppText
         variant={valueVariant}
         color={color}
-        maxFontSizeMultiplier={1.1}
+        // A value of `fullSizeLength` characters already fills its space.
+        maxFontSizeMultiplier={value.length < fullSizeLength ? 1.1 : 1}
         style={[styles.value, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }]}
       >
         {value}

@@ -26,13 +26,16 @@ export function InputRow({ hint, isStacked, ...inputProps }: InputRowProps): Rea
 const styles = StyleSheet.create({
   inline: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
   },
   stacked: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.sm },
-  label: { flex: 1 },
+  // A box that has grown to fit a long number moves below the label.
+  label: { flexGrow: 1, flexBasis: '33%' },
   textInput: { width: '62%' },
   numberInput: { width: '46%' },
 });

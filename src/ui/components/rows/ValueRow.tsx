@@ -9,6 +9,9 @@ import { Touchable } from '../basics/Touchable';
 import { Row, type RowMessages } from './Row';
 import { RowContent, type RowLabelProps } from './RowContent';
 
+/** A label such as "Address" leaves more of the row to its value. */
+const SHORT_LABEL_LENGTH = 7;
+
 interface ValueRowProps extends RowLabelProps, RowMessages {
   readonly value?: string;
   readonly valueColor?: ColorName;
@@ -33,10 +36,16 @@ export function ValueRow({
   hint,
   ...labelProps
 }: ValueRowProps): ReactElement {
+  const hasShortLabel = labelProps.description === undefined && labelProps.label.length <= SHORT_LABEL_LENGTH;
   const content = (
     <RowContent {...labelProps}>
       {value !== undefined && (
-        <AppText color={valueColor} align="right" numberOfLines={2} style={styles.value}>
+        <AppText
+          color={valueColor}
+          align="right"
+          numberOfLines={2}
+          style={[styles.value, hasShortLabel && styles.wideValue]}
+        >
           {value}
         </AppText>
       )}
@@ -64,4 +73,5 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   value: { maxWidth: '55%', paddingVertical: 4 },
+  wideValue: { maxWidth: '66%' },
 });

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, metrics, spacing } from '../../theme';
+import { colors, MAX_HEADER_FONT_SCALE, metrics, spacing } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { IconButton } from '../basics/IconButton';
 import { FormScrollView } from '../layout/FormScrollView';
@@ -66,7 +66,8 @@ export function SheetPanel({
           <View style={styles.handle} />
           <View style={styles.header}>
             <View style={styles.fill}>
-              <AppText role="heading" variant="title" numberOfLines={3}>
+              {/* Never truncated: the end of a name can be all that tells two machines apart. */}
+              <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                 {title}
               </AppText>
               {subtitle !== undefined && (

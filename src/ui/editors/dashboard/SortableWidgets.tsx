@@ -8,6 +8,7 @@ import { isFullWidth } from '../../../app/dashboard/widgetLayout';
 import type { Widget } from '../../../protocol/generated';
 import { useListPadding } from '../../components';
 import { metrics, spacing } from '../../theme';
+import { useIsSingleColumn } from '../../widgets/useIsSingleColumn';
 import { CORNER_OVERHANG, EditableTile, LONG_PRESS_DELAY_MS, type TileActions } from './EditableTile';
 import { TouchGuard } from './TouchGuard';
 
@@ -24,6 +25,7 @@ export function SortableWidgets({ widgets, footer, onMove, ...actions }: Sortabl
   const { haptics } = useServices().adapters;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const listPadding = useListPadding();
+  const isSingleColumn = useIsSingleColumn();
   const fullWidth = useWindowDimensions().width - 2 * (metrics.screenPadding - CORNER_OVERHANG);
   // The half point keeps pixel rounding from wrapping the second tile of a row.
   const halfWidth = Math.floor((fullWidth - spacing.xs) / 2) - 0.5;
@@ -45,7 +47,10 @@ export function SortableWidgets({ widgets, footer, onMove, ...actions }: Sortabl
             onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
           >
             {widgets.map((widget) => (
-              <View key={widget.id} style={{ width: isFullWidth(widget) ? fullWidth : halfWidth }}>
+              <View
+                key={widget.id}
+                style={{ width: isSingleColumn || isFullWidth(widget) ? fullWidth : halfWidth }}
+              >
                 <EditableTile {...actions} widget={widget} onLongPress={haptics.signalSelection} />
                 <TouchGuard />
               </View>

@@ -44,25 +44,25 @@ export function LevelRow({ control, level, unit }: LevelRowProps): ReactElement 
     <View role="group" aria-label={label}>
       <Row isPadded={false}>
         <View style={[styles.mainLine, isEnabled && styles.enabledLine]}>
-          <SeverityIcon severity={values.severity} color={isEnabled ? undefined : 'secondary'} />
-          <AppText
-            variant={isEnabled ? 'bodyStrong' : 'body'}
-            color={isEnabled ? 'text' : 'secondary'}
-            style={styles.label}
-          >
-            {label}
-          </AppText>
-          {isEnabled && (
-            <InputBox
-              isInset
-              {...limitBinding}
-              label={`${label} limit`}
-              kind="number"
-              unit={unit}
-              style={styles.input}
-            />
-          )}
-          <Toggle label={`${label} alarm`} value={isEnabled} onChange={switchField.onChange} />
+          <View style={styles.name}>
+            <SeverityIcon severity={values.severity} color={isEnabled ? undefined : 'secondary'} />
+            <AppText variant={isEnabled ? 'bodyStrong' : 'body'} color={isEnabled ? 'text' : 'secondary'}>
+              {label}
+            </AppText>
+          </View>
+          <View style={styles.inputs}>
+            {isEnabled && (
+              <InputBox
+                isInset
+                {...limitBinding}
+                label={`${label} limit`}
+                kind="number"
+                unit={unit}
+                style={styles.input}
+              />
+            )}
+            <Toggle label={`${label} alarm`} value={isEnabled} onChange={switchField.onChange} />
+          </View>
         </View>
         {error !== undefined && (
           <View style={styles.error}>
@@ -105,10 +105,20 @@ export function LevelRow({ control, level, unit }: LevelRowProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  mainLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
+  mainLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
   enabledLine: { paddingTop: spacing.sm },
+  name: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
-  input: { width: '38%' },
+  // These move below the name together when a long limit or large text leaves no room beside it.
+  inputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  input: { width: 104 },
   error: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   settingsLine: {
     minHeight: metrics.touchTarget,

@@ -38,7 +38,7 @@ export function AuditEntryRow({ entry, timeZone, onPress }: AuditEntryRowProps):
       <View style={styles.text}>
         <AppText>{entry.summary}</AppText>
         {entry.changes.slice(0, PREVIEW_CHANGE_COUNT).map((change) => (
-          <AppText key={change.label} variant="detail" color="label" numberOfLines={1}>
+          <AppText key={change.label} variant="detail" color="label" numberOfLines={3}>
             {change.label}: {formatChange(change)}
           </AppText>
         ))}

@@ -23,19 +23,23 @@ export const TagRow = memo(function TagRow({ tagId }: { readonly tagId: string }
       onPress={() => openTag(tagId)}
       style={[styles.row, styles.paddedEnd]}
     >
-      <View style={styles.labels}>
-        <AppText numberOfLines={2}>{tag.name}</AppText>
-        {reading?.quality !== 'good' && <TagQualityLine display={display} />}
+      <View style={styles.wrapping}>
+        <View style={styles.name}>
+          <AppText numberOfLines={2}>{tag.name}</AppText>
+          {reading?.quality !== 'good' && <TagQualityLine display={display} />}
+        </View>
+        <View style={styles.reading}>
+          <TagAlarmBadge alarm={alarm} />
+          <AppText
+            variant="bodyStrong"
+            color={isCurrent ? 'text' : 'secondary'}
+            align="right"
+            style={styles.value}
+          >
+            {formatTagValueWithUnit(tag, reading?.value)}
+          </AppText>
+        </View>
       </View>
-      <TagAlarmBadge alarm={alarm} />
-      <AppText
-        variant="bodyStrong"
-        color={isCurrent ? 'text' : 'secondary'}
-        align="right"
-        style={styles.value}
-      >
-        {formatTagValueWithUnit(tag, reading?.value)}
-      </AppText>
       <Icon icon={ChevronRight} size={CHEVRON_SIZE} />
     </Touchable>
   );
@@ -73,5 +77,17 @@ const styles = StyleSheet.create({
   },
   paddedEnd: { paddingRight: spacing.md },
   labels: { flex: 1, paddingVertical: 6 },
-  value: { maxWidth: '50%' },
+  // A long value moves below the name, so that neither breaks.
+  wrapping: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+    paddingVertical: 6,
+  },
+  name: { flexGrow: 1, flexBasis: '45%' },
+  reading: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  value: { flexShrink: 1 },
 });

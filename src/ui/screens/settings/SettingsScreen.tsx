@@ -103,7 +103,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
       <NotificationGroups />
       <PinRows />
       <RowGroup title="About">
-        <ValueRow label="Server" value={formatServerAddress(session.getServerAddress())} />
+        <ValueRow label="Server" description={formatServerAddress(session.getServerAddress())} />
         <ValueRow label="App version" value={adapters.appVersion} />
       </RowGroup>
       <SignOutRow />

@@ -86,7 +86,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       {!isServerFieldVisible && serverAddress !== null && (
         <View style={styles.server}>
           <Icon icon={isEncryptedAddress(serverAddress) ? Lock : LockOpen} size={iconSizes.small} />
-          <AppText variant="caption" numberOfLines={1} style={styles.serverAddress}>
+          <AppText variant="caption" style={styles.serverAddress}>
             {formatServerAddress(serverAddress)}
           </AppText>
           <TextLink variant="caption" label="Change server" onPress={() => setIsServerFieldVisible(true)} />

@@ -40,6 +40,7 @@ export function SiteCard({ site, isCurrent, onPress }: SiteCardProps): ReactElem
   const { organizationRole } = useCurrentUser();
   const nowMs = useServerTime(60_000);
   const { critical, warning, info } = site.alarmCounts;
+  const activeCount = critical + warning + info;
   return (
     <Tile onPress={onPress} contentStyle={styles.card}>
       <View style={styles.row}>
@@ -61,7 +62,7 @@ export function SiteCard({ site, isCurrent, onPress }: SiteCardProps): ReactElem
           </>
         ) : (
           <AppText variant="caption">
-            {formatCount(critical + warning + info, 'alarm')} at the last update
+            {activeCount > 0 ? formatCount(activeCount, 'alarm') : 'No alarms'} at the last update
           </AppText>
         )}
       </View>

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     paddingBottom: spacing.xs,
   },
 });

@@ -6,7 +6,7 @@ import { describeTagDisplay, type TagDisplay } from '../../../app/dashboard/tagD
 import { formatTagValue, formatTagValueWithUnit } from '../../../app/formatting';
 import type { FlowSymbol } from '../../../protocol/generated';
 import { AppText, Icon, SeverityIcon, Touchable } from '../../components';
-import { metrics, severityColors, typography, type ColorName } from '../../theme';
+import { DIGIT_WIDTH, metrics, severityColors, typography, type ColorName } from '../../theme';
 import { FlowGlyph } from './FlowGlyph';
 import { GLYPH_SIZE, MAX_FONT_SCALE, TANK_SIZE, type StageLayout } from './flowLayout';
 import { getGlyphAppearance } from './glyphAppearance';
@@ -22,8 +22,6 @@ interface FlowSymbolViewProps {
 
 /** The longest value, with its unit, that fits inside a tank. */
 const MAX_TANK_TEXT_LENGTH = 6;
-/** The width of a digit as a fraction of the font size. */
-const DIGIT_WIDTH = 0.62;
 const PIPE_CLEARANCE = 10;
 
 function getValueColor({ isCurrent, alarm }: TagDisplay): ColorName {
@@ -43,14 +41,15 @@ function SymbolValue({
 }): ReactElement {
   const { tag, reading } = display;
   const digitCount = typeof reading?.value === 'number' ? formatTagValue(tag, reading.value).length : 1;
-  const fontSize = Math.min(typography.captionStrong.fontSize, width / (digitCount * DIGIT_WIDTH));
+  const maxFontSize = width / (digitCount * DIGIT_WIDTH);
+  const fontSize = Math.min(typography.captionStrong.fontSize, maxFontSize);
   return (
     <AppText
       variant="captionStrong"
       color={color}
       align="center"
       numberOfLines={typeof reading?.value === 'number' ? 2 : 1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, maxFontSize / fontSize)}
       style={[styles.text, { fontSize }]}
     >
       {formatTagValueWithUnit(tag, reading?.value)}
@@ -70,6 +69,8 @@ function SymbolLabel({
       variant="caption"
       align="center"
       numberOfLines={lineCount}
+      // Parallel machines often differ only at the end of their labels.
+      ellipsizeMode={lineCount === 1 ? 'middle' : 'tail'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.text}
     >
