@@ -153,12 +153,15 @@ test('a long name and a large value', async ({ page, server, plant }) => {
       { level: 'HH', limit: 900000000 },
     ],
   });
-  const operator = await createOperator(server, plant.site);
-  await openTag(page, operator, plant.site, tag);
+  const engineer = await server.createUserWithRole('engineer', plant.site);
+  await openTag(page, engineer, plant.site, tag);
   await captureScreen(page, 'tag-detail-long');
+  await getButton(page, 'Edit thresholds').click();
+  await captureWithText(page, 'Tell me above', 'thresholds-long');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Set value').click();
   await reviewValue(page, '987654321');
-  await setUpPin(page, operator);
+  await setUpPin(page, engineer);
   await captureScreen(page, 'control-confirm-long');
 });
 

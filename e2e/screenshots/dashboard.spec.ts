@@ -4,6 +4,7 @@ import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton } from '../support/inputs.js';
 import { openSite, openTab } from '../support/navigation.js';
+import { holdRequests } from '../support/screenStates.js';
 
 const LONG_NAME = 'Secondary clarifier return activated sludge pump discharge header flow totaliser';
 
@@ -138,7 +139,7 @@ test('Dashboard: long names, long values and a long flow', async ({ page, server
       [
         [['tank', 'total', 'Secondary clarifier well']],
         [
-          ['pump', 'firstPump', 'Return sludge pump no. 1'],
+          ['pump', 'firstPump', 'Return sludge pump P-101'],
           ['pump', 'secondPump', 'P-102'],
           ['motor', 'flow', 'M-3'],
         ],
@@ -163,14 +164,12 @@ test('Dashboard: long names, long values and a long flow', async ({ page, server
 
 test('Dashboard: loading, and then failed', async ({ page, server }) => {
   const { site } = await server.createPlant();
-  let releaseRequests = () => {};
-  const released = new Promise<void>((resolve) => (releaseRequests = resolve));
-  await page.route('**/tree', (route) => released.then(() => route.abort()));
+  const failRequests = await holdRequests(page, '**/tree');
   await openSite(page, await server.createUserWithRole('operator', site), site);
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
   await captureScreen(page, 'dashboard-loading');
 
-  releaseRequests();
+  failRequests();
   await expect(page.getByRole('heading', { name: 'Couldn’t load this' })).toBeVisible();
   await captureScreen(page, 'dashboard-error');
 });

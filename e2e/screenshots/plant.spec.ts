@@ -1,10 +1,11 @@
 import type { ModbusSimulator } from '../../server/dev/plant/ModbusSimulator.js';
 import type { TestServer } from '../../server/test/support/TestServer.js';
 import { captureScreen, captureWithText } from '../support/captureScreen.js';
-import { test } from '../support/fixtures.js';
+import { expect, test } from '../support/fixtures.js';
 import { chooseFile, fillFields, pressButton } from '../support/inputs.js';
 import { openSite, openTab, signIn } from '../support/navigation.js';
 import { openNewDevice, openPlantAsEngineer } from '../support/plant.js';
+import { demoteAllUsers, holdRequests } from '../support/screenStates.js';
 
 const LONG_NAME = 'Secondary clarifier return activated sludge pump discharge header flow totaliser';
 const SETPOINT = {
@@ -81,12 +82,10 @@ test('Plant tab of an operator', async ({ page, server, plc }) => {
 
 test('Plant tab while loading and after a failure', async ({ page, server }) => {
   const { site } = await server.createPlant();
-  let releaseRequests = () => {};
-  const released = new Promise<void>((resolve) => (releaseRequests = resolve));
-  await page.route('**/tree', (route) => released.then(() => route.abort()));
+  const failRequests = await holdRequests(page, '**/tree');
   await openPlantAsEngineer(page, server, site);
   await captureScreen(page, 'plant-loading');
-  releaseRequests();
+  failRequests();
   await captureWithText(page, 'Couldn’t load this', 'plant-error');
 });
 
@@ -156,7 +155,13 @@ test('OPC UA trust and browsing', async ({ page, server, opcServer }) => {
   await pressButton(page, 'Check the certificate');
   await captureScreen(page, 'device-trust');
   await pressButton(page, /^Trust$/);
+  const failRequests = await holdRequests(page, /\/nodes/);
   await pressButton(page, 'Browse the server');
+  await captureScreen(page, 'node-browser-loading');
+  failRequests();
+  await captureWithText(page, 'Couldn’t load this', 'node-browser-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
   await pressButton(page, /^PLC$/);
   await page.getByRole('checkbox', { name: 'Chlorine residual' }).click();
   await captureScreen(page, 'node-browser');
@@ -185,7 +190,14 @@ test('tag import', async ({ page, server, plc }) => {
   await server.createTag(device, SETPOINT);
   await pressButton(page, 'Import tags');
   await captureScreen(page, 'tag-import-start');
+  const failRequests = await holdRequests(page, /tag-imports/);
+  await chooseFile(page, 'Choose a file', 'name\nFlow');
+  await captureScreen(page, 'tag-import-loading');
+  failRequests();
+  await captureWithText(page, /reach the server/, 'tag-import-error');
+  await page.unrouteAll();
   await chooseFile(page, 'Choose a file', '');
+  await expect(page.getByText(/reach the server/)).toBeHidden();
   await captureWithText(page, 'Couldn’t check this file', 'tag-import-unreadable');
   await chooseFile(page, 'Choose a file', 'name;address;scale\nFlow;40003;1,250\nFlow;40004;\nLevel;4x00z5;');
   await captureWithText(page, '3 errors to fix', 'tag-import-errors');
@@ -207,12 +219,6 @@ test('tag import', async ({ page, server, plc }) => {
 test('an editor after the engineer role is taken away', async ({ page, server }) => {
   await openNewDevice(page, server, {});
   await pressButton(page, 'Add a tag');
-  const { database, events } = server.services;
-  const grant = await database
-    .updateTable('roleGrants')
-    .set({ role: 'operator' })
-    .returning('userId')
-    .executeTakeFirstOrThrow();
-  events.emit('accessChanged', grant);
+  await demoteAllUsers(server);
   await captureWithText(page, /needs the engineer role/, 'tag-editor-not-permitted');
 });

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { listCutNumbers } from './listCutNumbers.js';
+import { listCutTexts } from './listCutTexts.js';
 import { setFontScale } from './setFontScale.js';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
@@ -9,6 +9,7 @@ const DEFAULT_DISPLAY = { directory: '390', width: 390, height: 844, fontScale: 
 const OTHER_DISPLAYS = [
   { directory: '430', width: 430, height: 932, fontScale: 1 },
   { directory: '320', width: 320, height: 640, fontScale: 1 },
+  { directory: '390-large-text', width: 390, height: 844, fontScale: 1.3 },
   { directory: '320-large-text', width: 320, height: 844, fontScale: 1.3 },
 ];
 const STABLE_FRAME_COUNT = 6;
@@ -44,9 +45,9 @@ async function setDisplay(page: Page, { width, height, fontScale }: typeof DEFAU
   await waitForStableLayout(page);
 }
 
-async function saveScreenshot(page: Page, relativePath: string) {
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${relativePath}.png` });
-  expect.soft(await listCutNumbers(page), `cut numbers in ${relativePath}`).toEqual([]);
+async function saveScreenshot(page: Page, relativePath: string, scale: 'css' | 'device') {
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${relativePath}.png`, scale });
+  expect.soft(await listCutTexts(page), `cut texts in ${relativePath}`).toEqual([]);
 }
 
 async function listSeriousViolations(page: Page) {
@@ -58,17 +59,16 @@ async function listSeriousViolations(page: Page) {
     );
 }
 
-/** Saves screenshots/DISPLAY/NAME.png for each display. Fails on a cut number or a serious accessibility violation. */
+/** Saves screenshots/DISPLAY/NAME.png for each display. Fails on cut text or a serious accessibility violation. */
 export async function captureScreen(page: Page, name: string) {
   await waitForStableLayout(page);
-  await saveScreenshot(page, `${DEFAULT_DISPLAY.directory}/${name}`);
-  expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
-
+  await saveScreenshot(page, `${DEFAULT_DISPLAY.directory}/${name}`, 'device');
   for (const display of OTHER_DISPLAYS) {
     await setDisplay(page, display);
-    await saveScreenshot(page, `${display.directory}/${name}`);
+    await saveScreenshot(page, `${display.directory}/${name}`, 'css');
   }
   await setDisplay(page, DEFAULT_DISPLAY);
+  expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 }
 
 /** Captures the screen once it shows `text`. */
