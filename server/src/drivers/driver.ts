@@ -15,6 +15,8 @@ export interface DriverDevice {
   readonly address: string;
   readonly options: DeviceOptions;
   readonly credentials?: DeviceCredentials;
+  /** The `IP address:port` that last passed the endpoint rule. */
+  readonly approvedEndpoint?: string | null;
 }
 
 export interface DriverTag {

@@ -4,8 +4,9 @@ import type { DriverDevice, DriverTag } from './driver.js';
 
 /** Throws a DeviceError if the stored credentials cannot be decrypted. */
 export function convertToDriverDevice(device: CatalogDevice, secretKey: Buffer): DriverDevice {
-  const { id, driver, address, options, encryptedCredentials } = device;
-  return { id, driver, address, options, credentials: decryptCredentials(encryptedCredentials, secretKey) };
+  const { id, driver, address, options, encryptedCredentials, approvedEndpoint } = device;
+  const credentials = decryptCredentials(encryptedCredentials, secretKey);
+  return { id, driver, address, options, credentials, approvedEndpoint };
 }
 
 /** Undefined for a tag without an address. */

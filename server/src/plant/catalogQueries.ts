@@ -23,6 +23,7 @@ async function selectDevices(database: Database, siteId: string): Promise<Device
     .select(['devices.id', 'devices.name', 'devices.version', 'siteId', 'sectionId', 'protocol', 'address'])
     .select([
       'encryptedCredentials',
+      'approvedEndpoint',
       'lastSeenAt',
       'communicationRule',
       sql<DeviceOptions>`options`.as('options'),

@@ -35,6 +35,8 @@ export interface CatalogDevice {
   readonly address: string;
   readonly options: DeviceOptions;
   readonly encryptedCredentials: Buffer | null;
+  /** See DriverDevice. */
+  readonly approvedEndpoint: string | null;
   /** Undefined for the default rule. */
   readonly communicationRule?: CommunicationRule;
   readonly storedLastSeenMs: number | null;

@@ -4,7 +4,7 @@ import { assertNoFieldErrors } from '../http/ApiError.js';
 import type { Services } from '../services.js';
 import type { CatalogDevice } from './catalogTypes.js';
 import { createCandidateDevice, validateDeviceSettings } from './deviceSettings.js';
-import { assertEndpointAvailable } from './endpointRule.js';
+import { approveEndpoint } from './endpointRule.js';
 import type { ConnectionSettings } from './plantInputSchemas.js';
 
 /** Every check that precedes saving or testing a connection. Gives the device as its driver would receive it. */
@@ -16,6 +16,8 @@ export async function checkDeviceSettings(
 ): Promise<DriverDevice> {
   const candidate = createCandidateDevice(settings, storedDevice, services.settings.SECRET_KEY);
   assertNoFieldErrors(validateDeviceSettings(settings, candidate));
-  await assertEndpointAvailable(services, principal, candidate, storedDevice);
-  return candidate;
+  return {
+    ...candidate,
+    approvedEndpoint: await approveEndpoint(services, principal, candidate, storedDevice),
+  };
 }

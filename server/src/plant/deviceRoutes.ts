@@ -40,7 +40,7 @@ export const deviceRoutes = [
     successStatus: 201,
     async handle({ actor, params: { sectionId }, body, services }) {
       const { siteId } = services.authorizer.requireSection(actor, sectionId, 'canConfigure');
-      await checkDeviceSettings(services, actor, body, undefined);
+      const { approvedEndpoint } = await checkDeviceSettings(services, actor, body, undefined);
       const row = createDeviceRow(body, services.settings.SECRET_KEY);
       const deviceId = randomUUID();
 
@@ -50,7 +50,13 @@ export const deviceRoutes = [
         async applyChange(transaction) {
           await transaction
             .insertInto('devices')
-            .values({ ...row, id: deviceId, sectionId, sortOrder: selectNextSortOrder('devices', sectionId) })
+            .values({
+              ...row,
+              approvedEndpoint,
+              id: deviceId,
+              sectionId,
+              sortOrder: selectNextSortOrder('devices', sectionId),
+            })
             .execute();
           const target = { id: deviceId, name: row.name };
           const after = flattenDeviceSettings(row);
@@ -79,7 +85,10 @@ export const deviceRoutes = [
         siteId: device.siteId,
         changedDeviceIds: [deviceId],
         async applyChange(transaction) {
-          await updateVersionedRow(transaction, 'devices', device, row);
+          await updateVersionedRow(transaction, 'devices', device, {
+            ...row,
+            approvedEndpoint: candidate.approvedEndpoint,
+          });
           const target = { id: deviceId, name: row.name };
           const before = flattenDeviceSettings(device);
           const after = {

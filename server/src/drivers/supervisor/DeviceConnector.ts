@@ -1,4 +1,6 @@
+import { checkResolvedEndpoint } from '../../plant/checkResolvedEndpoint.js';
 import { getOrCreate } from '../../runtime/collections.js';
+import type { Settings } from '../../settings.js';
 import {
   type DeviceConnection,
   DeviceError,
@@ -22,27 +24,19 @@ export interface DeviceFailure {
   readonly untrustedFingerprint?: string;
 }
 
-/** The only way to a driver: validates the device, checks the allowlist, and loads the driver on first use. */
+/** The only way to a driver: validates the device, checks its endpoint, and loads the driver on first use. */
 export class DeviceConnector {
   private readonly drivers = new Map<DriverName, Promise<Driver>>();
 
   constructor(
     private readonly registry: Readonly<Record<DriverName, DriverDefinition>>,
     private readonly context: DriverContext,
-    private readonly allowlist: readonly string[] | undefined,
+    private readonly settings: Settings,
   ) {}
 
   /** A sentence for the user if the driver cannot read `tag`. */
   findTagProblem(tag: DriverTag, device: DriverDevice): string | undefined {
     return Object.values(this.registry[device.driver].validateTag(tag, device))[0];
-  }
-
-  async resolveEndpoint(device: DriverDevice): Promise<Endpoint | undefined> {
-    const definition = this.registry[device.driver];
-    const [problem] = Object.values(definition.validateDevice(device));
-    if (problem) throw new DeviceError(problem);
-    const endpoint = definition.parseEndpoint(device);
-    return endpoint && { host: await resolveHost(endpoint.host, this.allowlist), port: endpoint.port };
   }
 
   async openConnection(device: DriverDevice, listener: DeviceListener): Promise<DeviceConnection> {
@@ -71,6 +65,22 @@ export class DeviceConnector {
     }
     this.context.logger.error({ err: error, deviceId }, 'Driver threw');
     return { cause: 'The server hit an unexpected problem with this device. Its log has the details.' };
+  }
+
+  /** Undefined if the device connects to the server. Throws a DeviceError if it is invalid or not allowed. */
+  private async resolveEndpoint(device: DriverDevice): Promise<Endpoint | undefined> {
+    const { context, settings } = this;
+    const definition = this.registry[device.driver];
+    const [problem] = Object.values(definition.validateDevice(device));
+    if (problem) throw new DeviceError(problem);
+    const parsed = definition.parseEndpoint(device);
+    if (!parsed) return undefined;
+    const endpoint = {
+      host: await resolveHost(parsed.host, settings.DEVICE_NETWORK_ALLOWLIST),
+      port: parsed.port,
+    };
+    await checkResolvedEndpoint({ ...context, settings }, device, endpoint);
+    return endpoint;
   }
 
   private async loadDriver(driverName: DriverName): Promise<Driver> {

@@ -25,6 +25,7 @@ import { LastSeenRecorder } from './LastSeenRecorder.js';
 import { SupervisedDevice } from './SupervisedDevice.js';
 
 const NO_ADDRESS = 'This tag isn’t connected to the device yet.';
+const CONNECTION_FIELDS = ['driver', 'address', 'options', 'credentials'] as const;
 
 export interface SupervisorDependencies extends Omit<DriverContext, 'secretKey'> {
   readonly driverRegistry: Readonly<Record<DriverName, DriverDefinition>>;
@@ -54,7 +55,7 @@ export class DeviceSupervisor {
   constructor(private readonly dependencies: SupervisorDependencies) {
     const { driverRegistry, settings } = dependencies;
     const context: DriverContext = { ...dependencies, secretKey: settings.SECRET_KEY };
-    this.connector = new DeviceConnector(driverRegistry, context, settings.DEVICE_NETWORK_ALLOWLIST);
+    this.connector = new DeviceConnector(driverRegistry, context, settings);
     this.inspector = new DeviceInspector(this.connector, (device) => this.findOnlineConnection(device));
     this.lastSeenRecorder = new LastSeenRecorder(dependencies);
   }
@@ -106,12 +107,6 @@ export class DeviceSupervisor {
     return this.dependencies.driverRegistry[device.driver].findWriteProblem(tag, value);
   }
 
-  /** Undefined if the device connects to the server. Throws a DeviceError if it is invalid or not allowed. */
-  async resolveEndpoint(device: DriverDevice): Promise<{ address: string; port: number } | undefined> {
-    const endpoint = await this.connector.resolveEndpoint(device);
-    return endpoint && { address: endpoint.host, port: endpoint.port };
-  }
-
   /** Never rejects. */
   testConnection(device: DriverDevice): Promise<ConnectionTest> {
     return this.inspector.testConnection(device);
@@ -127,16 +122,12 @@ export class DeviceSupervisor {
     return this.inspector.browseNodes(device, parentAddress);
   }
 
-  private findOnlineConnection({
-    id,
-    driver,
-    address,
-    options,
-    credentials,
-  }: DriverDevice): DeviceConnection | undefined {
-    const open = this.devices.get(id)?.getOpenConnection();
-    const isOnline = this.dependencies.deviceStatuses.getStatus(id).state === 'online';
-    const hasSameSettings = isDeepStrictEqual(open?.device, { id, driver, address, options, credentials });
+  private findOnlineConnection(device: DriverDevice): DeviceConnection | undefined {
+    const open = this.devices.get(device.id)?.getOpenConnection();
+    const isOnline = this.dependencies.deviceStatuses.getStatus(device.id).state === 'online';
+    const hasSameSettings = CONNECTION_FIELDS.every((name) =>
+      isDeepStrictEqual(open?.device[name], device[name]),
+    );
     return isOnline && hasSameSettings ? open?.connection : undefined;
   }
 
