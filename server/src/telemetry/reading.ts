@@ -36,8 +36,10 @@ export type DeviceStatus =
       readonly untrustedFingerprint?: string;
     };
 
+/** A bad reading stays `bad`, because `stale` would present its value as one that was once valid. */
 export function getCurrentQuality(reading: Reading, nowMs: number): Quality {
-  return nowMs - reading.receivedAtMs > reading.tag.staleTimeoutMs ? 'stale' : reading.quality;
+  const isStale = nowMs - reading.receivedAtMs > reading.tag.staleTimeoutMs;
+  return reading.quality === 'good' && isStale ? 'stale' : reading.quality;
 }
 
 export function describeReading(reading: Reading, nowMs: number): LiveReading {

@@ -22,6 +22,15 @@ describe('the latest reading', () => {
     expect(await getLatestReading()).toBeNull();
   });
 
+  test('keeps its bad quality after the stale timeout', async () => {
+    const { server, tag, getLatestReading } = await arrangeTag();
+    server.publishValue(tag, 5, { quality: 'bad' });
+
+    server.clock.advanceTime(2 * MINUTE_MS);
+
+    expect(await getLatestReading()).toMatchObject({ value: 5, quality: 'bad' });
+  });
+
   test('is not replaced by one with an older device time', async () => {
     const { server, tag, getLatestReading, nowMs } = await arrangeTag();
 
