@@ -36,7 +36,7 @@ export function createTagDecoder(tag: DriverTag, startOffset: number): (bytes: B
 
 /** `maxGap` is how many unused registers or bits a request may span. */
 export function planModbusBlocks(tags: readonly DriverTag[], maxGap: number): ModbusBlock[] {
-  const locatedTags = tags.map((tag) => ({ ...locateTag(tag), tag }));
+  const locatedTags = tags.map((tag) => ({ tag, ...locateTag(tag) }));
   return [...groupBy(locatedTags, ({ area }) => area)].flatMap(([area, ranges]) => {
     const maxLength = isBitArea(area) ? MAX_BIT_COUNT : MAX_REGISTER_COUNT;
     return groupRanges(ranges, { maxLength, maxGap }).map(({ offset, length, members }) => {

@@ -17,7 +17,8 @@ export function getRawType(tag: DriverTag): RawType {
 export function locateTag(tag: DriverTag): ModbusRange {
   const address = parseModbusAddress(tag.address);
   if (!address) throw new TypeError(`tag.address "${tag.address}" is not a Modbus address`);
-  return { ...address, length: isBitArea(address.area) ? 1 : NUMERIC_TYPES[getRawType(tag)].byteCount / 2 };
+  const { area, offset } = address;
+  return { area, offset, length: isBitArea(area) ? 1 : NUMERIC_TYPES[getRawType(tag)].byteCount / 2 };
 }
 
 export function validateModbusTag(tag: DriverTag): FieldErrors {

@@ -54,7 +54,10 @@ export class MqttConnection implements DeviceConnection {
     const { availabilityTopic } = device.options;
     const tagsByTopic = groupBy(tags, (tag) => tag.address);
     this.decodersByTopic = new Map(
-      [...tagsByTopic].map(([topic, topicTags]) => [topic, new TopicDecoder(topicTags)]),
+      [...tagsByTopic].map(([topic, topicTags]) => {
+        const previous = this.decodersByTopic.get(topic);
+        return [topic, previous?.hasTags(topicTags) ? previous : new TopicDecoder(topicTags)];
+      }),
     );
     for (const topic of this.lastTextsByTopic.keys()) {
       if (!tagsByTopic.has(topic)) this.lastTextsByTopic.delete(topic);

@@ -33,7 +33,7 @@ function createTagDecoder(tag: DriverTag, startOffset: number): (bytes: Buffer) 
 
 /** An S7 area has no holes, so a request may span any gap. */
 function planReads(_device: DriverDevice, tags: readonly DriverTag[]): ReadBlock<S7Session>[] {
-  const locatedTags = tags.map((tag) => ({ ...locateS7Tag(tag), tag }));
+  const locatedTags = tags.map((tag) => ({ tag, ...locateS7Tag(tag) }));
   return [...groupBy(locatedTags, ({ area }) => area)].flatMap(([area, ranges]) =>
     groupRanges(ranges, { maxLength: MAX_BYTE_COUNT, maxGap: MAX_BYTE_COUNT }).map(
       ({ offset, length, members }) => {

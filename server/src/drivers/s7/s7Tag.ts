@@ -23,7 +23,7 @@ function getDefaultType({ length }: S7Address): NumericType {
 export function locateS7Tag({ address: text, options }: DriverTag): S7Location {
   const address = parseS7Address(text);
   if (!address) throw new TypeError(`tag.address "${text}" is not an S7 address`);
-  if (address.bitIndex !== undefined) return { ...address, numericType: 'uint8' };
+  if (address.bitIndex !== undefined) return { numericType: 'uint8', ...address };
 
   if (options.bitIndex !== undefined) {
     const mask = createRawBytes(2 ** options.bitIndex, getDefaultType(address), options.byteOrder);
@@ -31,7 +31,7 @@ export function locateS7Tag({ address: text, options }: DriverTag): S7Location {
     return { area: address.area, offset, length: 1, bitIndex: options.bitIndex % 8, numericType: 'uint8' };
   }
   const numericType = options.rawType ?? getDefaultType(address);
-  return { ...address, length: NUMERIC_TYPES[numericType].byteCount, numericType };
+  return { numericType, ...address, length: NUMERIC_TYPES[numericType].byteCount };
 }
 
 export function validateS7Tag({ address: text, dataType, writable, options }: DriverTag): FieldErrors {

@@ -43,6 +43,17 @@ function getConnectionSettings({ driver, address, options, encryptedCredentials 
   return { driver, address, options, encryptedCredentials };
 }
 
+/** True after an edit that does not concern the driver, such as a tag's name or thresholds. */
+function hasSameDriverTags(previousTags: readonly CatalogTag[], tags: readonly CatalogTag[]): boolean {
+  const isSameTag = (tag: CatalogTag, index: number): boolean => {
+    const previous = previousTags[index];
+    return (
+      previous === tag || isDeepStrictEqual(previous && convertToDriverTag(previous), convertToDriverTag(tag))
+    );
+  };
+  return previousTags.length === tags.length && tags.every(isSameTag);
+}
+
 /** Keeps one device connected, and its driver's configuration current. */
 export class SupervisedDevice {
   private attempt: Attempt | undefined;
@@ -77,7 +88,7 @@ export class SupervisedDevice {
       this.failedAttemptCount = 0;
       this.dependencies.deviceStatuses.markConnecting(device.id);
       void this.connect();
-    } else if (this.attempt && previousDevice.tags !== device.tags) {
+    } else if (this.attempt && !hasSameDriverTags(previousDevice.tags, device.tags)) {
       void this.streamTags(this.attempt);
     }
   }

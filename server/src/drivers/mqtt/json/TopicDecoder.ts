@@ -42,7 +42,7 @@ export class TopicDecoder {
   private readonly searchCount: number;
   private readonly pathTree = new PathTree<FieldDecoder>();
 
-  constructor(tags: readonly DriverTag[]) {
+  constructor(private readonly tags: readonly DriverTag[]) {
     const decoders = tags.map((tag) => new FieldDecoder(tag));
     this.plainDecoders = decoders.filter(({ valuePath }) => !valuePath);
     this.jsonDecoders = decoders.filter(({ valuePath }) => valuePath);
@@ -51,6 +51,11 @@ export class TopicDecoder {
     for (const decoder of this.jsonDecoders) {
       if (decoder.searchCount === 0) this.pathTree.addPath(decoder.valuePath?.steps ?? [], decoder);
     }
+  }
+
+  /** Compares by identity: the supervisor keeps the object of a tag that was not edited. */
+  hasTags(tags: readonly DriverTag[]): boolean {
+    return tags.length === this.tags.length && tags.every((tag, index) => tag === this.tags[index]);
   }
 
   /** A missing field gives no reading, and neither does the empty message that clears a retained one. */
