@@ -14,7 +14,9 @@ export const grantSchema = z
   .meta({ id: 'Grant' });
 export type Grant = z.infer<typeof grantSchema>;
 
-export const roleGrantSchema = z.object({ siteId: idSchema, ...grantSchema.shape }).meta({ id: 'RoleGrant' });
+export const roleGrantSchema = z
+  .object({ userId: idSchema, siteId: idSchema, ...grantSchema.shape })
+  .meta({ id: 'RoleGrant' });
 export type RoleGrant = z.infer<typeof roleGrantSchema>;
 
 export const permissionsSchema = z

@@ -6,7 +6,7 @@ export function selectUserGrants(database: Database, userId: string): Promise<Ro
   return database
     .selectFrom('roleGrants')
     .innerJoin('sites', 'sites.id', 'roleGrants.siteId')
-    .select(['siteId', 'sectionId', 'role'])
+    .select(['userId', 'siteId', 'sectionId', 'role'])
     .where('userId', '=', userId)
     .where('sites.archivedAt', 'is', null)
     .execute();

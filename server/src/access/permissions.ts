@@ -3,7 +3,7 @@ import type { OrganizationRole, Permissions, Role, RoleGrant } from './accessSch
 /** What permission resolution needs to know of a user. */
 export interface Principal {
   readonly organizationRole: OrganizationRole | null;
-  readonly grants: readonly RoleGrant[];
+  readonly grants: readonly Omit<RoleGrant, 'userId'>[];
 }
 
 /** The signed-in user of a request or a socket. */

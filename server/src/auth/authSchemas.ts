@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { organizationRoleSchema, roleGrantSchema } from '../access/accessSchemas.js';
-import { idSchema } from '../http/commonSchemas.js';
+import { idSchema, timeOfDaySchema } from '../http/commonSchemas.js';
 
 const MIN_PASSWORD_LENGTH = 12;
 const MAX_PASSWORD_LENGTH = 256;
@@ -14,6 +14,8 @@ export const userSchema = z
     email: z.string(),
     displayName: z.string(),
     organizationRole: organizationRoleSchema.or(z.null()),
+    quietStart: timeOfDaySchema.nullable().describe('In the time zone of the user’s quiet hours'),
+    quietEnd: timeOfDaySchema.nullable(),
     canCreateSite: z.boolean(),
     grants: z.array(roleGrantSchema),
   })

@@ -8,6 +8,7 @@ const LATEST_INPUT_TIME_MS = Date.UTC(3000, 0);
 /** In lower case, because ids are compared as text in memory. */
 export const idSchema = z.uuid().toLowerCase();
 export const timeSchema = z.iso.datetime({ offset: true });
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 22:30.');
 export const versionSchema = z.int32().min(1);
 
 /** A time in a request, as milliseconds since the epoch. */

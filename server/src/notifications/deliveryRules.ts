@@ -20,7 +20,10 @@ export interface Announcement {
   readonly trigger: AnnouncementTrigger | 'personalLimit' | 'flood';
 }
 
-export function isInQuietHours({ start, end, timezone }: QuietHours, nowMs: number): boolean {
+export function isInQuietHours(
+  { quietStart: start, quietEnd: end, timezone }: QuietHours,
+  nowMs: number,
+): boolean {
   const localTime = format(new TZDate(nowMs, timezone), 'HH:mm');
   return start < end ? localTime >= start && localTime < end : localTime >= start || localTime < end;
 }

@@ -9,6 +9,7 @@ import {
   deviceTokenSchema,
   type NotificationSettings,
   notificationSettingsSchema,
+  notifyPrefSchema,
   phoneTokenSchema,
   quietHoursSchema,
   tagPreferenceSchema,
@@ -70,8 +71,8 @@ export const notificationRoutes = [
     async handle({ actor: { userId }, body: { quietHours }, services }) {
       if (quietHours) {
         const columns = {
-          startTime: quietHours.start,
-          endTime: quietHours.end,
+          startTime: quietHours.quietStart,
+          endTime: quietHours.quietEnd,
           timeZone: quietHours.timezone,
         };
         await services.database
@@ -115,7 +116,7 @@ export const notificationRoutes = [
     operationId: 'getNotifyPref',
     summary: 'Get the user’s notification switch and personal limits for a tag',
     params: tagParamsSchema,
-    result: tagPreferenceSchema,
+    result: notifyPrefSchema,
     async handle({ actor, params, services }) {
       const tag = services.authorizer.requireTag(actor, params.tagId);
       const preference = await services.database
@@ -124,7 +125,7 @@ export const notificationRoutes = [
         .where('userId', '=', actor.userId)
         .where('tagId', '=', tag.id)
         .executeTakeFirst();
-      return preference ?? { enabled: true, above: null, below: null };
+      return { userId: actor.userId, tagId: tag.id, enabled: true, above: null, below: null, ...preference };
     },
   }),
   defineRoute({
@@ -134,7 +135,7 @@ export const notificationRoutes = [
     summary: 'Set the user’s notification switch and personal limits for a tag',
     params: tagParamsSchema,
     body: tagPreferenceSchema,
-    result: tagPreferenceSchema,
+    result: notifyPrefSchema,
     async handle({ actor, params, body, services }) {
       const tag = services.authorizer.requireTag(actor, params.tagId);
       const { above, below } = body;
@@ -145,7 +146,7 @@ export const notificationRoutes = [
         throw createValidationError({ above: `Must be higher than your lower limit (${below}).` });
       }
       await services.notifications.personalLimits.savePreference(actor.userId, tag, body);
-      return body;
+      return { userId: actor.userId, tagId: tag.id, ...body };
     },
   }),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limitSchema } from '../alarms/thresholdSchemas.js';
-import { idSchema, timeZoneSchema } from '../http/commonSchemas.js';
+import { idSchema, timeOfDaySchema, timeZoneSchema } from '../http/commonSchemas.js';
 
 export const notificationSchema = z
   .object({
@@ -20,12 +20,13 @@ export const phoneTokenSchema = z.string().regex(/^[!-~]{1,1024}$/);
 export const deviceTokenSchema = z.object({ token: phoneTokenSchema, platform: z.enum(['ios', 'android']) });
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 
-const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 22:30.');
-
 export const quietHoursSchema = z
-  .object({ start: timeOfDaySchema, end: timeOfDaySchema, timezone: timeZoneSchema })
-  .refine(({ start, end }) => start !== end, { path: ['end'], error: 'The end must differ from the start.' })
-  .describe('From `start`, inclusive, to `end`, exclusive; possibly across midnight')
+  .object({ quietStart: timeOfDaySchema, quietEnd: timeOfDaySchema, timezone: timeZoneSchema })
+  .refine(({ quietStart, quietEnd }) => quietStart !== quietEnd, {
+    path: ['quietEnd'],
+    error: 'The end must differ from the start.',
+  })
+  .describe('From `quietStart`, inclusive, to `quietEnd`, exclusive; possibly across midnight')
   .meta({ id: 'QuietHours' });
 export type QuietHours = z.infer<typeof quietHoursSchema>;
 
@@ -62,5 +63,9 @@ export const tagPreferenceSchema = z
     above: limitSchema.nullable(),
     below: limitSchema.nullable(),
   })
-  .meta({ id: 'NotifyPref' });
+  .meta({ id: 'NotifyPrefInput' });
 export type TagPreference = z.infer<typeof tagPreferenceSchema>;
+
+export const notifyPrefSchema = z
+  .object({ userId: idSchema, tagId: idSchema, ...tagPreferenceSchema.shape })
+  .meta({ id: 'NotifyPref' });

@@ -9,7 +9,7 @@ async function selectRecipients(database: Database, condition: RawBuilder<unknow
     select id as user_id, email, organization_role,
       (select coalesce(json_agg(json_build_object('siteId', site_id, 'sectionId', section_id, 'role', role)), '[]')
         from role_grants where user_id = users.id) as grants,
-      (select json_build_object('start', start_time, 'end', end_time, 'timezone', time_zone)
+      (select json_build_object('quietStart', start_time, 'quietEnd', end_time, 'timezone', time_zone)
         from quiet_hours where user_id = users.id) as quiet_hours,
       array(select tag_id::text from tag_preferences where user_id = users.id and not is_enabled) as muted_tag_ids
     from users where ${condition}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { grantSchema, permissionsSchema } from '../access/accessSchemas.js';
+import { permissionsSchema, roleGrantSchema } from '../access/accessSchemas.js';
 import { alarmCountsSchema } from '../alarms/alarmSchemas.js';
 import { alarmRuleSchema, thresholdSchema } from '../alarms/thresholdSchemas.js';
 import {
@@ -23,7 +23,7 @@ export const siteSchema = z
     timezone: z.string(),
     createdAt: timeSchema,
     version: z.int(),
-    grants: z.array(grantSchema).describe('The user’s own. An administrator is a manager without one'),
+    grants: z.array(roleGrantSchema).describe('The user’s own. An administrator is a manager without one'),
     permissions: permissionsSchema,
     anySectionPermissions: permissionsSchema,
     deviceCount: z.int(),

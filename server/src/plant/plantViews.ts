@@ -1,5 +1,6 @@
 import {
   getRolePermissions,
+  type Actor,
   type Principal,
   resolvePermissions,
   resolveRoles,
@@ -13,7 +14,7 @@ import type { Device, Section, Site, Tag } from './plantSchemas.js';
 
 // The API's view of each catalog object, for one user who may see it.
 
-export function describeSite(services: Services, principal: Principal, site: CatalogSite): Site {
+export function describeSite(services: Services, principal: Actor, site: CatalogSite): Site {
   const sections = services.authorizer.listSections(principal, site);
   const sectionIds = new Set(sections.map(({ id }) => id));
   const devices = sections.flatMap((section) => section.devices);
@@ -30,7 +31,7 @@ export function describeSite(services: Services, principal: Principal, site: Cat
       .filter(
         ({ siteId, sectionId }) => siteId === site.id && (sectionId === null || sectionIds.has(sectionId)),
       )
-      .map(({ sectionId, role }) => ({ sectionId, role })),
+      .map((grant) => ({ ...grant, userId: principal.userId })),
     permissions: resolvePermissions(principal, { siteId: site.id, sectionId: null }),
     anySectionPermissions: getRolePermissions(allRoles),
     deviceCount: devices.length,

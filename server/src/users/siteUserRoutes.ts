@@ -47,7 +47,9 @@ interface GrantUpdate {
 function describeSiteUser(actor: Actor, siteId: string, member: SiteMember): SiteUser {
   return {
     ...member,
-    grants: member.grants.filter((grant) => canViewGrant(actor, siteId, grant)),
+    grants: member.grants
+      .filter((grant) => canViewGrant(actor, siteId, grant))
+      .map((grant) => ({ userId: member.id, siteId, ...grant })),
     canEditGrants: member.id !== actor.userId || isAdministrator(actor),
   };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { grantSchema, organizationRoleSchema } from '../access/accessSchemas.js';
+import { grantSchema, organizationRoleSchema, roleGrantSchema } from '../access/accessSchemas.js';
 import { idSchema, timeSchema } from '../http/commonSchemas.js';
 
 const MAX_GRANT_COUNT = 3000;
@@ -20,7 +20,9 @@ export type Account = z.infer<typeof accountSchema>;
 export const siteUserSchema = z
   .object({
     ...accountSchema.shape,
-    grants: z.array(grantSchema).describe('On the whole site, and on the sections that the caller manages'),
+    grants: z
+      .array(roleGrantSchema)
+      .describe('On the whole site, and on the sections that the caller manages'),
     canEditGrants: z.boolean(),
   })
   .meta({ id: 'SiteUser' });

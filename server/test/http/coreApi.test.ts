@@ -68,6 +68,23 @@ describe('the plant', () => {
     });
   });
 
+  test('names the fields of a user, a role grant and a notification preference as the data model does', async () => {
+    const { server, api, getItem, site, tag } = await arrangePlant();
+    const manager = await server.createUserWithRole('manager', site);
+    const quietHours = { quietStart: '22:00', quietEnd: '06:00', timezone: 'Europe/Berlin' };
+    await api.put('/me/quiet-hours').send({ quietHours }).expect(200);
+
+    const user = await getItem('/me');
+    const preference = await getItem(`/tags/${tag.id}/notify-pref`);
+    const siteUsers = (await manager.api.get(`/sites/${site.id}/users`)).body.items;
+
+    const grants = [{ userId: user.id, siteId: site.id, sectionId: null, role: 'engineer' }];
+    expect(user).toMatchObject({ quietStart: '22:00', quietEnd: '06:00', grants });
+    expect(site.grants).toEqual(grants);
+    expect(siteUsers).toContainEqual(expect.objectContaining({ grants }));
+    expect(preference).toMatchObject({ userId: user.id, tagId: tag.id, enabled: true });
+  });
+
   test('lists as items with a cursor', async () => {
     const { getItem, site, section, device, tag } = await arrangePlant();
     const paths = ['/sites', `/sites/${site.id}/sections`, `/devices/${device.id}/tags`];

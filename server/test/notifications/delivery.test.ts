@@ -7,7 +7,7 @@ import type { TestServer, TestUser } from '../support/TestServer.js';
 async function setCurrentQuietHours(server: TestServer, user: TestUser) {
   const formatTime = (offsetMs: number) =>
     new Date(server.clock.getTimeMs() + offsetMs).toISOString().slice(11, 16);
-  const quietHours = { start: formatTime(-3_600_000), end: formatTime(3_600_000), timezone: 'UTC' };
+  const quietHours = { quietStart: formatTime(-3_600_000), quietEnd: formatTime(3_600_000), timezone: 'UTC' };
   await user.api.put('/me/quiet-hours').send({ quietHours }).expect(200);
 }
 

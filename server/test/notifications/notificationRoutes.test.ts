@@ -80,7 +80,7 @@ describe('phones', () => {
 });
 
 describe('PUT /me/quiet-hours', () => {
-  const quietHours = { start: '22:00', end: '06:00', timezone: 'Europe/Berlin' };
+  const quietHours = { quietStart: '22:00', quietEnd: '06:00', timezone: 'Europe/Berlin' };
 
   test('stores the hours with their time zone', async () => {
     const { operator } = await arrangeAlarmPlant();
@@ -90,7 +90,7 @@ describe('PUT /me/quiet-hours', () => {
     expect(response.body.quietHours).toEqual(quietHours);
   });
 
-  test.each([{ start: '24:00' }, { end: '22:00' }, { timezone: 'Mars/Base' }])(
+  test.each([{ quietStart: '24:00' }, { quietEnd: '22:00' }, { timezone: 'Mars/Base' }])(
     'refuses %j',
     async (override) => {
       const { operator } = await arrangeAlarmPlant();

@@ -23,18 +23,21 @@ describe('isInQuietHours', () => {
     { time: '2026-12-02T04:00:00Z', expected: true },
   ])('gives $expected at $time for 22:00–06:00 in Berlin', ({ time, expected }) => {
     expect(
-      isInQuietHours({ start: '22:00', end: '06:00', timezone: 'Europe/Berlin' }, Date.parse(time)),
+      isInQuietHours({ quietStart: '22:00', quietEnd: '06:00', timezone: 'Europe/Berlin' }, Date.parse(time)),
     ).toBe(expected);
   });
 
   test('puts every instant in exactly one of a range and its complement', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 4e12 }), (timeMs) => {
-        const isInDay = isInQuietHours({ start: '08:15', end: '17:00', timezone: 'Asia/Kolkata' }, timeMs);
-
-        expect(isInQuietHours({ start: '17:00', end: '08:15', timezone: 'Asia/Kolkata' }, timeMs)).toBe(
-          !isInDay,
+        const isInDay = isInQuietHours(
+          { quietStart: '08:15', quietEnd: '17:00', timezone: 'Asia/Kolkata' },
+          timeMs,
         );
+
+        expect(
+          isInQuietHours({ quietStart: '17:00', quietEnd: '08:15', timezone: 'Asia/Kolkata' }, timeMs),
+        ).toBe(!isInDay);
       }),
     );
   });

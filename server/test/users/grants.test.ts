@@ -102,7 +102,7 @@ describe('a section manager', () => {
 
     await sectionManager.api.delete(`/sites/${site.id}/users/${operator.id}`).expect(204);
 
-    expect((await operator.api.get('/me')).body.grants).toEqual([grants[1]]);
+    expect((await operator.api.get('/me')).body.grants).toEqual([{ ...grants[1], userId: operator.id }]);
   });
 
   test('cannot grant a role on another section', async () => {

@@ -6,7 +6,7 @@ import {
   setThresholds,
   type AlarmRule,
   type Level,
-  type NotifyPref,
+  type NotifyPrefInput,
   type Severity,
   type Tag,
   type ThresholdInput,
@@ -40,7 +40,7 @@ interface ParsedForm {
   /** The enabled levels whose own fields are valid. */
   readonly thresholds: ThresholdInput[];
   readonly alarmRule: AlarmRule | null;
-  readonly preference: NotifyPref | undefined;
+  readonly preference: NotifyPrefInput | undefined;
   /** By form path. */
   readonly errors: Readonly<Record<string, string>>;
 }
@@ -83,7 +83,10 @@ function createCommonValues(
   };
 }
 
-export function createThresholdFormValues(tag: Tag, preference: NotifyPref | undefined): ThresholdFormValues {
+export function createThresholdFormValues(
+  tag: Tag,
+  preference: NotifyPrefInput | undefined,
+): ThresholdFormValues {
   const createLevel = (level: Level, defaultSeverity: Severity): ThresholdFormValues['levels'][Level] => {
     const threshold = tag.thresholds.find((candidate) => candidate.level === level);
     return {

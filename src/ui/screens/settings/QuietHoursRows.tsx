@@ -6,7 +6,7 @@ import { getErrorMessage } from '../../../protocol/apiErrors';
 import type { QuietHours } from '../../../protocol/generated';
 import { ChoiceRow, Fieldset, RowGroup, SwitchRow, ValueRow, type ChoiceOption } from '../../components';
 
-const DEFAULT_TIMES = { start: '22:00', end: '06:00' };
+const DEFAULT_TIMES = { quietStart: '22:00', quietEnd: '06:00' };
 const HALF_HOURS = Array.from(
   { length: 48 },
   (_, index) => `${String(Math.floor(index / 2)).padStart(2, '0')}:${index % 2 === 0 ? '00' : '30'}`,
@@ -37,15 +37,15 @@ export function QuietHoursRows({ stored }: { readonly stored: QuietHours | null 
           <>
             <ChoiceRow
               label="From"
-              options={listTimeOptions(quietHours.start)}
-              value={quietHours.start}
-              onChange={(start) => update.mutate({ ...quietHours, start })}
+              options={listTimeOptions(quietHours.quietStart)}
+              value={quietHours.quietStart}
+              onChange={(quietStart) => update.mutate({ ...quietHours, quietStart })}
             />
             <ChoiceRow
               label="Until"
-              options={listTimeOptions(quietHours.end)}
-              value={quietHours.end}
-              onChange={(end) => update.mutate({ ...quietHours, end })}
+              options={listTimeOptions(quietHours.quietEnd)}
+              value={quietHours.quietEnd}
+              onChange={(quietEnd) => update.mutate({ ...quietHours, quietEnd })}
             />
             {quietHours.timezone !== phoneTimeZone && (
               <ValueRow

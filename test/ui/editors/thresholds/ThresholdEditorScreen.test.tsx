@@ -17,8 +17,9 @@ async function renderEditor(overrides: Partial<Tag> = {}) {
   }));
   const tag = buildTag({ thresholds, version: 3, permissions: ENGINEER_PERMISSIONS, ...overrides });
   const backend = new FakeBackend({ tags: [tag] });
-  backend.http.setHandler(getNotifyPref, () => ({ enabled: true, above: null, below: 2 }));
-  backend.http.setHandler(setNotifyPref, ({ body }) => body);
+  const owner = { userId: backend.data.user.id, tagId: 'tag-1' };
+  backend.http.setHandler(getNotifyPref, () => ({ ...owner, enabled: true, above: null, below: 2 }));
+  backend.http.setHandler(setNotifyPref, ({ body }) => ({ ...owner, ...body }));
   backend.http.setHandler(setThresholds, () => tag);
   const app = await renderApp({
     backend,

@@ -19,7 +19,7 @@ const otherUser: SiteUser = {
   email: 'omar@example.com',
   displayName: 'Omar Haddad',
   organizationRole: null,
-  grants: [{ sectionId: null, role: 'operator' }],
+  grants: [{ userId: 'user-2', siteId, sectionId: null, role: 'operator' }],
   canEditGrants: true,
 };
 

@@ -62,7 +62,7 @@ test('saves quiet hours in the phone’s time zone', async () => {
   await toggleQuietHours();
 
   expect(backend.http.getRequests(setQuietHours).map(({ body }) => body.quietHours)).toEqual([
-    { start: '22:00', end: '06:00', timezone: getPhoneTimeZone() },
+    { quietStart: '22:00', quietEnd: '06:00', timezone: getPhoneTimeZone() },
   ]);
 });
 

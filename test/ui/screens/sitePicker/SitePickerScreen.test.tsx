@@ -5,7 +5,12 @@ import { renderApp } from '../../../support/renderApp';
 
 test('a site shows the user’s role and its alarm counts', async () => {
   const site = buildSite({
-    grants: ['section-1', 'section-2'].map((sectionId) => ({ sectionId, role: 'operator' })),
+    grants: ['section-1', 'section-2'].map((sectionId) => ({
+      userId: 'user-1',
+      siteId: 'site-1',
+      sectionId,
+      role: 'operator',
+    })),
     alarmCounts: { critical: 1, warning: 2, info: 0, unacknowledged: 3 },
   });
 
