@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../../server/test/support/TestServer.js';
 import { captureScreen, captureWithText } from '../support/captureScreen.js';
-import { expect, test } from '../support/fixtures.js';
+import { test } from '../support/fixtures.js';
 import { openSite } from '../support/navigation.js';
 import { demoteAllUsers, holdRequests } from '../support/screenStates.js';
 
 interface ScreenCase {
   name: string;
-  /** The tabs, buttons and segments that lead to the screen from the Dashboard. */
+  /** The names of the controls that lead to the screen from the Dashboard. */
   steps: (string | RegExp)[];
   /** The request that the screen waits for. It gives the loading and the error state. */
   urlPattern?: RegExp;
@@ -15,8 +15,9 @@ interface ScreenCase {
   isRestricted?: boolean;
 }
 
+const CONTROL_ROLES = ['tab', 'button', 'radio', 'textbox'] as const;
 const SITE_MENU = /site menu/;
-const DEVICE_STEPS = ['Plant', 'Details of Pump PLC'];
+const DEVICE_STEPS = ['Plant', /^Details of Pump PLC/];
 const TAG_STEPS = [/^Outlet pressure,/];
 const USERS_STEPS = [SITE_MENU, 'Users and roles'];
 
@@ -40,7 +41,7 @@ const SCREEN_CASES: ScreenCase[] = [
     isRestricted: true,
   },
   { name: 'users', steps: USERS_STEPS, urlPattern: /\/users$/, isRestricted: true },
-  { name: 'invite', steps: [...USERS_STEPS, 'Invite someone'], isRestricted: true },
+  { name: 'invite', steps: [...USERS_STEPS, 'Invite someone', 'Work email'], isRestricted: true },
   { name: 'audit', steps: [SITE_MENU, 'Audit log'], urlPattern: /audit-entries/, isRestricted: true },
   {
     name: 'organization-roles',
@@ -88,11 +89,8 @@ async function arrangeSite(server: TestServer) {
 
 async function followSteps(page: Page, steps: ScreenCase['steps']) {
   for (const name of steps) {
-    const getControl = (role: 'tab' | 'button' | 'radio') => page.getByRole(role, { name, exact: true });
-    const control = getControl('tab').or(getControl('button')).or(getControl('radio'));
-    // Clicking while a tab still slides in would scroll the page sideways.
-    await expect.poll(async () => (await control.boundingBox())?.x).toBeLessThan(390);
-    await control.click();
+    const controls = CONTROL_ROLES.map((role) => page.getByRole(role, { name, exact: true }));
+    await controls.reduce((first, second) => first.or(second)).click();
   }
 }
 
@@ -130,8 +128,8 @@ for (const role of ['operator', 'manager'] as const) {
     for (const { name, steps } of ROLE_CASES) {
       await followSteps(page, steps);
       await captureScreen(page, `roles/${role}-${name}`);
+      // The app starts again at the site's Dashboard.
       await page.reload();
-      await page.getByRole('button', { name: site.name }).click();
     }
   });
 }

@@ -39,6 +39,15 @@ function waitForStableLayout(page: Page) {
   );
 }
 
+/** Playwright scrolls even a clipped view to reach a tab that is still sliding in, which a finger cannot do. */
+function resetClippedViews(page: Page) {
+  return page.evaluate(() => {
+    for (const element of document.querySelectorAll('*')) {
+      if (element.scrollLeft > 0 && getComputedStyle(element).overflowX !== 'auto') element.scrollLeft = 0;
+    }
+  });
+}
+
 async function setDisplay(page: Page, { width, height, fontScale }: typeof DEFAULT_DISPLAY) {
   await page.setViewportSize({ width, height });
   await setFontScale(page, fontScale);
@@ -61,6 +70,7 @@ async function listSeriousViolations(page: Page) {
 
 /** Saves screenshots/DISPLAY/NAME.png for each display. Fails on cut text or a serious accessibility violation. */
 export async function captureScreen(page: Page, name: string) {
+  await resetClippedViews(page);
   await waitForStableLayout(page);
   await saveScreenshot(page, `${DEFAULT_DISPLAY.directory}/${name}`, 'device');
   for (const display of OTHER_DISPLAYS) {

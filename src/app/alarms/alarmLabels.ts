@@ -3,6 +3,7 @@ import {
   formatDateTime,
   formatDuration,
   formatInteger,
+  formatMinusSigns,
   formatRelativeDate,
   formatTimeWithZone,
 } from '../formatting';
@@ -18,6 +19,11 @@ export function formatAlarmTime(instant: string, { timeZone, nowMs }: LabelConte
   const date = formatRelativeDate(instant, timeZone, nowMs);
   const time = formatTimeWithZone(instant, timeZone);
   return date === 'Today' ? time : `${date} ${time}`;
+}
+
+/** The server's summary, with a no-break space that keeps a limit or a setpoint on the line of its word. */
+export function formatAlarmSummary({ summary }: Alarm): string {
+  return formatMinusSigns(summary).replace(/ (?=−?[\d.]+$)/, '\u00a0');
 }
 
 export function formatAlarmAge(alarm: Alarm, { nowMs }: LabelContext): string {

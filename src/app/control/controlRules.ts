@@ -1,5 +1,5 @@
 import type { Tag } from '../../protocol/generated';
-import { appendUnit, formatExactNumber, formatTagValue } from '../formatting';
+import { appendUnit, formatExactNumber, formatMinusSigns, formatTagValue } from '../formatting';
 import type { LiveValue } from '../live/liveValue';
 
 export type TagValue = number | boolean;
@@ -70,7 +70,7 @@ export function formatCommandTitle(tag: Tag, action: ControlAction): string {
 
 /** Never rounded to the tag's `decimals`: the user must confirm exactly what is written. */
 export function formatCommandValue(tag: Tag, value: TagValue | null): string {
-  return typeof value === 'number' ? formatExactNumber(value) : formatTagValue(tag, value);
+  return typeof value === 'number' ? formatMinusSigns(formatExactNumber(value)) : formatTagValue(tag, value);
 }
 
 /** For use inside a sentence: `40 bar`, `“Running”`. */

@@ -30,6 +30,11 @@ export function formatExactNumber(value: number | null | undefined): string {
   return value === null || value === undefined ? '' : new Big(value).toFixed();
 }
 
+/** Replaces the hyphen of each negative number in `text`, which is easy to overlook, with a minus sign. */
+export function formatMinusSigns(text: string): string {
+  return text.replace(/(^|\s)-(?=\d)/g, `$1${MINUS_SIGN}`);
+}
+
 export function appendUnit(valueText: string, unit: string): string {
   return unit === '' || valueText === MISSING_VALUE_TEXT ? valueText : `${valueText} ${unit}`;
 }

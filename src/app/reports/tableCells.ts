@@ -11,6 +11,8 @@ export interface TableFormat {
   /** The same in every row, so that the digits of a column line up. */
   readonly decimals: number;
   readonly meanDecimals: number;
+  /** The number of characters of the longest value. */
+  readonly maxValueLength: number;
 }
 
 export function createTableFormat(tag: Tag, trend: Trend, isRaw: boolean): TableFormat {
@@ -19,7 +21,9 @@ export function createTableFormat(tag: Tag, trend: Trend, isRaw: boolean): Table
     tag.options.decimals ??
     Math.max(0, ...extremes.map((value) => formatNumber(value).split('.')[1]?.length ?? 0));
   const isLarge = extremes.some((value) => Math.abs(value) >= LARGE_VALUE);
-  return { tag, isRaw, decimals, meanDecimals: isLarge ? decimals : decimals + 1 };
+  const meanDecimals = isLarge ? decimals : decimals + 1;
+  const maxValueLength = Math.max(0, ...extremes.map((value) => formatNumber(value, meanDecimals).length));
+  return { tag, isRaw, decimals, meanDecimals, maxValueLength };
 }
 
 /** The columns after the time. */

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useLabelContext } from '../../app/alarms/alarmHooks';
-import { describeAcknowledgement, formatAlarmTime, getStateLabel } from '../../app/alarms/alarmLabels';
+import {
+  describeAcknowledgement,
+  formatAlarmSummary,
+  formatAlarmTime,
+  getStateLabel,
+} from '../../app/alarms/alarmLabels';
 import { formatCount, SEVERITY_LABELS } from '../../app/formatting';
 import type { Alarm } from '../../protocol/generated';
 import { RowGroup, SeverityIcon, ValueRow } from '../components';
@@ -14,7 +19,7 @@ export function AlarmFacts({ alarm }: { readonly alarm: Alarm }): ReactElement {
     <RowGroup isInset>
       <ValueRow
         leading={<SeverityIcon severity={alarm.severity} />}
-        label={alarm.summary}
+        label={formatAlarmSummary(alarm)}
         description={`${SEVERITY_LABELS[alarm.severity]} · ${getStateLabel(alarm)}`}
       />
       <ValueRow

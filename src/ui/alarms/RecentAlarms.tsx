@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useOpenAlarms } from '../../app';
 import { useAlarmHistory, useLabelContext } from '../../app/alarms/alarmHooks';
-import { describeAlarmPeriod, getStateLabel, isAlarmUrgent } from '../../app/alarms/alarmLabels';
+import {
+  describeAlarmPeriod,
+  formatAlarmSummary,
+  getStateLabel,
+  isAlarmUrgent,
+} from '../../app/alarms/alarmLabels';
 import type { Alarm } from '../../protocol/generated';
 import { RetryRow, RowGroup, SeverityIcon, ValueRow } from '../components';
 import { severityColors } from '../theme';
@@ -34,7 +39,9 @@ export function RecentAlarms(props: RecentAlarmsProps): ReactElement {
             key={alarm.id}
             leading={<SeverityIcon severity={alarm.severity} color={color} />}
             label={
-              isForTag || alarm.tagId === null ? alarm.summary : `${alarm.sourceName} · ${alarm.summary}`
+              isForTag || alarm.tagId === null
+                ? formatAlarmSummary(alarm)
+                : `${alarm.sourceName} · ${formatAlarmSummary(alarm)}`
             }
             description={describeAlarmPeriod(alarm, context)}
             value={getStateLabel(alarm)}

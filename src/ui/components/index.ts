@@ -34,6 +34,7 @@ export * from './layout/PageBody';
 export * from './layout/PageFrame';
 export * from './layout/PageHeader';
 export * from './layout/useMeasuredWidth';
+export * from './layout/useScaledWindowWidth';
 export * from './readings/QualityLine';
 export * from './readings/RangeBar';
 export * from './readings/rangeScale';

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useConnection, useServices } from '../../app';
 import { getErrorMessage, isRefusalWithStatus } from '../../protocol/apiErrors';
 import { MessageView, Skeleton } from '../components';
+import { NotPermittedView } from './NotPermittedView';
 
 interface LoadingStateProps extends ComponentProps<typeof Skeleton> {
   /** The error of the last attempt, or null. */
@@ -18,7 +19,7 @@ export function LoadingState({ error, onRetry, ...skeletonProps }: LoadingStateP
     onRetry();
   };
   if (isOffline) return <MessageView kind="offline" onRetry={retryLoading} />;
-  if (isRefusalWithStatus(error, 403)) return <MessageView kind="notPermitted" message={error.reason} />;
+  if (isRefusalWithStatus(error, 403)) return <NotPermittedView message={error.reason} />;
   if (error) return <MessageView kind="error" message={getErrorMessage(error)} onRetry={retryLoading} />;
   return <Skeleton {...skeletonProps} />;
 }

@@ -1,5 +1,5 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAlarmCounts } from '../../app';
 import { AppText, CountBadge, Touchable } from '../components';
@@ -30,10 +30,11 @@ export function SiteTabBar({ state, navigation }: MaterialTopTabBarProps): React
   const isDense = isCompact && fontScale <= 1;
 
   // The tabs overflow with large text.
-  useEffect(() => {
+  const revealSelectedTab = useCallback(() => {
     if (isInSecondHalf) scrollRef.current?.scrollToEnd();
     else scrollRef.current?.scrollTo({ x: 0 });
-  }, [isInSecondHalf, fontScale]);
+  }, [isInSecondHalf]);
+  useEffect(revealSelectedTab, [revealSelectedTab]);
 
   return (
     <View>
@@ -42,6 +43,8 @@ export function SiteTabBar({ state, navigation }: MaterialTopTabBarProps): React
         <ScrollView
           ref={scrollRef}
           horizontal
+          onLayout={revealSelectedTab}
+          onContentSizeChange={revealSelectedTab}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.scrollContent}
         >

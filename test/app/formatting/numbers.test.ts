@@ -4,6 +4,7 @@ import {
   appendUnit,
   formatCount,
   formatExactNumber,
+  formatMinusSigns,
   formatNumber,
   numberTextSchema,
   optionalNumberTextSchema,
@@ -111,4 +112,8 @@ describe('number text schemas', () => {
   test('rejects malformed text in an optional field', () => {
     expect(optionalNumberTextSchema.safeParse('40abc').success).toBe(false);
   });
+});
+
+test('formatMinusSigns changes negative numbers and no other hyphen', () => {
+  expect(formatMinusSigns('-1 · Low-low on P-101 · -5.2 °C')).toBe('−1 · Low-low on P-101 · −5.2 °C');
 });

@@ -9,6 +9,7 @@ import { AppText } from '../basics/AppText';
 import { Icon, type IconComponent } from '../basics/Icon';
 import { TextLink, type TextLinkProps } from '../basics/TextLink';
 import { Touchable } from '../basics/Touchable';
+import { useScaledWindowWidth } from '../layout/useScaledWindowWidth';
 import { SEVERITY_ICONS } from './SeverityIcon';
 
 const TONES = {
@@ -19,12 +20,15 @@ const TONES = {
   neutral: { fill: 'surface', textOnFill: 'label', icon: Info },
 } as const;
 
+/** In a narrower window the message would wrap anyway, and leave the separator at the end of a line. */
+const MIN_SINGLE_LINE_WIDTH = 350;
+
 interface BannerProps {
   /** The three severity tones are reserved for alarms. */
   readonly tone: keyof typeof TONES;
   /** Bold text. */
   readonly title?: string;
-  /** Regular text, after the title on the same line. */
+  /** Regular text, after the title. */
   readonly message?: string;
   readonly icon?: IconComponent;
   /** Makes the whole banner a button with a chevron. */
@@ -44,6 +48,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { fill, textOnFill } = TONES[tone];
+  const separator = useScaledWindowWidth() < MIN_SINGLE_LINE_WIDTH ? '\n' : ' · ';
   const bannerStyle = [styles.banner, { backgroundColor: colors[fill] }, style];
   const content = (
     <>
@@ -54,7 +59,7 @@ export function Banner({
             {title}
           </AppText>
         )}
-        {title !== undefined && message !== undefined && ' · '}
+        {title !== undefined && message !== undefined && separator}
         {message}
       </AppText>
     </>

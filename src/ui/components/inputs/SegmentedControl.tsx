@@ -5,7 +5,11 @@ import { colors, metrics, spacing } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { useIsDisabled } from '../basics/Fieldset';
 import { Touchable } from '../basics/Touchable';
+import { useScaledWindowWidth } from '../layout/useScaledWindowWidth';
 import type { ChoiceOption, ChoiceValue } from './choiceOption';
+
+/** In a narrower window, segments of equal width would break the longest label. */
+const MIN_EQUAL_SEGMENTS_WIDTH = 310;
 
 export interface SingleChoiceProps<Value extends ChoiceValue> {
   /** The accessible name of the group. */
@@ -24,6 +28,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
   isDisabled,
 }: SingleChoiceProps<Value>): ReactElement {
   const isUnavailable = useIsDisabled(isDisabled);
+  const isNarrow = useScaledWindowWidth() < MIN_EQUAL_SEGMENTS_WIDTH;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -37,7 +42,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
             onPress={() => {
               onChange(option.value);
             }}
-            style={styles.target}
+            style={[styles.target, !isNarrow && styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -63,7 +68,8 @@ const styles = StyleSheet.create({
     borderRadius: metrics.radius,
     backgroundColor: colors.edge,
   },
-  target: { flex: 1, minHeight: metrics.touchTarget, paddingVertical: spacing.xs },
+  equalTarget: { flexBasis: 0 },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: metrics.touchTarget, paddingVertical: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: metrics.smallRadius },
   selected: { backgroundColor: colors.surfaceSelected },
   label: { fontSize: 14 },

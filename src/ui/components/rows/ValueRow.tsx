@@ -36,7 +36,7 @@ export function ValueRow({
   hint,
   ...labelProps
 }: ValueRowProps): ReactElement {
-  const hasShortLabel = labelProps.description === undefined && labelProps.label.length <= SHORT_LABEL_LENGTH;
+  const hasWideValue = !onPress && !trailing && labelProps.label.length <= SHORT_LABEL_LENGTH;
   const content = (
     <RowContent {...labelProps}>
       {value !== undefined && (
@@ -44,7 +44,7 @@ export function ValueRow({
           color={valueColor}
           align="right"
           numberOfLines={2}
-          style={[styles.value, hasShortLabel && styles.wideValue]}
+          style={[styles.value, hasWideValue && styles.wideValue]}
         >
           {value}
         </AppText>

@@ -10,12 +10,12 @@ import {
   AppText,
   ConfirmationSheet,
   GroupHeading,
-  MessageView,
   PageFrame,
   showToast,
   TextLink,
   useListPadding,
 } from '../../components';
+import { NotPermittedView } from '../../connection/NotPermittedView';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -43,10 +43,7 @@ export function DashboardEditorScreen({ navigation }: RootScreenProps<'Dashboard
   if (!site.permissions.canConfigure) {
     return (
       <PageFrame title="Edit dashboard" onBack={goBack}>
-        <MessageView
-          kind="notPermitted"
-          message="Only an engineer of the whole site can edit its dashboard."
-        />
+        <NotPermittedView message="Only an engineer of the whole site can edit its dashboard." />
       </PageFrame>
     );
   }

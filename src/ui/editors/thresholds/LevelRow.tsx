@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
   mainLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSite, useWidgets } from '../../../app';
 import { MessageView, PageFrame } from '../../components';
+import { NotPermittedView } from '../../connection/NotPermittedView';
 import type { RootScreenProps } from '../../navigation/routes';
 import { WidgetForm } from './WidgetForm';
 
@@ -23,10 +24,7 @@ export function WidgetEditorScreen({ navigation, route }: RootScreenProps<'Widge
             action={{ label: 'Go back', onPress: goBack }}
           />
         ) : (
-          <MessageView
-            kind="notPermitted"
-            message="Only an engineer of the whole site can edit its widgets."
-          />
+          <NotPermittedView message="Only an engineer of the whole site can edit its widgets." />
         )}
       </PageFrame>
     );

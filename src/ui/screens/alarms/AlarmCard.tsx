@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { isAlarmUrgent } from '../../../app/alarms/alarmLabels';
+import { formatAlarmSummary, isAlarmUrgent } from '../../../app/alarms/alarmLabels';
 import type { Alarm } from '../../../protocol/generated';
 import { AppText, Icon, IconButton, SeverityIcon } from '../../components';
 import { colors, iconSizes, metrics, severityColors, spacing } from '../../theme';
@@ -43,13 +43,13 @@ export const AlarmCard = memo(function AlarmCard({
         <SeverityIcon severity={alarm.severity} color={color} size={iconSizes.large} />
         <View style={styles.texts}>
           <View style={styles.titleLine}>
-            <AppText variant={isUrgent ? 'bodyStrong' : 'body'} numberOfLines={2} style={styles.title}>
+            <AppText variant={isUrgent ? 'bodyStrong' : 'body'} numberOfLines={3} style={styles.title}>
               {alarm.sourceName}
             </AppText>
             <AppText variant="caption">{timeText}</AppText>
           </View>
-          <AppText variant="detail" color={color} numberOfLines={3} style={styles.besideButton}>
-            {alarm.summary}
+          <AppText variant="detail" color={color} numberOfLines={4} style={styles.besideButton}>
+            {formatAlarmSummary(alarm)}
           </AppText>
           <View style={[styles.statusLine, styles.besideButton]}>
             <AppText variant="caption" numberOfLines={1} style={styles.shrinking}>

@@ -48,7 +48,7 @@ function NodeBrowser({ device }: { readonly device: Device }): ReactElement {
       </RowGroup>
     </View>
   );
-  const footer = (
+  const footer = (children.data !== undefined || selection.length > 0) && (
     <>
       {addTags.error && <ErrorText hasIcon message={getErrorMessage(addTags.error)} />}
       <RaisedButton
@@ -95,7 +95,7 @@ function NodeBrowser({ device }: { readonly device: Device }): ReactElement {
               message="Go up a level and try another branch."
             />
           ) : (
-            <LoadingState error={children.error} onRetry={() => void children.refetch()} height={48} />
+            <LoadingState error={children.error} onRetry={() => void children.refetch()} height={56} />
           )
         }
         contentContainerStyle={listPadding}

@@ -10,13 +10,13 @@ import {
   ErrorText,
   Fieldset,
   FormInputRow,
-  MessageView,
   PageFrame,
   RaisedButton,
   RowGroup,
   showToast,
   useDiscardGuard,
 } from '../../components';
+import { NotPermittedView } from '../../connection/NotPermittedView';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useServerForm } from '../account/useServerForm';
@@ -67,7 +67,7 @@ export function InviteUserScreen({ navigation }: RootScreenProps<'InviteUser'>):
       footer={scopes.length > 0 && footer}
     >
       {scopes.length === 0 ? (
-        <MessageView kind="notPermitted" />
+        <NotPermittedView />
       ) : (
         <Fieldset isDisabled={!isOnline}>
           <RowGroup note="They get a code by email, which works once.">

@@ -116,7 +116,7 @@ export function PersonPlaceholder({ query }: PersonPlaceholderProps): ReactEleme
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       ) : (
-        <LoadingState error={query.error} onRetry={() => void query.refetch()} height={48} />
+        <LoadingState error={query.error} onRetry={() => void query.refetch()} height={56} />
       )}
     </PageFrame>
   );

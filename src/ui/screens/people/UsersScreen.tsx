@@ -6,8 +6,9 @@ import { formatGrants } from '../../../app/people/grantScopes';
 import { useSitePeople } from '../../../app/people/peopleQueries';
 import { ROLE_LABELS } from '../../../app/site/siteLabels';
 import type { SiteUser } from '../../../protocol/generated';
-import { MessageView, PageFrame, RaisedButton, RowGroup, ValueRow } from '../../components';
+import { PageFrame, RaisedButton, RowGroup, ValueRow } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
+import { NotPermittedView } from '../../connection/NotPermittedView';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import type { RootScreenProps } from '../../navigation/routes';
 import { AccountList } from './AccountList';
@@ -29,7 +30,7 @@ export function UsersScreen({ navigation }: RootScreenProps<'Users'>): ReactElem
   if (!anySectionPermissions.canManageUsers) {
     return (
       <PageFrame {...frameProps}>
-        <MessageView kind="notPermitted" />
+        <NotPermittedView />
       </PageFrame>
     );
   }

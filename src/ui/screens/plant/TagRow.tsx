@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeTagDisplay } from '../../../app/dashboard/tagDisplay';
 import { useTagDisplay } from '../../../app/dashboard/useTagDisplays';
 import { formatTagValueWithUnit } from '../../../app/formatting';
@@ -23,7 +23,7 @@ export const TagRow = memo(function TagRow({ tagId }: { readonly tagId: string }
       onPress={() => openTag(tagId)}
       style={[styles.row, styles.paddedEnd]}
     >
-      <View style={styles.wrapping}>
+      <View style={styles.content}>
         <View style={styles.name}>
           <AppText numberOfLines={2}>{tag.name}</AppText>
           {reading?.quality !== 'good' && <TagQualityLine display={display} />}
@@ -45,6 +45,9 @@ export const TagRow = memo(function TagRow({ tagId }: { readonly tagId: string }
   );
 });
 
+/** With less room, the buttons move below the label. */
+const MIN_LABEL_WIDTH = 96;
+
 /** A row at the tags' indentation that is not itself pressable. */
 export function IndentedRow({
   label,
@@ -55,9 +58,10 @@ export function IndentedRow({
   readonly isMuted?: boolean;
   readonly children?: ReactNode;
 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.row}>
-      <View style={styles.labels}>
+    <View style={[styles.row, styles.wrappingRow]}>
+      <View style={[styles.labels, { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText color={isMuted ? 'secondary' : 'text'} numberOfLines={2}>
           {label}
         </AppText>
@@ -75,10 +79,11 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingLeft: TREE_INDENT,
   },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   paddedEnd: { paddingRight: spacing.md },
   labels: { flex: 1, paddingVertical: 6 },
   // A long value moves below the name, so that neither breaks.
-  wrapping: {
+  content: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

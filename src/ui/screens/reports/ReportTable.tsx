@@ -1,40 +1,56 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServerTime, useSite } from '../../../app';
 import { formatRelativeDate, formatTime, formatTimeWithSeconds } from '../../../app/formatting';
 import { listCells, listColumnTitles, type TableFormat } from '../../../app/reports/tableCells';
 import type { HistoryReading } from '../../../protocol/generated';
 import { AppText } from '../../components';
-import { colors, metrics, spacing, type ColorName } from '../../theme';
+import {
+  colors,
+  DIGIT_WIDTH,
+  metrics,
+  spacing,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
 
 /** Midnight falls on a quarter of an hour in every time zone. */
 const DATE_RESOLUTION_MS = 15 * 60_000;
-/** Longer values get smaller type, so that three of them fit a narrow phone. */
-const MAX_FULL_SIZE_LENGTH = 7;
+const TIME_WIDTH = 44;
+/** The screen's and the row's padding, and the gaps between cells. */
+const UNUSABLE_WIDTH = 2 * metrics.screenPadding + 2 * spacing.md + 3 * spacing.xs;
+
+/** The largest type in which the values fit side by side, or null if they need a line each. */
+function useCellVariant({ isRaw, maxValueLength }: TableFormat): 'body' | 'caption' | null {
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = (width - UNUSABLE_WIDTH - (isRaw ? 0 : TIME_WIDTH * fontScale)) / 3;
+  const maxFontSize = cellWidth / (maxValueLength * DIGIT_WIDTH * fontScale);
+  return (['body', 'caption'] as const).find((name) => typography[name].fontSize <= maxFontSize) ?? null;
+}
 
 interface CellsProps {
   readonly isRaw: boolean;
   readonly time: string;
   readonly cells: readonly string[];
+  readonly variant: TextVariant;
   readonly color: ColorName;
   readonly accessibilityLabel?: string;
 }
 
-function Cells({ isRaw, time, cells, color, accessibilityLabel }: CellsProps): ReactElement {
-  const isLong = cells.length > 2 && cells.some((cell) => cell.length > MAX_FULL_SIZE_LENGTH);
+function Cells({ isRaw, time, cells, variant, color, accessibilityLabel }: CellsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View accessible role="group" aria-label={accessibilityLabel} style={styles.cells}>
-      <AppText color={color} style={isRaw ? styles.cell : styles.time}>
+      <AppText
+        variant={variant}
+        color={color}
+        style={isRaw ? styles.cell : { minWidth: TIME_WIDTH * fontScale }}
+      >
         {time}
       </AppText>
       {cells.map((cell, index) => (
-        <AppText
-          key={index}
-          variant={isLong ? 'caption' : 'body'}
-          color={color}
-          align="right"
-          style={styles.cell}
-        >
+        <AppText key={index} variant={variant} color={color} align="right" style={styles.cell}>
           {cell}
         </AppText>
       ))}
@@ -43,9 +59,10 @@ function Cells({ isRaw, time, cells, color, accessibilityLabel }: CellsProps): R
 }
 
 export function ReportTableHeader({ format }: { readonly format: TableFormat }): ReactElement {
+  const titles = useCellVariant(format) ? listColumnTitles(format) : [];
   return (
     <View style={styles.header}>
-      <Cells isRaw={format.isRaw} time="Time" cells={listColumnTitles(format)} color="label" />
+      <Cells isRaw={format.isRaw} time="Time" cells={titles} variant="detail" color="label" />
     </View>
   );
 }
@@ -71,7 +88,8 @@ export const ReportTableRow = memo(function ReportTableRow({
   const time = (format.isRaw ? formatTimeWithSeconds : formatTime)(row.ts, timezone);
   const cells = listCells(format, row);
   const titles = listColumnTitles(format);
-  const spokenCells =
+  const variant = useCellVariant(format);
+  const labelledCells =
     cells.length === titles.length ? cells.map((cell, index) => `${titles[index]} ${cell}`) : cells;
   return (
     <View style={[styles.row, isLast && styles.lastRow]}>
@@ -81,11 +99,12 @@ export const ReportTableRow = memo(function ReportTableRow({
         </AppText>
       )}
       <Cells
-        isRaw={format.isRaw}
+        isRaw={format.isRaw && variant !== null}
         time={time}
-        cells={cells}
+        cells={variant ? cells : [labelledCells.join('\n')]}
+        variant={variant ?? 'caption'}
         color={row.quality === 'good' ? 'text' : 'secondary'}
-        accessibilityLabel={[time, ...spokenCells].join(', ')}
+        accessibilityLabel={[time, ...labelledCells].join(', ')}
       />
     </View>
   );
@@ -106,7 +125,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
-  time: { minWidth: 44 },
   cell: { flex: 1 },
 });
