@@ -27,5 +27,5 @@ export function computeLiveValue(
 }
 
 export function formatLiveQuality({ quality, isStale }: Pick<LiveValue, 'quality' | 'isStale'>): string {
-  return quality === 'bad' && isStale ? 'Stale, bad quality' : QUALITY_LABELS[quality];
+  return quality === 'bad' && isStale ? 'Bad, stale' : QUALITY_LABELS[quality];
 }

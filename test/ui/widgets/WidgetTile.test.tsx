@@ -47,7 +47,7 @@ test('a reading of bad quality becomes stale too after 60 s', async () => {
 
   await advanceTime(62_000);
 
-  expect(screen.getByText('Stale, bad quality · 1 min ago')).toBeOnTheScreen();
+  expect(screen.getByText('Bad, stale · 1 min ago')).toBeOnTheScreen();
 });
 
 test('the accessible name of a tile includes its most severe alarm', async () => {
