@@ -47,6 +47,8 @@ export class AlarmMonitor {
     for (const { id } of catalog.listDevices().flatMap((device) => [device, ...device.tags]))
       this.rebuildRules(id);
     this.restoreRaisedState();
+    // A restored reading may be within its rule's delay, and the next one hours away.
+    this.evaluateRules(this.rules.listRules());
     this.removeListeners = [
       events.on('liveReadings', (readings) => this.evaluateReadings(readings)),
       events.on('deviceStatusChanged', ({ device }) =>

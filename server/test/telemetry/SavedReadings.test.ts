@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { flushAlarms, HIGH_THRESHOLD } from '../support/alarmFixtures.js';
 import { listStoredValues } from '../support/recordReadings.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -59,4 +60,19 @@ describe('the latest reading of a slow-reporting tag', () => {
 
     expect(await getLatestReading()).toBeNull();
   });
+});
+
+test('a restored reading starts the delay of its alarm again', async () => {
+  const server = await startTestServer();
+  const { site, tag } = await server.createPlant({
+    device: { options: { staleTimeoutSeconds: 3600 } },
+    tag: { thresholds: [{ ...HIGH_THRESHOLD, delaySeconds: 60 }] },
+  });
+  server.publishValue(tag, 6.3);
+  await server.restart();
+
+  server.clock.advanceTime(61_000);
+
+  await flushAlarms(server);
+  expect(server.services.alarms.listOpenAlarms(site.id)).toMatchObject([{ level: 'H', value: 6.3 }]);
 });
