@@ -8,6 +8,7 @@ import type { Clock } from '../../runtime/clock.js';
 import { getOrCreate } from '../../runtime/collections.js';
 import type { Logger } from '../../runtime/logger.js';
 import { PeriodicTask } from '../../runtime/PeriodicTask.js';
+import { SerialQueue } from '../../runtime/SerialQueue.js';
 import type { DriverReading, Reading } from '../../telemetry/reading.js';
 import type { Telemetry } from '../../telemetry/Telemetry.js';
 import { createValueDecoder } from '../values/decodeValue.js';
@@ -16,6 +17,8 @@ import { deleteBatchIdsBefore, insertBatchId } from './gatewayQueries.js';
 import type { GatewayBatch, GatewayReceipt } from './gatewaySchemas.js';
 
 const BATCH_ID_RETENTION_MS = 7 * 24 * 3_600_000;
+/** A stalled database connection must not hold up the alarms of a batch, and of those behind it, for longer. */
+const MAX_PUBLICATION_DELAY_MS = 10_000;
 const MAX_PUBLISHED_BATCH_COUNT = 10_000;
 /** Below BATCH_ID_RETENTION_MS, after which a gateway may use an id again. */
 const PUBLISHED_BATCH_RETENTION_MS = 24 * 3_600_000;
@@ -50,6 +53,8 @@ export class GatewayBatches {
     max: MAX_PUBLISHED_BATCH_COUNT,
     ttl: PUBLISHED_BATCH_RETENTION_MS,
   });
+  /** In order of arrival, so that a batch that was stored slowly does not replace newer live values. */
+  private readonly publishQueuesByDeviceId = new Map<string, SerialQueue>();
   private readonly pendingBatches = new Set<Promise<GatewayReceipt>>();
   private readonly pruneTask: PeriodicTask;
   private isStopped = false;
@@ -84,18 +89,30 @@ export class GatewayBatches {
     const { database, clock } = this.dependencies;
     const { readings, unknownAddresses } = this.decodeBatch(device, batch);
     const batchKey = { deviceId: device.id, batchId: batch.batchId, receivedAt: new Date(clock.getTimeMs()) };
-    let isDuplicate = false;
-    try {
-      isDuplicate = await database.transaction().execute(async (transaction) => {
-        if (!(await insertBatchId(transaction, batchKey))) return true;
-        if (readings.length > 0) await insertReadingBatches(transaction, readings);
-        return false;
-      });
-    } finally {
-      // Also after a failure: the commit may have succeeded, and the resent batch would then be a duplicate.
-      if (!isDuplicate) this.publishBatch(device, batch, readings);
-    }
+    const duplicateCheck = database.transaction().execute(async (transaction) => {
+      if (!(await insertBatchId(transaction, batchKey))) return true;
+      if (readings.length > 0) await insertReadingBatches(transaction, readings);
+      return false;
+    });
+    const isPublishable = this.decidePublication(duplicateCheck);
+    await getOrCreate(this.publishQueuesByDeviceId, device.id, () => new SerialQueue()).runTask(async () => {
+      if (await isPublishable) this.publishBatch(device, batch, readings);
+    });
+    const isDuplicate = await duplicateCheck;
     return { storedCount: isDuplicate ? 0 : readings.length, isDuplicate, unknownAddresses };
+  }
+
+  /** Also true after a failure: the commit may have succeeded, and the resent batch would then be a duplicate. */
+  private decidePublication(duplicateCheck: Promise<boolean>): Promise<boolean> {
+    return new Promise((resolve) => {
+      const cancelTimer = this.dependencies.clock.setTimer(MAX_PUBLICATION_DELAY_MS, () => resolve(true));
+      void duplicateCheck
+        .then(
+          (isDuplicate) => resolve(!isDuplicate),
+          () => resolve(true),
+        )
+        .finally(cancelTimer);
+    });
   }
 
   private publishBatch(device: CatalogDevice, batch: GatewayBatch, readings: readonly Reading[]): void {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
+import { insertBatchId } from '../../../src/drivers/httpGateway/gatewayQueries.js';
 import { flushAlarms, HIGH_THRESHOLD } from '../../support/alarmFixtures.js';
 import { editTag } from '../../support/deviceActions.js';
 import { dropNextCommitResponse } from '../../support/dropNextCommitResponse.js';
@@ -85,4 +86,36 @@ test('raises the alarm of a batch that was being stored at shutdown', async () =
 
   await server.resume();
   expect(server.services.alarms.listOpenAlarms(site.id)).toMatchObject([{ level: 'H', value: 6.3 }]);
+});
+
+test('does not let a batch that was stored slowly replace the live value of the next one', async () => {
+  const { server, gateway, device, tag } = await startGatewayPlant();
+  const { database, telemetry } = server.services;
+  const stampReadings = vi.spyOn(telemetry, 'stampReadings');
+  // An uncommitted row with the same id holds up the first batch alone.
+  const blocker = await database.startTransaction().execute();
+  await insertBatchId(blocker, { deviceId: device.id, batchId: 'batch-1', receivedAt: new Date() });
+  const firstResponse = gateway.sendReadings([{ address: 'pressure', value: 5 }], 'batch-1');
+  await expect.poll(() => stampReadings).toHaveBeenCalled();
+  const secondResponse = gateway.sendReadings([HIGH_PRESSURE], 'batch-2');
+  await expect.poll(() => database.selectFrom('gatewayBatches').select('batchId').execute()).toHaveLength(1);
+
+  await blocker.rollback().execute();
+
+  await Promise.all([firstResponse, secondResponse]);
+  expect(telemetry.getLatestReading(tag)?.value).toBe(6.3);
+});
+
+test('makes a batch live after 10 s while it is still being stored', async () => {
+  const { server, gateway, tag } = await startGatewayPlant();
+
+  await runWhileStoring(
+    server,
+    () => gateway.sendReadings([HIGH_PRESSURE]),
+    async () => {
+      server.clock.advanceTime(10_000);
+
+      await expect.poll(() => server.services.telemetry.getLatestReading(tag)?.value).toBe(6.3);
+    },
+  );
 });
