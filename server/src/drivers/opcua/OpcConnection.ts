@@ -80,6 +80,7 @@ export class OpcConnection implements BrowsableConnection {
 
   async writeValue({ tag, value, deadlineMs, onSent }: WriteRequest): Promise<WriteOutcome> {
     const tagsAtWrite = this.tags;
+    const affectedTags = [tag, ...tagsAtWrite.filter(({ id }) => id === tag.options.feedbackTagId)];
     let isSent = false;
     try {
       const { nodeId } = this.addressSpace.requireNode(tag.address);
@@ -92,10 +93,11 @@ export class OpcConnection implements BrowsableConnection {
 
       const status = await this.session.sendRequest((session) => {
         isSent = true;
+        for (const { id } of affectedTags) this.subscription?.postponeRepeat(id);
         onSent?.();
         return session.write({ nodeId, attributeId: AttributeIds.Value, value: { value: variant } });
       });
-      void this.readBack(tag, nodeId, tagsAtWrite);
+      for (const affectedTag of affectedTags) void this.readBack(affectedTag, tagsAtWrite);
       return convertToOutcome(status);
     } catch (error) {
       return { status: isSent ? 'unknown' : 'refused', cause: describeOpcError(error) };
@@ -153,9 +155,9 @@ export class OpcConnection implements BrowsableConnection {
     return createDataValueDecoder(tag)(await this.addressSpace.readValue(nodeId));
   }
 
-  private async readBack(tag: DriverTag, nodeId: string, tagsAtWrite: readonly DriverTag[]): Promise<void> {
+  private async readBack(tag: DriverTag, tagsAtWrite: readonly DriverTag[]): Promise<void> {
     try {
-      const reading = await this.readTag(tag, nodeId);
+      const reading = await this.readTag(tag, this.addressSpace.requireNode(tag.address).nodeId);
       // After an edit, `tag` may hold outdated settings.
       if (this.tags === tagsAtWrite) this.batcher.addReading(reading);
     } catch (error) {

@@ -82,6 +82,13 @@ export class TagSubscription {
     );
   }
 
+  /** After a write, a keep-alive says nothing about the node until the server has sampled and published it again. */
+  postponeRepeat(tagId: string): void {
+    const { clock, samplingIntervalMs } = this.options;
+    const delayMs = samplingIntervalMs + this.subscription.publishingInterval;
+    this.unchangedValues.postponeRepeat(tagId, clock.getTimeMs() + delayMs);
+  }
+
   stopReporting(): void {
     this.isActive = false;
   }

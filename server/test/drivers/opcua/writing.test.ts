@@ -2,9 +2,10 @@ import { StatusCodes } from 'node-opcua';
 import { expect, onTestFinished, test } from 'vitest';
 import { createOperator } from '../../commands/commandFixtures.js';
 import { editDevice, writeTag } from '../../support/deviceActions.js';
+import { SETPOINT, startDeviceWithTags } from '../../support/startDeviceWithTags.js';
 import { TcpProxy } from '../../support/TcpProxy.js';
-import { waitForDeviceState, waitForValue } from '../../support/waitForDevice.js';
-import { startOpcPlant } from './startOpcPlant.js';
+import { waitForDeviceState, waitForReading, waitForValue } from '../../support/waitForDevice.js';
+import { getNodeAddress, startOpcPlant, startSimulator } from './startOpcPlant.js';
 
 test.each(['Float', 'Int16', 'Double'] as const)(
   'writes 40 to a %s node in that data type',
@@ -102,4 +103,24 @@ test('resets a connection that leaves a write unanswered, so that TCP cannot del
 
   expect(outcome.status).toBe('unknown');
   await expect.poll(() => proxy.resetCount).toBe(initialResetCount + 1);
+});
+
+test('does not repeat the value from before a write until the server has sampled the node again', async () => {
+  const simulator = await startSimulator([
+    { name: 'Speed', dataType: 'Double', value: 10 },
+    { name: 'Level', dataType: 'Double', value: 1 },
+  ]);
+  const options = { trustedFingerprint: simulator.fingerprint, pollIntervalMs: 600_000 };
+  const { server, tags } = await startDeviceWithTags(
+    { protocol: 'opc', address: simulator.address, options },
+    [{ ...SETPOINT, address: getNodeAddress('Speed') }, { address: getNodeAddress('Level') }],
+  );
+  await writeTag(server, tags[0], 40);
+  await waitForValue(server, tags[0], 40);
+
+  server.clock.advanceTime(6000);
+  const laterTimeMs = server.clock.getTimeMs();
+  await waitForReading(server, tags[1], ({ receivedAtMs }) => receivedAtMs >= laterTimeMs);
+
+  expect(server.services.telemetry.getLatestReading(tags[0])?.value).toBe(40);
 });
