@@ -34,6 +34,6 @@ test('offline, a site no longer claims to have no alarms', async () => {
 
   act(() => adapters.network.setConnected(false));
 
-  expect(screen.getByText('0 alarms at the last update')).toBeOnTheScreen();
+  expect(screen.getByText('No alarms at the last update')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Create site' })).toBeDisabled();
 });
