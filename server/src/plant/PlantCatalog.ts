@@ -18,9 +18,10 @@ function listUniqueIds(items: readonly { id: string }[]): string[] {
   return [...new Set(items.map(({ id }) => id))];
 }
 
-/** True if the values that a tag copies from its device are equal. */
+/** True if the device's tags, and the readings that their alarm rules hold, are valid for both versions. */
 function hasSameTagContext(first: Omit<CatalogDevice, 'tags'>, second: Omit<CatalogDevice, 'tags'>): boolean {
   return (
+    hasSameDeviceSource(first, second) &&
     first.sectionId === second.sectionId &&
     first.options.staleTimeoutSeconds === second.options.staleTimeoutSeconds
   );

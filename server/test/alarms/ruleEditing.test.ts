@@ -193,6 +193,21 @@ describe('deviation rules', () => {
     ]);
   });
 
+  test('forgets the setpoint when its device gets another address', async () => {
+    const { server, site, setpointTag, publishValues } = await arrangeDeviation();
+    const { database, catalog } = server.services;
+    await database
+      .updateTable('devices')
+      .set({ address: 'Another gateway', version: 2 })
+      .where('id', '=', setpointTag.deviceId)
+      .execute();
+
+    // As the reload of a concurrent edit, which precedes the device's own and does not list it.
+    await catalog.reloadSite(site.id);
+
+    expect(await publishValues(9)).toEqual([]);
+  });
+
   test('resumes when its setpoint tag is a number again', async () => {
     const { server, device, engineer, putRules, publishValues } = await arrangeEngineer({ thresholds: [] });
     const setpointTag = await server.createTag(device, { name: 'Pressure setpoint' });
