@@ -81,7 +81,7 @@ export class FakeBackend {
     });
     http.setHandler(getTreeChanges, ({ path }) => {
       this.requireSite(path.siteId);
-      throw createRefusal(409, 'treeOutdated', 'This site has changed. Load it again.');
+      return { changes: null };
     });
   }
 

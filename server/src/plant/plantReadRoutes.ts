@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { ApiError } from '../http/ApiError.js';
 import { createListSchema } from '../http/commonSchemas.js';
 import { defineRoute } from '../http/defineRoute.js';
 import {
@@ -53,15 +52,15 @@ export const plantReadRoutes = [
     method: 'get',
     path: '/sites/:siteId/tree/changes',
     operationId: 'getTreeChanges',
-    summary: 'Get the tags that changed since a version of the tree. 409 means: get the whole tree',
+    summary: 'Get the tags that changed since a version of the tree',
     params: siteParamsSchema,
     query: z.object({ since: treeVersionSchema }),
-    result: treeChangesSchema,
+    result: z.object({
+      changes: treeChangesSchema.or(z.null()).describe('Null if the whole tree must be read again'),
+    }),
     handle({ actor, params, query, services }) {
       const site = services.authorizer.requireSite(actor, params.siteId);
-      const changes = describeTreeChanges(services, actor, site, query.since);
-      if (!changes) throw new ApiError(409, 'treeOutdated', 'This site has changed. Load it again.');
-      return changes;
+      return { changes: describeTreeChanges(services, actor, site, query.since) };
     },
   }),
   defineRoute({

@@ -30,13 +30,13 @@ export function describeTree(services: Services, principal: Principal, site: Cat
   };
 }
 
-/** Undefined unless the tree of `sinceVersion` differs from the current one by single-tag changes only. */
+/** Null unless the tree of `sinceVersion` differs from the current one by single-tag changes only. */
 export function describeTreeChanges(
   services: Services,
   principal: Principal,
   site: CatalogSite,
   sinceVersion: string,
-): TreeChanges | undefined {
+): TreeChanges | null {
   const { authorizer, catalog } = services;
   const sections = authorizer
     .listSections(principal, site)
@@ -44,7 +44,7 @@ export function describeTreeChanges(
   const base = computeVersionBase(site, sections);
   const [, sinceBase, sinceCount] = /^(.+)\.(\d+)$/.exec(sinceVersion) ?? [];
   const { changedTags } = site.changeLog;
-  if (sinceBase !== base || Number(sinceCount) > changedTags.length) return undefined;
+  if (sinceBase !== base || Number(sinceCount) > changedTags.length) return null;
 
   const sectionIds = new Set(sections.map(({ id }) => id));
   const changes = changedTags.slice(Number(sinceCount)).filter(({ sectionId }) => sectionIds.has(sectionId));

@@ -15,7 +15,8 @@ async function arrangeReader() {
   const reader = await server.createUserWithRole('operator', section);
   const treePath = `/sites/${site.id}/tree`;
   const { body: tree } = await reader.api.get(treePath).expect(200);
-  const getChanges = (since: string = tree.version) => reader.api.get(`${treePath}/changes`).query({ since });
+  const getChanges = async (since: string = tree.version) =>
+    (await reader.api.get(`${treePath}/changes`).query({ since }).expect(200)).body.changes;
   return { ...plant, hiddenTag, reader, tree, treePath, getChanges };
 }
 
@@ -23,9 +24,9 @@ describe('the changes since a version', () => {
   test('are empty for an unchanged tree', async () => {
     const { tree, getChanges } = await arrangeReader();
 
-    const { body } = await getChanges();
+    const changes = await getChanges();
 
-    expect(body).toEqual({ version: tree.version, devices: [], tags: [], deletedTagIds: [] });
+    expect(changes).toEqual({ version: tree.version, devices: [], tags: [], deletedTagIds: [] });
   });
 
   test('hold an edited tag once, and no other', async () => {
@@ -37,9 +38,9 @@ describe('the changes since a version', () => {
     const thresholds = [{ level: 'H', limit: 6, deadband: 0, severity: 'warning' }];
     await engineer.api.put(`/tags/${tag.id}/thresholds`).send({ thresholds }).expect(200);
 
-    const { body } = await getChanges();
+    const changes = await getChanges();
 
-    expect(body.tags).toMatchObject([
+    expect(changes.tags).toMatchObject([
       { id: tag.id, name: 'Level', thresholds, permissions: { canConfigure: false } },
     ]);
   });
@@ -49,9 +50,9 @@ describe('the changes since a version', () => {
     await engineer.api.post(`/devices/${device.id}/tags`).send(TAG_INPUT).expect(201);
     await engineer.api.delete(`/tags/${tag.id}`).expect(204);
 
-    const { body } = await getChanges();
+    const changes = await getChanges();
 
-    expect(body).toMatchObject({
+    expect(changes).toMatchObject({
       devices: [{ id: device.id }],
       tags: [{ name: 'Level' }],
       deletedTagIds: [tag.id],
@@ -65,7 +66,7 @@ describe('the changes since a version', () => {
 
     const responses = [await getChanges(), await getChanges(tree.version)];
 
-    expect(responses.map(({ body }) => body)).toMatchObject([
+    expect(responses).toMatchObject([
       { version: tree.version, deletedTagIds: [tag.id] },
       { version: tree.version, deletedTagIds: [] },
     ]);
@@ -76,9 +77,9 @@ describe('the changes since a version', () => {
     await engineer.api.post(`/devices/${hiddenTag.deviceId}/tags`).send(TAG_INPUT).expect(201);
     await engineer.api.delete(`/tags/${hiddenTag.id}`).expect(204);
 
-    const { body } = await getChanges();
+    const changes = await getChanges();
 
-    expect(body).toMatchObject({ devices: [], tags: [], deletedTagIds: [] });
+    expect(changes).toMatchObject({ devices: [], tags: [], deletedTagIds: [] });
   });
 });
 
@@ -88,7 +89,7 @@ describe('a version is outdated', () => {
 
     await engineer.api.put(`/tags/${tag.id}/position`).send({ index: 1 }).expect(204);
 
-    expect(await getChanges()).toMatchObject({ status: 409, body: { code: 'treeOutdated' } });
+    expect(await getChanges()).toBeNull();
   });
 
   test('after the user’s role changes', async () => {
@@ -100,7 +101,7 @@ describe('a version is outdated', () => {
       .put(`/sites/${site.id}/users/${reader.id}/grants`)
       .send({ grants: [{ sectionId: section.id, role: 'engineer' }] });
 
-    expect(await getChanges(tree.version)).toMatchObject({ status: 409 });
+    expect(await getChanges(tree.version)).toBeNull();
   });
 
   test('after a restart', async () => {
@@ -108,7 +109,7 @@ describe('a version is outdated', () => {
 
     await server.restart();
 
-    expect(await getChanges()).toMatchObject({ status: 409 });
+    expect(await getChanges()).toBeNull();
   });
 
   test('when the change log is full', () => {

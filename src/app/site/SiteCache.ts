@@ -161,12 +161,8 @@ export class SiteCache {
   private async fetchTree({ siteId, fetchedTree }: SiteVisit): Promise<TreeUpdate> {
     const options = { client: this.dependencies.apiClient, path: { siteId }, timeout: SITE_TREE_TIMEOUT_MS };
     if (fetchedTree) {
-      try {
-        const { data: changes } = await getTreeChanges({ ...options, query: { since: fetchedTree.version } });
-        return { tree: applyTreeChanges(fetchedTree, changes), fetchedTags: changes.tags };
-      } catch (error) {
-        if (!isRefusalWithStatus(error, 409)) throw error;
-      }
+      const { changes } = (await getTreeChanges({ ...options, query: { since: fetchedTree.version } })).data;
+      if (changes) return { tree: applyTreeChanges(fetchedTree, changes), fetchedTags: changes.tags };
     }
     const { data: tree } = await getSiteTree(options);
     return { tree, fetchedTags: tree.tags };

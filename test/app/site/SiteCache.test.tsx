@@ -32,7 +32,7 @@ async function renderTagNames() {
     tree: backend.http.getRequests(getSiteTree).length,
   });
   const announceTagChange = async (tagId: string, changes: Partial<TreeChanges>) => {
-    backend.http.setHandler(getTreeChanges, () => ({ ...NO_CHANGES, ...changes }));
+    backend.http.setHandler(getTreeChanges, () => ({ changes: { ...NO_CHANGES, ...changes } }));
     act(() => backend.socket.sendMessage({ type: 'configuration.changed', siteId: 'site-1', tagId }));
     await advanceTime(1000);
   };
@@ -88,7 +88,7 @@ test('each request for changes names the version of the previous response', asyn
 test('a reconnection applies a missed change without loading the tree', async () => {
   const { backend, countRequests, reconnectSocket } = await renderTagNames();
   const initialCounts = countRequests();
-  backend.http.setHandler(getTreeChanges, () => ({ ...NO_CHANGES, tags: [RENAMED_TAG] }));
+  backend.http.setHandler(getTreeChanges, () => ({ changes: { ...NO_CHANGES, tags: [RENAMED_TAG] } }));
 
   await reconnectSocket();
 
@@ -96,7 +96,7 @@ test('a reconnection applies a missed change without loading the tree', async ()
   expect(countRequests().tree).toBe(initialCounts.tree);
 });
 
-test('a reconnection loads the tree when the server refuses its version', async () => {
+test('a reconnection loads the tree when its version is outdated', async () => {
   const { backend, reconnectSocket } = await renderTagNames();
   backend.data.tags = [RENAMED_TAG];
 
