@@ -21,10 +21,11 @@ export interface SiteState {
   readonly updatedAtMs: number | null;
   readonly dashboard: Dashboard | null;
   readonly dashboardError: unknown;
-  /** Its devices have the current status applied. */
+  /** A status change leaves it unchanged, so read a device's status from `devicesById`. */
   readonly tree: SiteTree | null;
   readonly treeError: unknown;
   readonly tagsById: ReadonlyMap<string, Tag>;
+  /** The tree's devices, with the current status applied. */
   readonly devicesById: ReadonlyMap<string, Device>;
   /** Null until the first snapshot. */
   readonly deviceStatuses: ReadonlyMap<string, DeviceStatusEntry> | null;
@@ -78,13 +79,13 @@ export function applyTree(state: SiteState, tree: SiteTree): SiteUpdate {
         state.deviceStatuses?.get(device.id) ?? extractStatus(device),
       ]),
     );
-  return { treeError: null, tagsById, ...mergeDeviceStatuses(tree, statuses) };
+  return { tree, treeError: null, tagsById, ...mergeDeviceStatuses(tree, statuses) };
 }
 
 /** Unlike a fetched tree, a cached one may be older than the dashboard and the device statuses. */
 export function applyCachedTree(state: SiteState, tree: SiteTree): SiteUpdate {
   const tagsById = indexById([...tree.tags, ...(state.dashboard?.tags ?? [])]);
-  return { tagsById, ...mergeDeviceStatuses(tree, state.deviceStatuses) };
+  return { tree, tagsById, ...mergeDeviceStatuses(tree, state.deviceStatuses) };
 }
 
 function extractStatus({
@@ -107,7 +108,7 @@ function mergeDeviceStatuses(tree: SiteTree | null, deviceStatuses: SiteState['d
     const isUnchanged = Object.entries(status).every(([key, value]) => device[key as keyof Device] === value);
     return isUnchanged ? device : { ...device, ...status };
   });
-  return { deviceStatuses, tree: { ...tree, devices }, devicesById: indexById(devices) };
+  return { deviceStatuses, devicesById: indexById(devices) };
 }
 
 export function replaceDeviceStatuses(state: SiteState, entries: readonly DeviceStatusEntry[]): SiteUpdate {

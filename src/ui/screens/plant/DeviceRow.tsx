@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../../app';
 import { DRIVER_PROFILES } from '../../../app/plant/driverProfiles';
 import { useDeviceStatus } from '../../../app/plant/useDeviceStatus';
 import type { Device } from '../../../protocol/generated';
@@ -21,7 +22,7 @@ interface DeviceRowProps {
 
 export function DeviceRow({ device, isExpanded, onToggle, moveButtons }: DeviceRowProps): ReactElement {
   const navigation = useRootNavigation();
-  const { status, summary, cause } = useDeviceStatus(device);
+  const { status, summary, cause } = useDeviceStatus(useDevice(device.id) ?? device);
   const protocol = DRIVER_PROFILES[device.driver].label;
   return (
     <View>

@@ -31,6 +31,23 @@ test('an offline device shows the cause', async () => {
   expect(screen.getByText('The device doesn’t answer.')).toBeOnTheScreen();
 });
 
+test('a device that goes offline shows the cause at once', async () => {
+  const { backend } = await renderApp({ route });
+
+  act(() =>
+    backend.socket.sendMessage({
+      type: 'device.online',
+      deviceId: 'device-1',
+      online: false,
+      lastSeen: null,
+      offlineSince: null,
+      offlineCause: 'The device doesn’t answer.',
+    }),
+  );
+
+  expect(screen.getByText('The device doesn’t answer.')).toBeOnTheScreen();
+});
+
 test('a device is not shown as online while the app is still connecting', async () => {
   const { backend, adapters } = await renderApp({ route });
   act(() => adapters.appState.setForeground(false));
