@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Role } from '../../server/src/access/accessSchemas.js';
 import type { TestServer } from '../../server/test/support/TestServer.js';
 import { dragLeft, getAlarmCard, openThresholdEditor } from '../support/alarms.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { openSite, openTab } from '../support/navigation.js';
 
@@ -62,6 +62,7 @@ async function openAlarmsTab(page: Page) {
 
 test('the Alarms tab and its sheets', async ({ page, server }) => {
   await openAlarmedSite(page, server, 'engineer');
+  await captureWithText(page, 'not yet seen', 'dashboard-cleared-alarm');
   await openAlarmsTab(page);
   await captureScreen(page, 'alarms');
 

@@ -8,7 +8,7 @@ import {
   isAlarmUrgent,
 } from '../../app/alarms/alarmLabels';
 import type { Alarm } from '../../protocol/generated';
-import { RetryRow, RowGroup, SeverityIcon, ValueRow } from '../components';
+import { RetryRow, RowGroup, SeverityIcon, useIsNarrowWindow, ValueRow } from '../components';
 import { severityColors } from '../theme';
 import { AlarmSheet } from './AlarmSheet';
 
@@ -20,6 +20,7 @@ type RecentAlarmsProps = { readonly tagId: string } | { readonly deviceId: strin
 export function RecentAlarms(props: RecentAlarmsProps): ReactElement {
   const context = useLabelContext();
   const [selectedAlarm, setSelectedAlarm] = useState<Alarm | null>(null);
+  const isNarrow = useIsNarrowWindow();
   const isForTag = 'tagId' in props;
   const owner = isForTag ? { tagId: [props.tagId] } : { deviceId: [props.deviceId] };
   const history = useAlarmHistory({ ...owner, limit: RECENT_ALARM_COUNT });
@@ -34,6 +35,8 @@ export function RecentAlarms(props: RecentAlarmsProps): ReactElement {
     <RowGroup title="Recent alarms">
       {alarms.map((alarm) => {
         const color = isAlarmUrgent(alarm) ? severityColors[alarm.severity].text : 'secondary';
+        const period = describeAlarmPeriod(alarm, context);
+        const state = getStateLabel(alarm);
         return (
           <ValueRow
             key={alarm.id}
@@ -43,8 +46,8 @@ export function RecentAlarms(props: RecentAlarmsProps): ReactElement {
                 ? formatAlarmSummary(alarm)
                 : `${alarm.sourceName} · ${formatAlarmSummary(alarm)}`
             }
-            description={describeAlarmPeriod(alarm, context)}
-            value={getStateLabel(alarm)}
+            description={isNarrow ? `${state} · ${period}` : period}
+            value={isNarrow ? undefined : state}
             valueColor={color}
             hasChevron={false}
             onPress={() => setSelectedAlarm(alarm)}

@@ -27,6 +27,7 @@ function LabelledValue({ tag, label, value, color }: LabelledValueProps): ReactE
     >
       <AppText variant="caption">{label}</AppText>
       <ValueWithUnit
+        isCentered
         value={formatCommandValue(tag, value)}
         unit={typeof value === 'number' ? tag.unit : undefined}
         color={color}

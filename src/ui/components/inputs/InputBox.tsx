@@ -7,6 +7,7 @@ import {
   TextInput,
   useWindowDimensions,
   View,
+  type ScaledSize,
   type StyleProp,
   type TextInputProps,
   type ViewStyle,
@@ -55,12 +56,13 @@ export interface InputBoxProps extends Omit<
   readonly ref?: Ref<TextInput>;
 }
 
-const MAX_FITTED_CHARACTER_COUNT = 17;
+/** The padding of the screen and of a row, and a switch beside the box. */
+const RESERVED_WIDTH = 108;
 
 /** The width in which a number and its unit show whole. A number that scrolls inside its box is misread. */
-function getFittingWidth(text: string, unit: string, fontScale: number): number {
-  const characterCount = Math.min(text.length + unit.length, MAX_FITTED_CHARACTER_COUNT);
-  return characterCount * DIGIT_WIDTH * typography.body.fontSize * fontScale + 3 * spacing.md;
+function getFittingWidth(text: string, unit: string, { width, fontScale }: ScaledSize): number {
+  const fontSizeSum = text.length * typography.body.fontSize + unit.length * typography.caption.fontSize;
+  return Math.min(fontSizeSum * DIGIT_WIDTH * fontScale + 3 * spacing.md, width - RESERVED_WIDTH);
 }
 
 /** The outlined text input inside `TextField`, `InputRow` and `SearchField`. */
@@ -80,7 +82,7 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const isReadOnly = useIsDisabled(isDisabled);
-  const { fontScale } = useWindowDimensions();
+  const dimensions = useWindowDimensions();
   const isNumeric = kind === 'number' || kind === 'digits';
   const hasButton = kind === 'password' || Boolean(trailing);
   return (
@@ -88,7 +90,7 @@ export function InputBox({
       aria-disabled={isReadOnly}
       style={[
         styles.box,
-        isNumeric && { minWidth: getFittingWidth(inputProps.value, unit ?? '', fontScale) },
+        isNumeric && { minWidth: getFittingWidth(inputProps.value, unit ?? '', dimensions) },
         isInset && styles.inset,
         hasButton && styles.boxWithButton,
         isFocused && styles.focused,

@@ -5,11 +5,8 @@ import { colors, metrics, spacing } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { useIsDisabled } from '../basics/Fieldset';
 import { Touchable } from '../basics/Touchable';
-import { useScaledWindowWidth } from '../layout/useScaledWindowWidth';
+import { useIsNarrowWindow } from '../layout/useScaledWindowWidth';
 import type { ChoiceOption, ChoiceValue } from './choiceOption';
-
-/** In a narrower window, segments of equal width would break the longest label. */
-const MIN_EQUAL_SEGMENTS_WIDTH = 310;
 
 export interface SingleChoiceProps<Value extends ChoiceValue> {
   /** The accessible name of the group. */
@@ -28,7 +25,8 @@ export function SegmentedControl<Value extends ChoiceValue>({
   isDisabled,
 }: SingleChoiceProps<Value>): ReactElement {
   const isUnavailable = useIsDisabled(isDisabled);
-  const isNarrow = useScaledWindowWidth() < MIN_EQUAL_SEGMENTS_WIDTH;
+  // In a narrow window, segments of equal width would break the longest label.
+  const isNarrow = useIsNarrowWindow();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {

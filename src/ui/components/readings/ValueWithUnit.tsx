@@ -16,6 +16,7 @@ interface ValueWithUnitProps {
   readonly size?: keyof typeof SIZES;
   /** `secondary` for a stale value. */
   readonly color?: ColorName;
+  readonly isCentered?: boolean;
 }
 
 /** A long value shrinks and the unit wraps, because a truncated number would be a wrong number. */
@@ -24,12 +25,13 @@ export function ValueWithUnit({
   unit,
   size = 'medium',
   color = 'text',
+  isCentered = false,
 }: ValueWithUnitProps): ReactElement {
   const { valueVariant, unitVariant, fullSizeLength } = SIZES[size];
   const { fontSize, lineHeight } = typography[valueVariant];
   const scale = Math.max(typography.detail.fontSize / fontSize, Math.min(1, fullSizeLength / value.length));
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCentered && styles.centered]}>
       <AppText
         variant={valueVariant}
         color={color}
@@ -50,6 +52,7 @@ export function ValueWithUnit({
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  centered: { justifyContent: 'center' },
   value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
   unit: { maxWidth: '100%' },
 });

@@ -4,11 +4,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { InputBox, type InputBoxProps } from '../inputs/InputBox';
-import { useScaledWindowWidth } from '../layout/useScaledWindowWidth';
+import { useIsNarrowWindow } from '../layout/useScaledWindowWidth';
 import { Row, type RowMessages } from './Row';
-
-/** In a narrower window, a text input beside its label would hide most of an address or a name. */
-const MIN_INLINE_TEXT_WIDTH = 310;
 
 export interface InputRowProps extends Omit<InputBoxProps, 'style' | 'isInset'>, RowMessages {
   /** Puts the input below the label at full width, for long text. The default for `multiline`. */
@@ -18,7 +15,8 @@ export interface InputRowProps extends Omit<InputBoxProps, 'style' | 'isInset'>,
 export function InputRow({ hint, isStacked, ...inputProps }: InputRowProps): ReactElement {
   const { label, kind, error, multiline } = inputProps;
   const isNumeric = kind === 'number' || kind === 'digits';
-  const isNarrow = useScaledWindowWidth() < MIN_INLINE_TEXT_WIDTH;
+  // In a narrow window, a text input beside its label would hide most of an address or a name.
+  const isNarrow = useIsNarrowWindow();
   const hasLabelAbove = (isStacked ?? multiline === true) || (isNarrow && !isNumeric);
   const inlineStyle = isNumeric ? styles.numberInput : styles.textInput;
   return (
