@@ -1,7 +1,7 @@
 import type { DeviceToken } from '../src/notifications/notificationSchemas.js';
 import type { PushIds, PushSender } from '../src/notifications/PushSender.js';
 
-export interface SentPush extends Partial<PushIds> {
+interface SentPush extends Partial<PushIds> {
   userId: string;
   tokens: string[];
   title: string;

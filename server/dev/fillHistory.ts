@@ -34,7 +34,7 @@ export interface HistorySeries {
   getValue: (timeMs: number) => TagValue | null | undefined;
 }
 
-export interface HistoryFill {
+interface HistoryFill {
   /** History ends at the last whole minute before this time. */
   toMs: number;
   dayCount?: number;

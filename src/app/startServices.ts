@@ -1,6 +1,6 @@
 import type { Services } from './createServices';
 
-export interface RunningServices {
+interface RunningServices {
   /** Resolves when the stored session, if any, has been read. */
   readonly restoration: Promise<void>;
   readonly stop: () => void;

@@ -1,4 +1,4 @@
-export type ServerAddressResult =
+type ServerAddressResult =
   { readonly isValid: true; readonly address: string } | { readonly isValid: false; readonly reason: string };
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\/\//i;

@@ -72,7 +72,7 @@ export interface PushToken {
   readonly token: string;
 }
 
-export interface LocalNotification {
+interface LocalNotification {
   readonly title: string;
   readonly body: string;
   readonly isCritical: boolean;

@@ -3,7 +3,7 @@ import type { NetworkAdapter, SocketConnection } from '../platform/PlatformAdapt
 import { computeReconnectDelay } from './computeReconnectDelay';
 import type { ClientMessage, ServerMessage } from './generated';
 
-export interface RealtimeSocketOptions {
+interface RealtimeSocketOptions {
   readonly openSocket: NetworkAdapter['openSocket'];
   /** Resolves to a URL with a valid access token. A rejection counts as a failed attempt. */
   readonly getSocketUrl: () => Promise<string>;

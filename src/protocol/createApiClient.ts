@@ -10,7 +10,7 @@ export interface AccessTokenSource {
   readonly runAuthorized: <Result>(sendRequest: (accessToken: string) => Promise<Result>) => Promise<Result>;
 }
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   readonly httpAdapter: AxiosAdapter;
   readonly getServerAddress: () => string;
   /** Omitted for the routes that need no session. */

@@ -20,7 +20,7 @@ export interface CachedSiteList {
 }
 
 /** The small, frequently written part of a site. The tree is a separate record. */
-export interface CachedSite {
+interface CachedSite {
   readonly dashboard: Dashboard;
   readonly readings: readonly LiveReading[];
   readonly alarms: readonly Alarm[];
@@ -30,7 +30,7 @@ export interface CachedSite {
 }
 
 /** A read gives null for a missing or unusable record, and a failed write is dropped: the server has the data. */
-export interface CacheRecord<Value> {
+interface CacheRecord<Value> {
   readonly read: () => Promise<Value | null>;
   readonly write: (value: Value) => Promise<void>;
   readonly remove: () => Promise<void>;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../platform/PlatformAdapters';
 
 /** `corrupt` covers everything that exists but cannot be used: unreadable, malformed, or of another version. */
-export type ReadResult<Value> =
+type ReadResult<Value> =
   | { readonly status: 'present'; readonly value: Value }
   | { readonly status: 'absent' }
   | { readonly status: 'corrupt' };
@@ -13,7 +13,7 @@ export interface VersionedRecord<Value> {
   readonly remove: () => Promise<void>;
 }
 
-export interface VersionedRecordOptions<Value> {
+interface VersionedRecordOptions<Value> {
   readonly storage: KeyValueStorage;
   readonly key: string;
   readonly version: number;

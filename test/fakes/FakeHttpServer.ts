@@ -6,7 +6,7 @@ type Operation = (options: never) => Promise<{ data?: unknown }>;
 
 type OperationOptions<Op extends Operation> = Parameters<Op>[0];
 
-export interface FakeRequest<Op extends Operation = Operation> {
+interface FakeRequest<Op extends Operation = Operation> {
   readonly path: OperationOptions<Op> extends { path: infer Path } ? Path : undefined;
   readonly body: OperationOptions<Op> extends { body?: infer Body } ? NonNullable<Body> : undefined;
   readonly query: URLSearchParams;

@@ -14,7 +14,7 @@ type TestRoute = {
   [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
 }[keyof RootStackParamList];
 
-export interface RenderOptions {
+interface RenderOptions {
   readonly backend?: FakeBackend;
   /** Pass the adapters of an earlier render to simulate a restart with the same storage. */
   readonly adapters?: FakeAdapters;

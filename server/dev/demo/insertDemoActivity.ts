@@ -16,7 +16,7 @@ const MERGE_WINDOW_MS = 600_000;
 const ACKNOWLEDGEMENT_DELAY_MS = 95_000;
 const COMMAND_DURATION_MS = 1000;
 
-export interface DemoActivity {
+interface DemoActivity {
   readonly site: CatalogSite;
   readonly tags: ReadonlyMap<Signal, CatalogTag>;
   readonly samples: readonly DemoSample[];

@@ -8,7 +8,7 @@ import {
 import { normalizeFloat32, NUMERIC_TYPES } from '../../src/drivers/values/numericTypes.js';
 import { createRawBytes, readRawNumber, splitIntoWords } from '../../src/drivers/values/rawBytes.js';
 
-export interface RegisterFormat {
+interface RegisterFormat {
   readonly rawType?: RawType;
   readonly byteOrder?: ByteOrder;
 }

@@ -37,7 +37,7 @@ export interface SimulatedVariable {
   readonly isReadOnly?: boolean;
 }
 
-export interface OpcWrite {
+interface OpcWrite {
   readonly namespaceUri: string;
   readonly name: string;
   readonly dataType: string;

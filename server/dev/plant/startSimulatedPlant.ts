@@ -18,7 +18,7 @@ const DEVICE_STARTERS: readonly DeviceStarter[] = [
   startVentilationGateway,
 ];
 
-export interface SimulatedPlantOptions {
+interface SimulatedPlantOptions {
   /** The spare device's port; the other devices take the ports after it. By default all take free ports. */
   readonly firstPort?: number;
   readonly initialState?: StationState;

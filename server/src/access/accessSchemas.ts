@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../http/commonSchemas.js';
 
-export const roleSchema = z.enum(['operator', 'engineer', 'manager']).meta({ id: 'Role' });
+const roleSchema = z.enum(['operator', 'engineer', 'manager']).meta({ id: 'Role' });
 export type Role = z.infer<typeof roleSchema>;
 
 export const organizationRoleSchema = z

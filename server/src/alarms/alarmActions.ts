@@ -9,13 +9,13 @@ import { type AlarmRecord, filterAnnouncedAlarms, NO_SHELF } from './alarmRecord
 
 // Writes for `AlarmStore.updateAlarms`. Each gives the ids of the alarms that it changed.
 
-export interface Acknowledgement {
+interface Acknowledgement {
   actor: Actor;
   ackAt: Date;
   note: string | null;
 }
 
-export interface Shelf {
+interface Shelf {
   actor: Actor;
   shelvedUntil: Date;
   reason: string;

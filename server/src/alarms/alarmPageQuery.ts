@@ -20,7 +20,7 @@ export interface AlarmFilter {
   toMs?: number;
 }
 
-export interface AlarmPage {
+interface AlarmPage {
   records: AlarmRecord[];
   nextCursor: string | null;
 }

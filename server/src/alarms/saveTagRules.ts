@@ -9,7 +9,7 @@ import { canBeSetpointOf } from './conditions.js';
 import { validateThresholds } from './thresholdRules.js';
 import type { AlarmRule, ThresholdInput } from './thresholdSchemas.js';
 
-export interface TagRules {
+interface TagRules {
   readonly thresholds: readonly ThresholdInput[];
   /** Undefined keeps the tag's rule, and null removes it. */
   readonly alarmRule?: AlarmRule | null;

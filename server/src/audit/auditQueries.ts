@@ -5,7 +5,7 @@ import { listCategoryActions } from './auditCategories.js';
 import type { AuditFilter, AuditValues, StoredAuditEntry } from './auditSchemas.js';
 import type { AuditVisibility } from './auditVisibility.js';
 
-export interface AuditSelection extends AuditFilter {
+interface AuditSelection extends AuditFilter {
   visibility: AuditVisibility;
   /** The sequence number of the last entry of the previous page. */
   cursor?: string;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, inputTimeSchema, pageSizeSchema, timeSchema } from '../http/commonSchemas.js';
 import { auditActionSchema } from './auditActions.js';
 
-export const auditCategorySchema = z
+const auditCategorySchema = z
   .enum(['commands', 'alarms', 'configuration', 'people'])
   .meta({ id: 'AuditCategory' });
 export type AuditCategory = z.infer<typeof auditCategorySchema>;

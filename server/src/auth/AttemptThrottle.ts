@@ -6,7 +6,7 @@ const MAX_FAILURES_PER_ACCOUNT = 10;
 /** Higher, because a whole plant may share one address. */
 const MAX_FAILURES_PER_ADDRESS = 100;
 
-export interface AttemptSource {
+interface AttemptSource {
   /** An email address, whether or not it has an account. Omitted for a code that names no account. */
   account?: string;
   clientAddress: string | undefined;

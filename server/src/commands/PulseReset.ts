@@ -10,7 +10,7 @@ import type { ValueWatcher } from './ValueWatcher.js';
 const CONFIRMATION_TIMEOUT_MS = 5000;
 const RETRY_DELAY_MS = 1000;
 
-export interface PulseResetOptions extends CommandDependencies {
+interface PulseResetOptions extends CommandDependencies {
   valueWatcher: ValueWatcher;
   onFinished(): void;
 }

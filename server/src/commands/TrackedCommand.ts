@@ -10,7 +10,7 @@ import type { ValueWatcher } from './ValueWatcher.js';
 const LATE_CONFIRMATION_WINDOW_MS = 5 * 60_000;
 const TIMER_JITTER_MS = 20;
 
-export interface TrackingOptions {
+interface TrackingOptions {
   readonly clock: Clock;
   readonly valueWatcher: ValueWatcher;
   /** The tag whose value confirms the command: its feedback tag, or else its own. */

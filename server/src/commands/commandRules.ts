@@ -11,7 +11,7 @@ const MAX_EXPIRY_LEAD_MS = 15_000;
 type SetpointLimits = Pick<CatalogTag, 'minWrite' | 'maxWrite' | 'unit'>;
 
 /** The state of the plant that decides whether a command may be sent. */
-export interface CommandConditions {
+interface CommandConditions {
   readonly tag: CatalogTag;
   readonly deviceStatus: DeviceStatus;
   readonly reading: Reading | undefined;

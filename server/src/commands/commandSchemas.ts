@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, inputTimeSchema, timeSchema } from '../http/commonSchemas.js';
 import { tagValueSchema } from '../telemetry/readingSchemas.js';
 
-export const commandStateSchema = z
+const commandStateSchema = z
   .enum(['pending', 'acknowledged', 'applied', 'failed', 'timedOut'])
   .meta({ id: 'CommandState' });
 export type CommandState = z.infer<typeof commandStateSchema>;

@@ -24,7 +24,7 @@ const flowSymbolSchema = z
   })
   .meta({ id: 'FlowSymbol' });
 
-export const flowStageSchema = z
+const flowStageSchema = z
   .object({ symbols: z.array(flowSymbolSchema).min(1).max(3) })
   .meta({ id: 'FlowStage' });
 export type FlowStage = z.infer<typeof flowStageSchema>;

@@ -31,7 +31,7 @@ import {
 } from './widgetRules.js';
 
 /** One authorised transaction on a site's dashboard. */
-export interface DashboardChange {
+interface DashboardChange {
   readonly transaction: Database;
   readonly actor: Actor;
   readonly site: CatalogSite;

@@ -11,7 +11,7 @@ import { decodeSummaries, decodeSummary, encodeSummary } from './summaryRecords.
 const ROWS_PER_STATEMENT = 1000;
 
 /** The primary key of `reading_minutes` and of `reading_rollups`. */
-export interface RowKey {
+interface RowKey {
   readonly tagKey: number;
   readonly epochMinute: number;
 }
@@ -25,7 +25,7 @@ export interface MinuteRow extends SummaryRow {
   readonly readings: readonly StoredReading[];
 }
 
-export type SummaryTable = 'reading_minutes' | 'reading_rollups';
+type SummaryTable = 'reading_minutes' | 'reading_rollups';
 
 interface EncodedMinute {
   epochMinute: number;

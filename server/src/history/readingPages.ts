@@ -13,7 +13,7 @@ export interface HistorySource {
   readonly clock: Clock;
 }
 
-export interface ReadingPage {
+interface ReadingPage {
   readonly rows: HistoryRow[];
   readonly nextCursor: string | null;
 }

@@ -26,7 +26,7 @@ const SUPERVISION_INTERVAL_MS = 500;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const MAX_REMEMBERED_JOB_COUNT = 1000;
 
-export type JobHandlers = {
+type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>;
 };
 

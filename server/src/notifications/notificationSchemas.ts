@@ -30,7 +30,7 @@ export const quietHoursSchema = z
   .meta({ id: 'QuietHours' });
 export type QuietHours = z.infer<typeof quietHoursSchema>;
 
-export const channelSchema = z
+const channelSchema = z
   .enum(['push', 'email', 'appOnly'])
   .describe('What reaches the user while the app is closed. Email carries critical alarms only')
   .meta({ id: 'NotificationChannel' });

@@ -15,7 +15,7 @@ const DUPLICATE_NAME_REASONS = {
 /** Makes the change, and gives the audit entries that describe it. */
 type ApplyChange = (transaction: Database) => Promise<readonly NewAuditEntry[]>;
 
-export interface PlantChange {
+interface PlantChange {
   readonly siteId: string;
   /** Devices whose tags must be read again. */
   readonly changedDeviceIds?: readonly string[];

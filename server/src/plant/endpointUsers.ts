@@ -8,7 +8,7 @@ import type { CatalogDevice } from './catalogTypes.js';
 import { readStoredCredentials } from './deviceSettings.js';
 import { hasSameDeviceSource } from './tagSource.js';
 
-export interface EndpointUser {
+interface EndpointUser {
   readonly device: CatalogDevice;
   /** With the IP address that its host has now, or else last had. Undefined if it never had one. */
   readonly endpoint: string | undefined;

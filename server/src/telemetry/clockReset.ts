@@ -3,7 +3,7 @@ import type { Reading } from './reading.js';
 const MIN_OBSERVATION_MS = 10_000;
 const MAX_CLOCK_RATE = 1.5;
 
-export type LateReadingCause = 'clockReset' | 'backlog' | 'undetermined';
+type LateReadingCause = 'clockReset' | 'backlog' | 'undetermined';
 
 /**
  * Classifies a run of late readings, from `first` to `last`, that no newer reading has interrupted. A clock that

@@ -21,7 +21,7 @@ const MAX_AUTO_REFRESHED_PAGE_COUNT = 2;
 const MAX_IDS_PER_REQUEST = 1000;
 const LABEL_RESOLUTION_MS = 10_000;
 
-export type AlarmQuery = Omit<NonNullable<ListAlarmsData['query']>, 'cursor'>;
+type AlarmQuery = Omit<NonNullable<ListAlarmsData['query']>, 'cursor'>;
 
 export function useLabelContext(): LabelContext {
   const userId = useCurrentUser().id;

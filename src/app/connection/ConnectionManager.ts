@@ -10,7 +10,7 @@ import type { ServerClock } from '../live/ServerClock';
 import type { SessionManager } from '../session/SessionManager';
 import type { SiteSubscription } from '../site/SiteSubscription';
 
-export interface ConnectionState {
+interface ConnectionState {
   /** `connecting` has no evidence either way. `offline` follows netinfo, a failed attempt or lost heartbeats. */
   readonly status: 'connecting' | 'online' | 'offline';
   readonly isDatabaseAvailable: boolean;

@@ -17,7 +17,7 @@ import {
 const LOOKUP_INTERVAL_MS = 2000;
 export const PROGRESS_RETENTION_MS = 15 * 60_000;
 
-export type CommandIntent = Pick<CommandProgress, 'tagId' | 'requested' | 'previous'>;
+type CommandIntent = Pick<CommandProgress, 'tagId' | 'requested' | 'previous'>;
 
 interface CommandMonitorDependencies {
   readonly adapters: PlatformAdapters;

@@ -26,7 +26,7 @@ export type CommandProgress = ProgressBase &
     | { readonly phase: 'stored'; readonly command: Command }
   );
 
-export type CommandOutcome = 'applied' | 'failed' | 'timedOut';
+type CommandOutcome = 'applied' | 'failed' | 'timedOut';
 
 const STATE_RANKS = { pending: 0, acknowledged: 1, applied: 2, failed: 2, timedOut: 2 } as const;
 

@@ -12,7 +12,7 @@ export interface CommandStep {
   readonly time?: string | null;
 }
 
-export interface StepContext {
+interface StepContext {
   readonly deviceName: string;
   /** The requested value with its unit. */
   readonly valueText: string;

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../useServices';
 import { downloadCsv, type CsvRequest, type DownloadProgress } from './downloadCsv';
 
-export type ExportState =
+type ExportState =
   | { readonly step: 'idle' }
   | ({ readonly step: 'downloading' | 'sharing' } & DownloadProgress)
   | { readonly step: 'failed'; readonly error: unknown; readonly request: CsvRequest };

@@ -23,7 +23,7 @@ export interface LiveTrend {
   readonly summary: Trend['summary'];
 }
 
-export interface LiveTrendResult {
+interface LiveTrendResult {
   /** Null until it has loaded. */
   readonly trend: LiveTrend | null;
   readonly error: unknown;

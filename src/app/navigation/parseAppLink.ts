@@ -1,4 +1,4 @@
-export type AppLink =
+type AppLink =
   | { readonly kind: 'invitation'; readonly code: string; readonly serverAddress?: string }
   | { readonly kind: 'passwordReset'; readonly code: string };
 

@@ -19,7 +19,7 @@ export interface NotificationTarget {
   readonly tagId?: string;
 }
 
-export interface InboxState {
+interface InboxState {
   /** What the user tapped. It waits here until they are signed in and navigation is ready. */
   readonly tappedTarget: NotificationTarget | null;
   /** A notification that the system may not show, so the app must. */

@@ -12,7 +12,7 @@ import { useServices } from '../useServices';
 
 const QUERY_KEY_PREFIX = 'people';
 
-export interface SitePeople {
+interface SitePeople {
   readonly users: readonly SiteUser[];
   readonly invitations: readonly Invitation[];
 }

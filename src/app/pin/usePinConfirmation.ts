@@ -3,7 +3,7 @@ import { formatCount } from '../formatting';
 import { useServices } from '../useServices';
 import { usePin } from './usePin';
 
-export interface PinConfirmation {
+interface PinConfirmation {
   readonly error: string | undefined;
   readonly submitPin: (pin: string) => Promise<void>;
   readonly submitBiometrics: (prompt: string) => Promise<void>;

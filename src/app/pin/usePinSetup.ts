@@ -12,7 +12,7 @@ const passwordFormSchema = z.object({ password: z.string().min(1, 'Enter your pa
 
 type PasswordValues = z.infer<typeof passwordFormSchema>;
 
-export interface PinSetup {
+interface PinSetup {
   readonly step: 'password' | 'choose' | 'repeat';
   readonly passwordForm: UseFormReturn<PasswordValues>;
   readonly submitPassword: () => void;

@@ -74,13 +74,13 @@ const PULSE_ACTION_FIELD: TagOptionField = {
   dataType: 'bool',
 };
 
-export interface TagFieldSelection {
+interface TagFieldSelection {
   readonly dataType: DataType;
   readonly isControl: boolean;
   readonly options: OptionTexts;
 }
 
-export interface TagFields {
+interface TagFields {
   readonly read: readonly TagOptionField[];
   readonly display: readonly TagOptionField[];
   readonly control: readonly TagOptionField[];

@@ -4,7 +4,7 @@ import { formatDateTime, formatRelativeDate, formatTimeWithZone, MINUTE_MS } fro
 import { useServerTime } from '../live/useServerTime';
 import { useSite } from '../site/siteHooks';
 
-export interface DeviceStatusText {
+interface DeviceStatusText {
   readonly status: 'online' | 'offline' | 'unknown';
   /** `Online`, or `Offline since 09:39`. */
   readonly summary: string;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../useServices';
 
-export interface EditedObject<Entity> {
+interface EditedObject<Entity> {
   /** The object as it was when editing began. Its version lets the server detect another user's edit. */
   readonly original: Entity | undefined;
   /** Starts again from the object's current state. */

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { getDeviceKey, issueDeviceKey, revokeDeviceKey } from '../../protocol/generated';
 import { useServices } from '../useServices';
 
-export interface GatewayKey {
+interface GatewayKey {
   /** When the current key was issued, or null without one. */
   readonly issuedAt: UseQueryResult<string | null>;
   /** Its result is the only copy of the key. */

@@ -9,7 +9,7 @@ interface TimeZoneChoice {
   readonly description: string;
 }
 
-export interface TimeZoneChoices {
+interface TimeZoneChoices {
   readonly choices: readonly TimeZoneChoice[];
   readonly error: unknown;
   readonly retry: () => void;

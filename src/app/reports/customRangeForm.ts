@@ -18,7 +18,7 @@ export const customRangeSchema = z
     error: 'The end must be after the start.',
   });
 
-export type CustomRangeForm = z.infer<typeof customRangeSchema>;
+type CustomRangeForm = z.infer<typeof customRangeSchema>;
 
 export function getSiteDate(timeMs: number, timeZone: string): string {
   return new Date(convertToWallClock(timeMs, timeZone)).toISOString().slice(0, 10);

@@ -17,7 +17,7 @@ export function useReport(query: ReportQuery): UseQueryResult<Report> {
   });
 }
 
-export interface ReportRows {
+interface ReportRows {
   /** Newest first. */
   readonly rows: readonly HistoryReading[];
   readonly isComplete: boolean;

@@ -26,7 +26,7 @@ export const PRESET_LABELS = {
   yesterday: 'Yesterday',
 } as const;
 
-export type RangePreset = keyof typeof PRESET_LABELS;
+type RangePreset = keyof typeof PRESET_LABELS;
 export type ReportRange = RangePreset | TimeRange;
 
 const PRESET_DURATIONS_MS = {

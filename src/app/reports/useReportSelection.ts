@@ -8,7 +8,7 @@ import { resolveRange, type ReportRange } from './reportRange';
 /** The server's limit. */
 export const MAX_REPORT_TAG_COUNT = 20;
 
-export interface ReportChoices {
+interface ReportChoices {
   readonly tagIds: readonly string[];
   readonly range: ReportRange;
   readonly interval: Interval;

@@ -9,13 +9,13 @@ import { useServices } from '../useServices';
 import { createServerAddressSchema, emailSchema, passwordSchema } from './accountSchemas';
 import { useSessionState } from './sessionHooks';
 
-export interface SignInValues {
+interface SignInValues {
   readonly serverAddress: string;
   readonly email: string;
   readonly password: string;
 }
 
-export interface SignInForm {
+interface SignInForm {
   readonly form: UseFormReturn<SignInValues>;
   readonly submit: () => void;
   readonly isSubmitting: boolean;

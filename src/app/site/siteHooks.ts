@@ -16,7 +16,7 @@ import type { SiteState } from './siteState';
 
 type OptionalId = string | null | undefined;
 
-export interface SiteTreeResult {
+interface SiteTreeResult {
   /** Null until it has loaded, from the network or the cache. Always set on a stack screen with a `siteId`. */
   readonly tree: SiteTree | null;
   readonly error: unknown;

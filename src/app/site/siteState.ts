@@ -9,7 +9,7 @@ import type {
   Tag,
 } from '../../protocol/generated';
 
-export type DeviceStatusEntry = NonNullable<SnapshotMessage['devices']>[number];
+type DeviceStatusEntry = NonNullable<SnapshotMessage['devices']>[number];
 
 export interface SiteState {
   readonly siteId: string | null;

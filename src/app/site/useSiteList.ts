@@ -6,7 +6,7 @@ import { useServices } from '../useServices';
 /** The socket covers one site only, so the counts of the others are polled. */
 const POLL_INTERVAL_MS = 10_000;
 
-export interface SiteListResult {
+interface SiteListResult {
   /** The latest response, else the stored copy, else null. */
   readonly siteList: CachedSiteList | null;
   /** True when `siteList` is the stored copy, or the last request failed. */

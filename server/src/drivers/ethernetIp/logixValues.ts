@@ -23,7 +23,7 @@ const NUMERIC_TYPES_BY_CODE: Readonly<Record<number, NumericType>> = {
 };
 
 /** A tag's value, in the type that the controller declares for it. */
-export interface LogixValue {
+interface LogixValue {
   readonly typeCode: number;
   readonly numericType: NumericType;
   readonly rawValue: TagValue;

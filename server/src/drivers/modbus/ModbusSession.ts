@@ -15,7 +15,7 @@ const READ_FUNCTIONS = {
   input: { functionCode: 4, methodName: 'readInputRegisters' },
 } as const;
 
-export interface UnitAddress extends ModbusAddress {
+interface UnitAddress extends ModbusAddress {
   readonly unitId: number;
 }
 

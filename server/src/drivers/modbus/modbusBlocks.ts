@@ -10,7 +10,7 @@ import { getRawType, locateTag, type ModbusRange } from './modbusTag.js';
 const MAX_REGISTER_COUNT = 125;
 const MAX_BIT_COUNT = 2000;
 
-export interface ModbusBlock extends ModbusRange {
+interface ModbusBlock extends ModbusRange {
   readonly tags: readonly DriverTag[];
   /** `bytes` is the data of the response to this range. */
   readonly decodeResponse: (bytes: Buffer) => DriverReading[];

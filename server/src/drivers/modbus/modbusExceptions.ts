@@ -1,6 +1,6 @@
 import { RequestError } from '../polling/RequestError.js';
 
-export interface ModbusRequestSummary {
+interface ModbusRequestSummary {
   readonly unitId: number;
   readonly functionCode: number;
   /** Such as `holding:0`. */

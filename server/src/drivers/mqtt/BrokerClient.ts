@@ -32,7 +32,7 @@ export interface OutgoingMessage {
   readonly payload: string | Buffer;
 }
 
-export type MessageHandler = (topic: string, payload: Buffer, isRetained: boolean) => void;
+type MessageHandler = (topic: string, payload: Buffer, isRetained: boolean) => void;
 
 interface BrokerClientOptions {
   readonly device: DriverDevice;
@@ -205,7 +205,7 @@ export class BrokerClient {
     };
   }
 
-  /** Outwaits an oversized retained message, which the broker would send again after each reconnection. */
+  /** Extends the timeout during an oversized retained message, which the broker would resend after a reconnection. */
   private awaitSubscriptionResponse<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
     return this.awaitResponse(sendRequest, SUBSCRIBE_TIMEOUT_MS, this.createDiscardCheck());
   }

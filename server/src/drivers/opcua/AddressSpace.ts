@@ -20,8 +20,7 @@ export const NODES_PER_REQUEST = 100;
 const MAX_SUBTYPE_DEPTH = 10;
 
 /** `problem` is a sentence for the user. */
-export type NodeType =
-  { dataType: DataType; problem?: undefined } | { dataType?: undefined; problem: string };
+type NodeType = { dataType: DataType; problem?: undefined } | { dataType?: undefined; problem: string };
 
 /** Reads what a session's server declares about its nodes. */
 export class AddressSpace {

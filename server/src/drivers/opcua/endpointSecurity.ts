@@ -23,7 +23,7 @@ const PASSWORD_ENCRYPTING_POLICIES = [
 
 const MODE_NAMES = { SignAndEncrypt: 'signed and encrypted', Sign: 'signed', None: 'unsecured' };
 
-export interface ChannelSecurity {
+interface ChannelSecurity {
   readonly securityMode: MessageSecurityMode;
   readonly securityPolicy: string;
   /** The certificate that the engineer trusts. The channel and the password are encrypted to it. */

@@ -9,11 +9,11 @@ const NODE_ADDRESS = /^(?:ns=(?<index>\d{1,5});|nsu=(?<uri>[^;]+);)?(?<identifie
 const IDENTIFIER =
   /^(?:i=\d{1,10}|s=.+|g=[\dA-Fa-f]{8}(?:-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12}|b=[\dA-Za-z+/]+={0,2})$/;
 
-export interface ServerAddress extends Endpoint {
+interface ServerAddress extends Endpoint {
   readonly path: string;
 }
 
-export interface NodeAddress {
+interface NodeAddress {
   /** A namespace URI, or an index, which the server may assign differently after a restart. */
   readonly namespace: string | number;
   /** With its type, such as `s=Pump.Speed`. */

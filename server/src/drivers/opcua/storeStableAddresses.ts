@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { writeAuditEntries } from '../../audit/writeAuditEntries.js';
 import type { DriverContext } from '../driver.js';
 
-export interface AddressChange {
+interface AddressChange {
   readonly id: string;
   readonly address: string;
   readonly stableAddress: string;

@@ -1,9 +1,9 @@
-export interface AddressRange {
+interface AddressRange {
   readonly offset: number;
   readonly length: number;
 }
 
-export interface RangeGroup<Member> extends AddressRange {
+interface RangeGroup<Member> extends AddressRange {
   readonly members: readonly Member[];
 }
 

@@ -1,5 +1,5 @@
 /** `DB1` and the like, or inputs, outputs and bit memory. */
-export type S7Area = `DB${number}` | 'I' | 'Q' | 'M';
+type S7Area = `DB${number}` | 'I' | 'Q' | 'M';
 
 export interface S7Address {
   readonly area: S7Area;

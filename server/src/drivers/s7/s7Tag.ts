@@ -4,7 +4,7 @@ import { NUMERIC_TYPES, type NumericType } from '../values/numericTypes.js';
 import { createRawBytes } from '../values/rawBytes.js';
 import { parseS7Address, type S7Address } from './s7Address.js';
 
-export interface S7Location extends S7Address {
+interface S7Location extends S7Address {
   readonly numericType: NumericType;
 }
 

@@ -27,7 +27,7 @@ import { SupervisedDevice } from './SupervisedDevice.js';
 const NO_ADDRESS = 'This tag isn’t connected to the device yet.';
 const CONNECTION_FIELDS = ['driver', 'address', 'options', 'credentials'] as const;
 
-export interface SupervisorDependencies extends Omit<DriverContext, 'secretKey'> {
+interface SupervisorDependencies extends Omit<DriverContext, 'secretKey'> {
   readonly driverRegistry: Readonly<Record<DriverName, DriverDefinition>>;
   readonly settings: Settings;
   readonly plantLock: Pick<PlantLock, 'isHeld'>;
@@ -36,7 +36,7 @@ export interface SupervisorDependencies extends Omit<DriverContext, 'secretKey'>
   readonly deviceStatuses: DeviceStatuses;
 }
 
-export interface TagWriteRequest extends Omit<WriteRequest, 'tag'> {
+interface TagWriteRequest extends Omit<WriteRequest, 'tag'> {
   readonly tag: CatalogTag;
 }
 

@@ -13,7 +13,7 @@ import type { DeviceConnector, DeviceFailure } from './DeviceConnector.js';
 import { getReconnectDelayMs } from './reconnectDelay.js';
 import { TagStream } from './TagStream.js';
 
-export interface SupervisedDeviceDependencies {
+interface SupervisedDeviceDependencies {
   readonly connector: DeviceConnector;
   readonly deviceStatuses: DeviceStatuses;
   readonly telemetry: Telemetry;

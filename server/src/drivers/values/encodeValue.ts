@@ -6,7 +6,7 @@ import { createScaler, type Scaling, unscaleValue } from './scaling.js';
 const WRITE_TOLERANCE = 0.005;
 
 /** `problem` is a sentence for the user. */
-export type EncodedValue =
+type EncodedValue =
   | { readonly rawValue: number; readonly problem?: undefined }
   | { readonly rawValue?: undefined; readonly problem: string };
 

@@ -3,7 +3,7 @@ import type { RawType } from '../driverOptions.js';
 /** The raw types that an engineer can choose, and those that only a device can declare. */
 export type NumericType = RawType | 'int8' | 'uint8' | 'int64' | 'uint64';
 
-export interface NumericTypeProperties {
+interface NumericTypeProperties {
   readonly byteCount: number;
   readonly isInteger: boolean;
   readonly min: number;

@@ -3,7 +3,7 @@ import type { Table } from './readTable.js';
 
 const MIN_ASCENDING_ROW_COUNT = 3;
 
-export interface RecognizedColumns {
+interface RecognizedColumns {
   fields: (TagListField | null)[];
   warnings: string[];
 }

@@ -3,8 +3,8 @@ import type { CatalogDevice } from '../../../src/plant/catalogTypes.js';
 import type { TagValue } from '../../../src/telemetry/readingSchemas.js';
 import type { TestServer } from '../../support/TestServer.js';
 
-export type PeerTagName = 'measure' | 'setpoint' | 'switch';
-export type TagSource = Pick<TagSeed, 'address' | 'options'>;
+type PeerTagName = 'measure' | 'setpoint' | 'switch';
+type TagSource = Pick<TagSeed, 'address' | 'options'>;
 
 /** What a peer holds when it starts. */
 export const INITIAL_PEER_VALUES = { measure: 6.3, setpoint: 30, switch: true } as const;

@@ -3,7 +3,7 @@ import type { ModbusArea } from '../../../src/drivers/modbus/modbusAddress.js';
 import type { TagValue } from '../../../src/telemetry/readingSchemas.js';
 import { getInteropPath, PeerProcess, SYSTEM_PYTHON } from './PeerProcess.js';
 
-export interface PymodbusLocation {
+interface PymodbusLocation {
   area: ModbusArea;
   offset: number;
   /** A format of Python's struct module, such as `>f` for a float32 in ABCD order, or `bit`. */

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { findMailCode } from '../findMailCode.js';
 
 /** The fields that the samples read from responses. */
-export interface ResponseFields {
+interface ResponseFields {
   id: string;
   key: string;
   version: number;
@@ -30,7 +30,7 @@ export interface SampleRequest {
   body?: object | string;
 }
 
-export interface SampleHost {
+interface SampleHost {
   url: string;
   /** Of an administrator who is also an engineer on the whole site. */
   ownerToken: string;

@@ -16,8 +16,8 @@ const EDGE_CASE_TEXTS = [
   '9'.repeat(30),
   'x'.repeat(5000),
 ];
-const AWKWARD_NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 53, 1e308, -1e308, 5e-324];
-const AWKWARD_TIMES = [
+const EDGE_CASE_NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 53, 1e308, -1e308, 5e-324];
+const EDGE_CASE_TIMES = [
   '0000-01-01T00:00:00Z',
   '1970-01-01T00:00:00Z',
   '2999-12-31T23:59:59Z',
@@ -26,7 +26,7 @@ const AWKWARD_TIMES = [
 
 /** Values of any type, among them those that PostgreSQL or a date library rejects. */
 export const malformedValueArbitrary = fc.oneof(
-  fc.constantFrom(...EDGE_CASE_TEXTS, ...AWKWARD_NUMBERS, ...AWKWARD_TIMES),
+  fc.constantFrom(...EDGE_CASE_TEXTS, ...EDGE_CASE_NUMBERS, ...EDGE_CASE_TIMES),
   fc.jsonValue({ maxDepth: 1 }),
 );
 
@@ -37,7 +37,7 @@ function createStringArbitrary({ format, maxLength = 40 }, knownIds) {
   const dates = fc.date({ min: new Date('2020-01-01'), max: new Date('2035-01-01'), noInvalidDate: true });
   return fc.oneof(
     dates.map((date) => date.toISOString()),
-    fc.constantFrom(...AWKWARD_TIMES),
+    fc.constantFrom(...EDGE_CASE_TIMES),
   );
 }
 

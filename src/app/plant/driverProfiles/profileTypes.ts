@@ -10,7 +10,7 @@ export interface TagOptionField extends OptionField<keyof TagOptions> {
   readonly isEssential?: (options: OptionTexts) => boolean;
 }
 
-export interface AddressField {
+interface AddressField {
   readonly label: string;
   readonly placeholder: string;
   readonly hint: string;

@@ -6,7 +6,7 @@ const { selectors, expressions } = jsonpath;
 const MAX_DESCENT_DEPTH = 16;
 
 /** `[?@.keyName=='keyValue']` */
-export interface KeyFilter {
+interface KeyFilter {
   readonly keyName: string;
   readonly keyValue: string | number;
 }

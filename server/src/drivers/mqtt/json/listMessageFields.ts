@@ -7,7 +7,7 @@ const SHORTHAND_NAME = /^[A-Za-z_]\w*$/;
 /** Members that identify the entries of a list, whose order can change from one message to the next. */
 const KEY_NAMES = ['id', 'name', 'tag', 'key'];
 
-export interface MessageField {
+interface MessageField {
   readonly path: string;
   readonly text: string;
 }

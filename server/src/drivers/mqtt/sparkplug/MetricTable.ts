@@ -2,7 +2,7 @@ import type { DriverTag } from '../../driver.js';
 import { createMetricDecoder, type MetricDecoder } from './metricValues.js';
 import type { Metric } from './sparkplugPayload.js';
 
-export interface MetricEntry {
+interface MetricEntry {
   /** As the birth message declared it. */
   readonly declaration: Metric;
   /** The last message's metric that was not historical. */
