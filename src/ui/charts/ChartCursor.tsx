@@ -75,7 +75,12 @@ export function CursorLabel({ lines, x, chartWidth }: CursorLabelProps): ReactEl
       ]}
     >
       {lines.map((text, index) => (
-        <AppText key={index} variant="captionStrong" color="background" numberOfLines={1}>
+        <AppText
+          key={index}
+          variant="captionStrong"
+          color="background"
+          numberOfLines={lines.length > 1 ? 1 : 2}
+        >
           {text}
         </AppText>
       ))}
