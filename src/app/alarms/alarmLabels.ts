@@ -74,7 +74,7 @@ export function describeHistoryStatus(alarm: Alarm): string {
 }
 
 /**
- * `2 to acknowledge · 1 cleared, not yet seen`, as the Alarms tab groups them, or undefined if there are none.
+ * `2 to acknowledge` and `1 cleared, not yet seen`, one line for each group of the Alarms tab that has any.
  * Before `openAlarms` has loaded, only those beyond the number of active alarms are known to have cleared.
  */
 export function describeUnacknowledgedAlarms(
@@ -89,5 +89,5 @@ export function describeUnacknowledgedAlarms(
     activeCount > 0 && `${formatInteger(activeCount)}\u00a0to\u00a0acknowledge`,
     clearedCount > 0 && `${formatInteger(clearedCount)}\u00a0cleared, not\u00a0yet\u00a0seen`,
   ];
-  return phrases.filter(Boolean).join(' · ') || undefined;
+  return phrases.filter(Boolean).join('\n') || undefined;
 }

@@ -37,7 +37,7 @@ test('the banner counts unacknowledged alarms that have cleared apart from activ
   await renderApp({ backend: new FakeBackend({ widgets: [buildWidget()], alarms }), route });
 
   expect(screen.getByRole('button', { name: /active alarm/ })).toHaveTextContent(
-    '1 active alarm · 1 to acknowledge · 1 cleared, not yet seen',
+    '1 active alarm · 1 to acknowledge\n1 cleared, not yet seen',
   );
 });
 
