@@ -8,7 +8,7 @@ export interface ChartScales {
   readonly scaleValue: (value: number) => number;
 }
 
-export interface SeriesPaths {
+interface SeriesPaths {
   readonly linePath: string;
   /** Between each point's minimum and maximum. */
   readonly bandPath: string;

@@ -12,7 +12,7 @@ import {
   type MultiChoiceRowProps,
 } from '../components';
 
-export interface TagFilter {
+interface TagFilter {
   readonly dataType?: Tag['dataType'];
   /** A further condition. Keep its identity stable, or a large site's list is rebuilt on each render. */
   readonly isSelectable?: (tag: Tag) => boolean;

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { colors, typography, type ColorName, type TextVariant } from '../../theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
   readonly color?: ColorName;
   readonly align?: 'left' | 'center' | 'right';

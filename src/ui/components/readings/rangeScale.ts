@@ -1,4 +1,4 @@
-export interface RangeLimit {
+interface RangeLimit {
   readonly level: 'LL' | 'L' | 'H' | 'HH';
   readonly limit: number;
 }
@@ -10,7 +10,7 @@ export interface RangeDefinition {
   readonly limits?: readonly RangeLimit[];
 }
 
-export interface RangeScale {
+interface RangeScale {
   readonly min: number;
   readonly max: number;
   /** The band between the innermost limits. */

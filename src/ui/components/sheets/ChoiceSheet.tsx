@@ -44,7 +44,7 @@ export function ChoiceSheet<Value extends ChoiceValue>({
   );
 }
 
-export interface MultiChoiceSheetProps<Value extends ChoiceValue> extends OptionSheetProps<Value> {
+interface MultiChoiceSheetProps<Value extends ChoiceValue> extends OptionSheetProps<Value> {
   readonly values: readonly Value[];
   /** Called on every toggle, with the values in selection order. */
   readonly onChange: (values: Value[]) => void;

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-export interface Disclosure {
+interface Disclosure {
   readonly isOpen: boolean;
   readonly open: () => void;
   readonly close: () => void;

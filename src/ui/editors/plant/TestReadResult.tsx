@@ -9,7 +9,7 @@ const MAX_MESSAGE_LINE_COUNT = 8;
 const MIN_PLAIN_MAGNITUDE = 1e-6;
 const MAX_PLAIN_MAGNITUDE = 1e12;
 
-export type Decoding = NonNullable<TestRead['decodings']>[number];
+type Decoding = NonNullable<TestRead['decodings']>[number];
 
 interface TestReadResultProps {
   readonly result: TestRead;

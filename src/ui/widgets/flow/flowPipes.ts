@@ -1,7 +1,7 @@
 import type { StageState } from '../../../app/dashboard/flowState';
 import type { FlowLayout, StageLayout } from './flowLayout';
 
-export interface Pipe {
+interface Pipe {
   /** SVG path data. */
   readonly path: string;
   readonly hasFlow: boolean;
