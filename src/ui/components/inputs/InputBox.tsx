@@ -56,6 +56,10 @@ export interface InputBoxProps extends Omit<
   readonly ref?: Ref<TextInput>;
 }
 
+export function isNumericKind(kind: InputBoxProps['kind']): boolean {
+  return kind === 'number' || kind === 'digits';
+}
+
 /** The padding of the screen and of a row, and a switch beside the box. */
 const RESERVED_WIDTH = 108;
 
@@ -83,14 +87,13 @@ export function InputBox({
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const isReadOnly = useIsDisabled(isDisabled);
   const dimensions = useWindowDimensions();
-  const isNumeric = kind === 'number' || kind === 'digits';
   const hasButton = kind === 'password' || Boolean(trailing);
   return (
     <View
       aria-disabled={isReadOnly}
       style={[
         styles.box,
-        isNumeric && { minWidth: getFittingWidth(inputProps.value, unit ?? '', dimensions) },
+        isNumericKind(kind) && { minWidth: getFittingWidth(inputProps.value, unit ?? '', dimensions) },
         isInset && styles.inset,
         hasButton && styles.boxWithButton,
         isFocused && styles.focused,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import { AppText } from '../basics/AppText';
-import { InputBox, type InputBoxProps } from '../inputs/InputBox';
+import { InputBox, isNumericKind, type InputBoxProps } from '../inputs/InputBox';
 import { useIsNarrowWindow } from '../layout/useScaledWindowWidth';
 import { Row, type RowMessages } from './Row';
 
@@ -14,7 +14,7 @@ export interface InputRowProps extends Omit<InputBoxProps, 'style' | 'isInset'>,
 
 export function InputRow({ hint, isStacked, ...inputProps }: InputRowProps): ReactElement {
   const { label, kind, error, multiline } = inputProps;
-  const isNumeric = kind === 'number' || kind === 'digits';
+  const isNumeric = isNumericKind(kind);
   // In a narrow window, a text input beside its label would hide most of an address or a name.
   const isNarrow = useIsNarrowWindow();
   const hasLabelAbove = (isStacked ?? multiline === true) || (isNarrow && !isNumeric);
