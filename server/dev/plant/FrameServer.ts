@@ -4,6 +4,7 @@ import {
   createFrameSplitter,
   type FrameLengthReader,
 } from '../../src/drivers/network/createFrameSplitter.js';
+import { reservePort } from '../reservePort.js';
 
 export interface FrameProtocol {
   readonly getFrameLength: FrameLengthReader;
@@ -29,8 +30,8 @@ export class FrameServer {
   }
 
   async start(): Promise<void> {
+    this.port ||= await reservePort();
     await once(this.server.listen(this.port, '127.0.0.1'), 'listening');
-    this.port = (this.server.address() as net.AddressInfo).port;
   }
 
   async stop(): Promise<void> {

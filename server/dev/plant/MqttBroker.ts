@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import net from 'node:net';
 import { Aedes, type AedesOptions, type AedesPublishPacket } from 'aedes';
+import { reservePort } from '../reservePort.js';
 
 /** A loopback MQTT broker, which can restart on the same port. Simulated devices publish through it directly. */
 export class MqttBroker {
@@ -35,8 +36,8 @@ export class MqttBroker {
       socket.on('close', () => sockets.delete(socket));
       broker.handle(socket);
     });
+    this.port ||= await reservePort();
     await once(server.listen(this.port, '127.0.0.1'), 'listening');
-    this.port = (server.address() as net.AddressInfo).port;
     this.running = { broker, server, sockets };
   }
 

@@ -21,6 +21,7 @@ import {
   VariantArrayType,
   type VariantOptions,
 } from 'node-opcua';
+import { reservePort } from '../reservePort.js';
 
 // On Node 20 the library warns, as it loads, about an RSA padding that only obsolete policies use.
 setLogLevel(LogLevel.Error);
@@ -80,6 +81,7 @@ export class OpcSimulator {
   }
 
   async start(): Promise<void> {
+    this.port ||= await reservePort();
     const server = new OPCUAServer({
       host: '127.0.0.1',
       hostname: '127.0.0.1',
@@ -102,7 +104,6 @@ export class OpcSimulator {
     await server.initialize();
     for (const namespaceUri of this.namespaceUris) this.addNamespace(server, namespaceUri);
     await server.start();
-    this.port = server.endpoints[0]?.port ?? this.port;
     this.server = server;
   }
 

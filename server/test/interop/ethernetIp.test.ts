@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { findFreePort } from '../support/findFreePort.js';
+import { reservePort } from '../../dev/reservePort.js';
 import { INITIAL_PEER_VALUES } from '../drivers/contract/ContractPeer.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { createUnsavedDevice, writeTag } from '../support/deviceActions.js';
@@ -20,7 +20,7 @@ const TAG_DECLARATIONS = [
 ];
 
 async function startCpppo() {
-  const port = await findFreePort();
+  const port = await reservePort();
   const programArguments = [getInteropPath('peers/cpppo_server.py'), String(port), ...TAG_DECLARATIONS];
   const peer = await PeerProcess.start(getPeerProgram('python'), programArguments, port);
   onTestFinished(() => peer.stop());

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
-import { findFreePort } from '../support/findFreePort.js';
+import { reservePort } from '../../dev/reservePort.js';
 import { encryptCredentials } from '../../src/drivers/credentials.js';
 import type { TagValue } from '../../src/telemetry/readingSchemas.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
@@ -18,7 +18,7 @@ const getNodeAddress = (name: string) => `nsu=urn:interop:plant;s=${name}`;
 
 async function startAsyncua(server: TestServer) {
   const { certificateFile, keyFile, pem } = await createCertificate('URI:urn:interop:asyncua,DNS:localhost');
-  const port = await findFreePort();
+  const port = await reservePort();
   const scriptArguments = [getInteropPath('peers/asyncua_server.py'), String(port), certificateFile, keyFile];
   const peer = await PeerProcess.start(getPeerProgram('python'), scriptArguments, port);
   onTestFinished(() => peer.stop());

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { findFreePort } from '../support/findFreePort.js';
+import { reservePort } from '../../dev/reservePort.js';
 import { INITIAL_PEER_VALUES } from '../drivers/contract/ContractPeer.js';
 import { describeDriverContract } from '../drivers/contract/describeDriverContract.js';
 import { writeTag } from '../support/deviceActions.js';
@@ -16,7 +16,7 @@ function encodeReal(value: number) {
 }
 
 async function startSnap7() {
-  const port = await findFreePort();
+  const port = await reservePort();
   const peer = await PeerProcess.start(
     process.execPath,
     [getInteropPath('snap7/server.js'), String(port)],

@@ -13,6 +13,7 @@ import {
   type UserSeed,
 } from '../../dev/insertPlant.js';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/postgres.js';
+import { reservePort } from '../../dev/reservePort.js';
 import type { Role } from '../../src/access/accessSchemas.js';
 import { hashPassword } from '../../src/auth/passwords.js';
 import type { MailMessage } from '../../src/mail/MailSender.js';
@@ -63,7 +64,11 @@ export class TestServer {
 
   async start() {
     this.database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
-    this.environment = { ...createTestEnvironment(this.database.url), ...this.options.environment };
+    this.environment = {
+      ...createTestEnvironment(this.database.url),
+      PORT: String(await reservePort()),
+      ...this.options.environment,
+    };
     if (this.options.hasDatabaseProxy) {
       const { proxy, url } = await startDatabaseProxy(this.database.url);
       this.databaseProxy = proxy;
@@ -91,7 +96,6 @@ export class TestServer {
       ...this.options.overrides,
     });
     this.url = this.running.url;
-    this.environment.PORT = new URL(this.url).port;
   }
 
   async restart() {

@@ -46,7 +46,10 @@ export class PeerProcess {
     this.outputLines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
     child.stderr.on('data', (chunk) => (this.errorOutput += chunk));
     child.on('error', (error) => (this.errorOutput += error.message));
-    this.closed = new Promise((resolve) => child.on('close', resolve)).then(() => (this.isClosed = true));
+    this.closed = new Promise((resolve) => child.on('close', resolve)).then(() => {
+      this.isClosed = true;
+      if (!child.killed) console.error(`The peer ${child.spawnfile} exited by itself: ${this.errorOutput}`);
+    });
   }
 
   /** Resolves once `port` accepts connections. Rejects if the program is missing or exits, so the test fails. */

@@ -5,7 +5,7 @@ import { userInfo } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
-import { findFreePort } from '../../support/findFreePort.js';
+import { reservePort } from '../../../dev/reservePort.js';
 import { createCertificate } from './createCertificate.js';
 import { PeerProcess } from './PeerProcess.js';
 
@@ -17,8 +17,8 @@ export const MOSQUITTO_CREDENTIALS = { username: 'plant', password: 'secret' };
 /** mosquitto on loopback. `port` is plain and anonymous; `tlsPort` needs the credentials and is for `localhost`. */
 export async function startMosquitto() {
   const certificate = await createCertificate('DNS:localhost');
-  const port = await findFreePort();
-  const tlsPort = await findFreePort();
+  const port = await reservePort();
+  const tlsPort = await reservePort();
   const passwordFile = path.join(certificate.directory, 'passwords');
   const configurationFile = path.join(certificate.directory, 'mosquitto.conf');
   await promisify(execFile)('mosquitto_passwd', [

@@ -1,4 +1,4 @@
-import { findFreePort } from '../../support/findFreePort.js';
+import { reservePort } from '../../../dev/reservePort.js';
 import type { ModbusArea } from '../../../src/drivers/modbus/modbusAddress.js';
 import type { TagValue } from '../../../src/telemetry/readingSchemas.js';
 import { getInteropPath, PeerProcess, SYSTEM_PYTHON } from './PeerProcess.js';
@@ -12,7 +12,7 @@ interface PymodbusLocation {
 
 /** pymodbus with offsets 0 to 199 in each area, all 0. The caller stops it. */
 export async function startPymodbus() {
-  const port = await findFreePort();
+  const port = await reservePort();
   const peer = await PeerProcess.start(
     SYSTEM_PYTHON,
     [getInteropPath('peers/pymodbus_server.py'), String(port)],
