@@ -30,11 +30,15 @@ export interface MqttConnectionOptions {
   readonly clock: Clock;
 }
 
+interface ReadTopic {
+  readonly decoder: TopicDecoder;
+  /** For test reads, which cannot wait for a device that reports every few minutes. */
+  lastText: string | undefined;
+}
+
 /** A device that publishes plain or JSON payloads on topics of its choice. */
 export class MqttConnection implements DeviceConnection {
-  private decodersByTopic = new Map<string, TopicDecoder>();
-  /** For test reads, which cannot wait for a device that reports every few minutes. */
-  private readonly lastTextsByTopic = new Map<string, string | undefined>();
+  private readTopics = new Map<string, ReadTopic>();
   private readonly batcher: ReadingBatcher;
   private readonly testReads: MessageWaiters<ReceivedMessage>;
   /** False from the device's last will until it announces its return. */
@@ -53,22 +57,20 @@ export class MqttConnection implements DeviceConnection {
     const { device, broker } = this.options;
     const { availabilityTopic } = device.options;
     const tagsByTopic = groupBy(tags, (tag) => tag.address);
-    this.decodersByTopic = new Map(
+    this.readTopics = new Map(
       [...tagsByTopic].map(([topic, topicTags]) => {
-        const previous = this.decodersByTopic.get(topic);
-        return [topic, previous?.hasTags(topicTags) ? previous : new TopicDecoder(topicTags)];
+        const previous = this.readTopics.get(topic);
+        if (previous?.decoder.hasTags(topicTags)) return [topic, previous];
+        return [topic, { decoder: new TopicDecoder(topicTags), lastText: previous?.lastText }];
       }),
     );
-    for (const topic of this.lastTextsByTopic.keys()) {
-      if (!tagsByTopic.has(topic)) this.lastTextsByTopic.delete(topic);
-    }
 
     // The availability topic goes first, so that a retained last will arrives before any reading.
     const topics = new Set([...(availabilityTopic ? [availabilityTopic] : []), ...tagsByTopic.keys()]);
     for (const topic of await broker.replaceSubscriptions(topics)) {
       if (topic === availabilityTopic)
         throw new DeviceError('The broker doesn’t let this user read the availability topic.');
-      this.batcher.addReadings(this.decodersByTopic.get(topic)?.markTagsBad(TOPIC_REFUSED) ?? []);
+      this.batcher.addReadings(this.readTopics.get(topic)?.decoder.markTagsBad(TOPIC_REFUSED) ?? []);
     }
     if (availabilityTopic) await broker.waitForRetainedMessages();
     this.reportAvailability();
@@ -80,10 +82,11 @@ export class MqttConnection implements DeviceConnection {
     if (topic === this.options.device.options.availabilityTopic)
       this.updateAvailability(parseAvailability(text ?? ''));
 
-    const decoder = this.decodersByTopic.get(topic);
+    const readTopic = this.readTopics.get(topic);
     // A retained message may be of any age.
-    if (!decoder || isRetained) return;
-    this.lastTextsByTopic.set(topic, payload.length > MAX_REMEMBERED_PAYLOAD_BYTES ? undefined : text);
+    if (!readTopic || isRetained) return;
+    readTopic.lastText = payload.length > MAX_REMEMBERED_PAYLOAD_BYTES ? undefined : text;
+    const { decoder } = readTopic;
     this.batcher.addReadings(
       text === undefined ? decoder.markTagsBad(PAYLOAD_TOO_LARGE) : decoder.decodeMessage(text),
     );
@@ -95,7 +98,7 @@ export class MqttConnection implements DeviceConnection {
       const topic = tag.options.commandTopic;
       if (!this.isAvailable) throw new DeviceError(ANNOUNCED_OFFLINE);
       if (!topic) throw new DeviceError('This tag has no command topic.');
-      if (this.decodersByTopic.has(topic)) {
+      if (this.readTopics.has(topic)) {
         throw new DeviceError('A tag reads this command topic, so the command would pass for a reading.');
       }
       return { topic, payload: formatCommandPayload(value, tag.options) };
@@ -105,7 +108,7 @@ export class MqttConnection implements DeviceConnection {
   async inspectTag(tag: DriverTag): Promise<TestRead> {
     const { broker, device } = this.options;
     const topic = tag.address;
-    const lastText = this.lastTextsByTopic.get(topic);
+    const lastText = this.readTopics.get(topic)?.lastText;
     if (lastText) return describeMessage(tag, { text: lastText, isRetained: false });
 
     const nextMessage = this.testReads.waitForMessage(topic);
@@ -113,9 +116,7 @@ export class MqttConnection implements DeviceConnection {
     if (isRefused) this.testReads.finishWaits(topic);
     const message = await nextMessage;
     const isStillNeeded =
-      this.decodersByTopic.has(topic) ||
-      topic === device.options.availabilityTopic ||
-      this.testReads.hasWaiters();
+      this.readTopics.has(topic) || topic === device.options.availabilityTopic || this.testReads.hasWaiters();
     if (!isStillNeeded) await broker.unsubscribe([topic]);
 
     if (message) return describeMessage(tag, message);
