@@ -18,14 +18,11 @@ interface WidgetGridProps extends Pick<
 /** A virtualised grid, so that only the tiles near the viewport subscribe to their tags. */
 export function WidgetGrid({ widgets, renderWidget, rowStyle, ...listProps }: WidgetGridProps): ReactElement {
   const isSingleColumn = useIsSingleColumn();
-  const rows = useMemo(
-    () => (isSingleColumn ? widgets.map((widget): WidgetRow => [widget]) : groupIntoRows(widgets)),
-    [widgets, isSingleColumn],
-  );
+  const rows = useMemo(() => groupIntoRows(widgets, isSingleColumn), [widgets, isSingleColumn]);
   const renderRow = ({ item: [first, second] }: { item: WidgetRow }): ReactElement => (
     <View style={[styles.row, rowStyle]}>
       <View style={styles.cell}>{renderWidget(first)}</View>
-      {!isSingleColumn && !isFullWidth(first) && (
+      {!isFullWidth(first, isSingleColumn) && (
         <View style={styles.cell}>{second && renderWidget(second)}</View>
       )}
     </View>

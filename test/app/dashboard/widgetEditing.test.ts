@@ -10,7 +10,7 @@ describe('groupIntoRows', () => {
   test('pairs adjacent half-width widgets and keeps the order', () => {
     const widgets = (['kpi', 'lamp', 'kpi', 'flow', 'lamp'] as const).map((type) => buildWidget({ type }));
 
-    const rows = groupIntoRows(widgets);
+    const rows = groupIntoRows(widgets, false);
 
     expect(rows.map((row) => row.map(({ type }) => type))).toEqual([
       ['kpi', 'lamp'],
@@ -18,6 +18,12 @@ describe('groupIntoRows', () => {
       ['flow'],
       ['lamp'],
     ]);
+  });
+
+  test('gives each widget its own row in a single column', () => {
+    const [first, second] = [buildWidget({ type: 'kpi' }), buildWidget({ type: 'lamp' })];
+
+    expect(groupIntoRows([first, second], true)).toEqual([[first], [second]]);
   });
 });
 

@@ -49,7 +49,7 @@ export function SortableWidgets({ widgets, footer, onMove, ...actions }: Sortabl
             {widgets.map((widget) => (
               <View
                 key={widget.id}
-                style={{ width: isSingleColumn || isFullWidth(widget) ? fullWidth : halfWidth }}
+                style={{ width: isFullWidth(widget, isSingleColumn) ? fullWidth : halfWidth }}
               >
                 <EditableTile {...actions} widget={widget} onLongPress={haptics.signalSelection} />
                 <TouchGuard />

@@ -16,7 +16,7 @@ export function WidgetPreview({ type, title, tagId, stages }: WidgetFormValues):
   return (
     <View>
       <GroupHeading title="Preview" />
-      <View style={!isSingleColumn && !isFullWidth({ type }) && styles.halfWidth}>
+      <View style={!isFullWidth({ type }, isSingleColumn) && styles.halfWidth}>
         <WidgetTile widget={{ type, title: title.trim() || WIDGET_TYPE_LABELS[type], tagIds, stages }} />
       </View>
     </View>
