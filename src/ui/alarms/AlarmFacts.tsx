@@ -24,6 +24,7 @@ export function AlarmFacts({ alarm }: { readonly alarm: Alarm }): ReactElement {
       />
       <ValueRow
         label="Raised"
+        hasWideValue
         value={formatAlarmTime(alarm.raisedAt, context)}
         hint={alarm.earlierCount > 0 ? earlierAlarms : undefined}
       />
@@ -33,6 +34,7 @@ export function AlarmFacts({ alarm }: { readonly alarm: Alarm }): ReactElement {
       {alarm.clearedAt !== null && (
         <ValueRow
           label="Cleared"
+          hasWideValue
           value={formatAlarmTime(alarm.clearedAt, context)}
           hint={alarm.clearReason ?? undefined}
         />

@@ -9,12 +9,11 @@ import { Touchable } from '../basics/Touchable';
 import { Row, type RowMessages } from './Row';
 import { RowContent, type RowLabelProps } from './RowContent';
 
-/** A label such as "Address" leaves more of the row to its value. */
-const SHORT_LABEL_LENGTH = 7;
-
 interface ValueRowProps extends RowLabelProps, RowMessages {
   readonly value?: string;
   readonly valueColor?: ColorName;
+  /** Gives `value` two thirds of the row. Only for a label that fits the rest with large text. */
+  readonly hasWideValue?: boolean;
   /** Shown after `value`. It must not be pressable when the row is. */
   readonly trailing?: ReactNode;
   readonly onPress?: () => void;
@@ -27,6 +26,7 @@ interface ValueRowProps extends RowLabelProps, RowMessages {
 export function ValueRow({
   value,
   valueColor = 'secondary',
+  hasWideValue = false,
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
@@ -36,7 +36,6 @@ export function ValueRow({
   hint,
   ...labelProps
 }: ValueRowProps): ReactElement {
-  const hasWideValue = !onPress && !trailing && labelProps.label.length <= SHORT_LABEL_LENGTH;
   const content = (
     <RowContent {...labelProps}>
       {value !== undefined && (

@@ -27,7 +27,7 @@ export function DeviceStatusRows({ device }: { readonly device: Device }): React
   return (
     <>
       <RowGroup>
-        <ValueRow label="Status" value={summary} valueColor={STATUS_COLORS[status]} />
+        <ValueRow label="Status" hasWideValue value={summary} valueColor={STATUS_COLORS[status]} />
         {cause !== undefined && (
           <Row>
             <AppText variant="label">Last error</AppText>
@@ -45,7 +45,7 @@ export function DeviceStatusRows({ device }: { readonly device: Device }): React
         }
       >
         <ValueRow label="Protocol" value={profile.label} />
-        <ValueRow label={profile.address.label} value={device.address} />
+        <ValueRow label={profile.address.label} hasWideValue value={device.address} />
         <ValueRow
           label="Link"
           value={isEncrypted ? 'Encrypted' : 'Not encrypted'}

@@ -83,9 +83,10 @@ export function InvitationRow({ invitation, rolesText }: InvitationRowProps): Re
       >
         <RowGroup isInset>
           <ValueRow label="Invited by" value={invitation.invitedByName} />
-          <ValueRow label="Sent" value={formatDateTime(invitation.sentAt, timezone, nowMs)} />
+          <ValueRow label="Sent" hasWideValue value={formatDateTime(invitation.sentAt, timezone, nowMs)} />
           <ValueRow
             label={isExpired ? 'Expired' : 'Expires'}
+            hasWideValue
             value={formatDateTime(invitation.expiresAt, timezone, nowMs)}
           />
         </RowGroup>
