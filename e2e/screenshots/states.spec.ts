@@ -143,3 +143,24 @@ test('a site that is opening, and then fails', async ({ page, server }) => {
   failRequests();
   await captureWithText(page, /^Retry$/, 'states/site-error');
 });
+
+test('Alarms before the first snapshot', async ({ page, server }) => {
+  const { site, administrator } = await arrangeSite(server);
+  await page.routeWebSocket(/\/ws/, (socket) => {
+    // The server sends heartbeats, and no snapshot until it receives `subscribe`.
+    socket.connectToServer();
+    socket.onMessage(() => undefined);
+  });
+  await openSite(page, administrator, site);
+  await followSteps(page, [/^Alarms/]);
+
+  await captureScreen(page, 'states/alarms-loading');
+});
+
+test('an empty alarm history', async ({ page, server }) => {
+  const { site } = await server.createPlant();
+  await openSite(page, await server.createUserWithRole('operator', site), site);
+  await followSteps(page, [/^Alarms/, 'History']);
+
+  await captureWithText(page, 'No alarms so far', 'states/alarms-history-empty');
+});

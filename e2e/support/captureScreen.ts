@@ -10,7 +10,7 @@ const OTHER_DISPLAYS = [
   { directory: '430', width: 430, height: 932, fontScale: 1 },
   { directory: '320', width: 320, height: 640, fontScale: 1 },
   { directory: '390-large-text', width: 390, height: 844, fontScale: 1.3 },
-  { directory: '320-large-text', width: 320, height: 844, fontScale: 1.3 },
+  { directory: '320-large-text', width: 320, height: 640, fontScale: 1.3 },
 ];
 const STABLE_FRAME_COUNT = 6;
 const MAX_FRAME_COUNT = 90;
