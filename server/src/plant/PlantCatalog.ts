@@ -3,9 +3,15 @@ import type { Clock } from '../runtime/clock.js';
 import type { Logger } from '../runtime/logger.js';
 import { SerialQueue } from '../runtime/SerialQueue.js';
 import type { ServerEvents } from '../serverEvents.js';
-import { type KeptTagsLookup, selectCatalogSite, selectCatalogTag, selectSiteIds } from './catalogQueries.js';
-import type { CatalogDevice, CatalogSection, CatalogSite, CatalogTag } from './catalogTypes.js';
-import { appendTagChange } from './changeLog.js';
+import {
+  type KeptTagsLookup,
+  selectCatalogSite,
+  selectCatalogTag,
+  selectOrderedTagIds,
+  selectSiteIds,
+} from './catalogQueries.js';
+import type { CatalogDevice, CatalogSection, CatalogSite, CatalogTag, ChangeLog } from './catalogTypes.js';
+import { appendTagChange, createChangeLog } from './changeLog.js';
 import { hasSameDeviceSource, hasSameTagSource } from './tagSource.js';
 
 const RELOAD_RETRY_DELAY_MS = 1000;
@@ -105,6 +111,14 @@ export class PlantCatalog {
     });
   }
 
+  /** Like `reloadSite`, after a change that only reordered a device's tags. Reads their ids alone. */
+  reloadTagOrder(deviceId: string): Promise<void> {
+    return this.runReload(async () => {
+      const device = this.devices.get(deviceId);
+      if (device) this.sortTags(device, await selectOrderedTagIds(this.dependencies.database, deviceId));
+    });
+  }
+
   private async runReload(reload: () => Promise<void>): Promise<void> {
     const { clock, logger } = this.dependencies;
     try {
@@ -119,15 +133,18 @@ export class PlantCatalog {
     }
   }
 
-  private replaceTag(previousDevice: CatalogDevice, tagId: string, tag: CatalogTag | undefined): void {
+  private replaceDeviceTags(
+    previousDevice: CatalogDevice,
+    tags: readonly CatalogTag[],
+    updateChangeLog: (changeLog: ChangeLog) => ChangeLog,
+  ): void {
     const { id: deviceId, sectionId, siteId } = previousDevice;
-    const previousTag = this.tags.get(tagId);
     const previousSection = this.sections.get(sectionId);
     const previousSite = this.sites.get(siteId);
     if (!previousSection || !previousSite)
       throw new Error(`Device ${deviceId} has no section or site in the catalog`);
 
-    const device = { ...previousDevice, tags: replaceItem(previousDevice.tags, previousTag, tag) };
+    const device = { ...previousDevice, tags };
     const section = {
       ...previousSection,
       devices: replaceItem(previousSection.devices, previousDevice, device),
@@ -135,10 +152,32 @@ export class PlantCatalog {
     this.sites.set(siteId, {
       ...previousSite,
       sections: replaceItem(previousSite.sections, previousSection, section),
-      changeLog: appendTagChange(previousSite.changeLog, { id: tagId, deviceId, sectionId }),
+      changeLog: updateChangeLog(previousSite.changeLog),
     });
     this.sections.set(sectionId, section);
     this.devices.set(deviceId, device);
+  }
+
+  private sortTags(device: CatalogDevice, orderedTagIds: readonly string[]): void {
+    const { siteId, sectionId } = device;
+    const indexesByTagId = new Map(orderedTagIds.map((tagId, index) => [tagId, index]));
+    // A tag that was archived meanwhile goes last, until its own reload removes it.
+    const getIndex = ({ id }: CatalogTag): number => indexesByTagId.get(id) ?? orderedTagIds.length;
+    const tags = device.tags.toSorted((first, second) => getIndex(first) - getIndex(second));
+    // The log records no order, so a new one makes the clients read the whole tree.
+    this.replaceDeviceTags(device, tags, createChangeLog);
+
+    const { events } = this.dependencies;
+    events.emit('catalogChanged', { siteId, deviceIds: [], tagIds: [] });
+    events.emit('configurationChanged', { siteId, sectionIds: [sectionId] });
+  }
+
+  private replaceTag(device: CatalogDevice, tagId: string, tag: CatalogTag | undefined): void {
+    const { id: deviceId, sectionId, siteId } = device;
+    const previousTag = this.tags.get(tagId);
+    this.replaceDeviceTags(device, replaceItem(device.tags, previousTag, tag), (changeLog) =>
+      appendTagChange(changeLog, { id: tagId, deviceId, sectionId }),
+    );
     if (tag) this.tags.set(tagId, tag);
     else this.tags.delete(tagId);
 

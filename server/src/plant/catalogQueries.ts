@@ -94,6 +94,19 @@ export async function selectCatalogTag(
   return (await selectTagsByDevice(database, [device], tagId)).get(device.id)?.[0];
 }
 
+/** In the order of `selectCatalogSite`. */
+export async function selectOrderedTagIds(database: Database, deviceId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('tags')
+    .select('id')
+    .where('deviceId', '=', deviceId)
+    .where('archivedAt', 'is', null)
+    .orderBy('sortOrder')
+    .orderBy('key')
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 /** Undefined for an archived site. */
 export async function selectCatalogSite(
   database: Database,

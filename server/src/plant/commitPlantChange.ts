@@ -30,7 +30,8 @@ function convertDuplicateNameError(error: unknown): unknown {
   return error;
 }
 
-async function commitChange(
+/** The general form of the two functions below. `reloadCatalog` must read whatever `applyChange` alters. */
+export async function commitChange(
   database: Database,
   applyChange: ApplyChange,
   reloadCatalog: () => Promise<void>,

@@ -1,7 +1,9 @@
 import type { Actor, Scope } from '../access/permissions.js';
+import type { NewAuditEntry } from '../audit/writeAuditEntries.js';
+import type { Database } from '../database/database.js';
 import { defineRoute } from '../http/defineRoute.js';
 import type { Services } from '../services.js';
-import { commitPlantChange } from './commitPlantChange.js';
+import { commitChange } from './commitPlantChange.js';
 import { positionSchema } from './plantInputSchemas.js';
 import { type OrderedTable, updateSortOrder } from './plantQueries.js';
 import { deviceParamsSchema, sectionParamsSchema, tagParamsSchema } from './plantSchemas.js';
@@ -13,26 +15,26 @@ interface Move {
   /** In their current order, `target` included. */
   readonly siblings: readonly { id: string }[];
   readonly index: number;
-  readonly changedDeviceIds?: readonly string[];
+  /** Set when the siblings are this device's tags. */
+  readonly deviceId?: string;
 }
 
-async function moveItem(services: Services, actor: Actor, move: Move): Promise<void> {
-  const { table, scope, target, siblings, changedDeviceIds } = move;
+async function moveItem({ database, catalog }: Services, actor: Actor, move: Move): Promise<void> {
+  const { table, scope, target, siblings, deviceId } = move;
   const previousIndex = siblings.findIndex(({ id }) => id === target.id);
   const index = Math.min(move.index, siblings.length - 1);
   if (index === previousIndex) return;
   const orderedIds = siblings.map(({ id }) => id).filter((id) => id !== target.id);
   orderedIds.splice(index, 0, target.id);
 
-  await commitPlantChange(services, {
-    siteId: scope.siteId,
-    changedDeviceIds,
-    async applyChange(transaction) {
-      await updateSortOrder(transaction, table, orderedIds);
-      const [before, after] = [{ position: previousIndex + 1 }, { position: index + 1 }];
-      return [{ actor, scope, action: `${table}.reordered`, target, before, after }];
-    },
-  });
+  async function applyChange(transaction: Database): Promise<NewAuditEntry[]> {
+    await updateSortOrder(transaction, table, orderedIds);
+    const [before, after] = [{ position: previousIndex + 1 }, { position: index + 1 }];
+    return [{ actor, scope, action: `${table}.reordered`, target, before, after }];
+  }
+  await commitChange(database, applyChange, () =>
+    deviceId ? catalog.reloadTagOrder(deviceId) : catalog.reloadSite(scope.siteId),
+  );
 }
 
 export const positionRoutes = [
@@ -72,16 +74,8 @@ export const positionRoutes = [
     body: positionSchema,
     handle({ actor, params: { tagId }, body: { index }, services }) {
       const target = services.authorizer.requireTag(actor, tagId, 'canConfigure');
-      const siblings = services.authorizer.requireDevice(actor, target.deviceId).tags;
-      const changedDeviceIds = [target.deviceId];
-      return moveItem(services, actor, {
-        table: 'tags',
-        scope: target,
-        target,
-        siblings,
-        index,
-        changedDeviceIds,
-      });
+      const { id: deviceId, tags: siblings } = services.authorizer.requireDevice(actor, target.deviceId);
+      return moveItem(services, actor, { table: 'tags', scope: target, target, siblings, index, deviceId });
     },
   }),
 ];

@@ -46,3 +46,15 @@ test('concurrent changes to single tags leave what a whole reload gives', async 
 
   expect(sections).toEqual(catalog.getSite(site.id)?.sections);
 });
+
+test('moving a tag leaves what a whole reload gives', async () => {
+  const { server, site, device, tag, engineer } = await startPlant();
+  const { catalog } = server.services;
+  await server.createTags(device, [{ name: 'Outlet flow' }, { name: 'Level' }]);
+  await engineer.api.put(`/tags/${tag.id}/position`).send({ index: 1 }).expect(204);
+  const sections = catalog.getSite(site.id)?.sections;
+
+  await catalog.reloadSite(site.id, [device.id]);
+
+  expect(sections).toEqual(catalog.getSite(site.id)?.sections);
+});

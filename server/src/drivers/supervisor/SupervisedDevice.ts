@@ -43,15 +43,15 @@ function getConnectionSettings({ driver, address, options, encryptedCredentials 
   return { driver, address, options, encryptedCredentials };
 }
 
-/** True after an edit that does not concern the driver, such as a tag's name or thresholds. */
+/** True after an edit that does not concern the driver, such as a tag's name, thresholds or position. */
 function hasSameDriverTags(previousTags: readonly CatalogTag[], tags: readonly CatalogTag[]): boolean {
-  const isSameTag = (tag: CatalogTag, index: number): boolean => {
-    const previous = previousTags[index];
-    return (
-      previous === tag || isDeepStrictEqual(previous && convertToDriverTag(previous), convertToDriverTag(tag))
-    );
-  };
-  return previousTags.length === tags.length && tags.every(isSameTag);
+  if (previousTags.length !== tags.length) return false;
+  const previousTagsByKey = new Map(previousTags.map((tag) => [tag.key, tag]));
+  return tags.every((tag) => {
+    const previous = previousTagsByKey.get(tag.key);
+    if (!previous) return false;
+    return previous === tag || isDeepStrictEqual(convertToDriverTag(previous), convertToDriverTag(tag));
+  });
 }
 
 /** Keeps one device connected, and its driver's configuration current. */

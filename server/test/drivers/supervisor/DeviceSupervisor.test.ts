@@ -2,6 +2,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { ModbusSimulator } from '../../../dev/plant/ModbusSimulator.js';
 import { modbusProtocol } from '../../../src/drivers/modbus/modbusProtocol.js';
 import { getReconnectDelayMs } from '../../../src/drivers/supervisor/reconnectDelay.js';
+import { TagStream } from '../../../src/drivers/supervisor/TagStream.js';
 import { editDevice, editTag, writeTag } from '../../support/deviceActions.js';
 import { startModbusPlant } from '../../support/startModbusPlant.js';
 import { startTestServer } from '../../support/startTestServer.js';
@@ -30,6 +31,17 @@ test('keeps the connection when a device is renamed and a tag is edited', async 
 
   await waitForValue(server, pressureTag, 10);
   expect(simulator.server.acceptedCount).toBe(1);
+});
+
+test('does not restart a driver’s reads when a tag is moved', async () => {
+  const { server, site, pressureTag } = await startPlant();
+  const engineer = await server.createUserWithRole('engineer', site);
+  const setTags = vi.spyOn(TagStream.prototype, 'setTags');
+
+  await engineer.api.put(`/tags/${pressureTag.id}/position`).send({ index: 1 }).expect(204);
+
+  expect(server.services.catalog.getDevice(pressureTag.deviceId)?.tags[1].id).toBe(pressureTag.id);
+  expect(setTags).not.toHaveBeenCalled();
 });
 
 test('discards a response that was requested before its tag was edited', async () => {
