@@ -146,11 +146,8 @@ test('a site that is opening, and then fails', async ({ page, server }) => {
 
 test('Alarms before the first snapshot', async ({ page, server }) => {
   const { site, administrator } = await arrangeSite(server);
-  await page.routeWebSocket(/\/ws/, (socket) => {
-    // The server sends heartbeats, and no snapshot until it receives `subscribe`.
-    socket.connectToServer();
-    socket.onMessage(() => undefined);
-  });
+  // The socket opens only after this request.
+  await holdRequests(page, /\/me$/);
   await openSite(page, administrator, site);
   await followSteps(page, [/^Alarms/]);
 
