@@ -87,6 +87,7 @@ module.exports = defineConfig([
         {
           paths: [
             { name: 'react-native', importNames: ['Alert'], message: 'Use a sheet from src/ui/components.' },
+            { name: '@shopify/flash-list', allowTypeImports: true, message: 'Use VirtualList.' },
             { name: 'lucide-react-native', allowTypeImports: true, message: 'Import each icon by path.' },
           ],
         },

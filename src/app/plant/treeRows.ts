@@ -1,5 +1,5 @@
 import type { Device, Section, SiteTree, Tag } from '../../protocol/generated';
-import { matchesSearchQuery } from '../formatting';
+import { createSearchMatcher } from '../formatting';
 
 /** Up to this many tags, every device starts expanded. Beyond it, only the first does. */
 const MAX_FULLY_EXPANDED_TAG_COUNT = 20;
@@ -44,9 +44,9 @@ function groupByParent<Item>(
   return groups;
 }
 
-function listTagRows(path: string, tags: readonly Tag[], query: string): TreeRow[] {
+function listTagRows(path: string, tags: readonly Tag[], isMatch: (text: string) => boolean): TreeRow[] {
   return tags.flatMap((tag, index): TreeRow[] =>
-    query === '' || matchesSearchQuery(`${path} ${tag.name} ${tag.address ?? ''}`, query)
+    isMatch(`${path} ${tag.name} ${tag.address ?? ''}`)
       ? [{ type: 'tag', key: tag.id, tag, position: { index, count: tags.length } }]
       : [],
   );
@@ -55,6 +55,7 @@ function listTagRows(path: string, tags: readonly Tag[], query: string): TreeRow
 /** Flattens the tree. A search matches the section, device and tag names together, and tag addresses. */
 export function buildTreeRows(tree: SiteTree, view: TreeView): TreeRow[] {
   const query = view.query.trim();
+  const isMatch = query === '' ? () => true : createSearchMatcher(query);
   const devicesBySectionId = groupByParent(tree.devices, (device) => device.sectionId);
   const tagsByDeviceId = groupByParent(tree.tags, (tag) => tag.deviceId);
   const isExpandedByDefault = (device: Device): boolean =>
@@ -62,8 +63,8 @@ export function buildTreeRows(tree: SiteTree, view: TreeView): TreeRow[] {
 
   const listDeviceRows = (section: Section, device: Device, position: SiblingPosition): TreeRow[] => {
     const path = `${section.name} ${device.name}`;
-    const tagRows = listTagRows(path, tagsByDeviceId.get(device.id) ?? [], query);
-    if (tagRows.length === 0 && !matchesSearchQuery(path, query)) return [];
+    const tagRows = listTagRows(path, tagsByDeviceId.get(device.id) ?? [], isMatch);
+    if (tagRows.length === 0 && !isMatch(path)) return [];
     const isExpanded = view.expansion.get(device.id) ?? isExpandedByDefault(device);
     const deviceRow: TreeRow = { type: 'device', key: device.id, device, position, isExpanded };
     if (!isExpanded) return [deviceRow];
@@ -81,7 +82,7 @@ export function buildTreeRows(tree: SiteTree, view: TreeView): TreeRow[] {
     const cardRows = devices.flatMap((device, index) =>
       listDeviceRows(section, device, { index, count: devices.length }),
     );
-    if (devices.length === 0 && matchesSearchQuery(section.name, query)) {
+    if (devices.length === 0 && isMatch(section.name)) {
       cardRows.push({ type: 'noDevices', key: `${section.id}:empty`, section });
     }
     const [firstRow, lastRow] = [cardRows[0], cardRows[cardRows.length - 1]];

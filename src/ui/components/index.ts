@@ -35,6 +35,7 @@ export * from './layout/PageFrame';
 export * from './layout/PageHeader';
 export * from './layout/useMeasuredWidth';
 export * from './layout/useScaledWindowWidth';
+export * from './layout/VirtualList';
 export * from './readings/QualityLine';
 export * from './readings/RangeBar';
 export * from './readings/rangeScale';

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { groupIntoRows, isFullWidth, type WidgetRow } from '../../app/dashboard/widgetLayout';
 import type { Widget } from '../../protocol/generated';
+import { VirtualList } from '../components';
 import { useIsSingleColumn } from './useIsSingleColumn';
 
 interface WidgetGridProps extends Pick<
@@ -28,7 +29,7 @@ export function WidgetGrid({ widgets, renderWidget, rowStyle, ...listProps }: Wi
     </View>
   );
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       data={rows}
       renderItem={renderRow}

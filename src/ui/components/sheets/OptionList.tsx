@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
@@ -6,13 +5,14 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { matchesSearchQuery } from '../../../app/formatting';
+import { createSearchMatcher } from '../../../app/formatting';
 import { spacing } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';
 import type { ChoiceOption, ChoiceValue } from '../inputs/choiceOption';
 import { SearchField } from '../inputs/SearchField';
+import { VirtualList } from '../layout/VirtualList';
 import { RowContent } from '../rows/RowContent';
 
 /** A longer list gets a search field and is virtualised, which needs a full-height sheet. */
@@ -42,11 +42,10 @@ export function OptionList<Value extends ChoiceValue>({
   emptyText = 'There is nothing to choose from yet.',
 }: OptionListProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
-  const matchingOptions = useMemo(
-    () =>
-      options.filter(({ label, description = '' }) => matchesSearchQuery(`${label} ${description}`, query)),
-    [options, query],
-  );
+  const matchingOptions = useMemo(() => {
+    const isMatch = createSearchMatcher(query);
+    return options.filter(({ label, description = '' }) => isMatch(`${label} ${description}`));
+  }, [options, query]);
 
   const renderOption = ({ value, label, description }: ChoiceOption<Value>): ReactElement => {
     const isChecked = selectedValues.includes(value);
@@ -84,7 +83,7 @@ export function OptionList<Value extends ChoiceValue>({
   return (
     <>
       <SearchField isInset label="Search" value={query} onChangeText={setQuery} style={styles.search} />
-      <FlashList
+      <VirtualList
         data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}

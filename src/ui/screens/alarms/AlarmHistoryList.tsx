@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import { describeHistoryStatus } from '../../../app/alarms/alarmLabels';
 import { useCsvExport } from '../../../app/exports/useCsvExport';
 import { DAY_MS, formatDateTime, getTimeZoneNote } from '../../../app/formatting';
 import type { ExportAlarmsData } from '../../../protocol/generated';
-import { ChoiceChip, GroupHeading, MessageView, useListPadding } from '../../components';
+import { ChoiceChip, GroupHeading, MessageView, useListPadding, VirtualList } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { ExportSheet } from '../../exports/ExportSheet';
 import { spacing } from '../../theme';
@@ -102,7 +101,7 @@ export function AlarmHistoryList({
           onChange={selectPeriod}
         />
       </AlarmFilterBar>
-      <FlashList
+      <VirtualList
         key={JSON.stringify(query)}
         data={alarms}
         keyExtractor={({ id }) => id}

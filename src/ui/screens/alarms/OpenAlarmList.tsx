@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import { useAlarmMutation, useCanOperate, useLabelContext } from '../../../app/a
 import { describeOpenStatus, formatAlarmAge } from '../../../app/alarms/alarmLabels';
 import { getErrorMessage } from '../../../protocol/apiErrors';
 import { acknowledgeAlarm, type Alarm } from '../../../protocol/generated';
-import { GroupHeading, MessageView, showToast, useListPadding } from '../../components';
+import { GroupHeading, MessageView, showToast, useListPadding, VirtualList } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { spacing } from '../../theme';
 import { useSiteRefreshControl } from '../dashboard/useSiteRefreshControl';
@@ -137,7 +136,7 @@ export function OpenAlarmList({
   return (
     <>
       <AlarmFilterBar filter={filter} onFilterChange={onFilterChange} />
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => (isGroup(item) ? item.name : item.id)}
         getItemType={(item) => (isGroup(item) ? 'heading' : 'alarm')}

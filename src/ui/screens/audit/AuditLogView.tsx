@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +11,7 @@ import { useCsvExport } from '../../../app/exports/useCsvExport';
 import { getTimeZoneNote } from '../../../app/formatting';
 import { isRefusalWithStatus } from '../../../protocol/apiErrors';
 import type { AuditEntry, Section } from '../../../protocol/generated';
-import { IconButton, MessageView, PageFrame, useListPadding } from '../../components';
+import { IconButton, MessageView, PageFrame, useListPadding, VirtualList } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import { ExportSheet } from '../../exports/ExportSheet';
@@ -79,7 +78,7 @@ export function AuditLogView({ siteId, name, timeZone, sections }: AuditLogViewP
       isScrollable={false}
     >
       {!isForbidden && <AuditFilterBar filter={filter} sections={sections} onChange={setFilter} />}
-      <FlashList
+      <VirtualList
         key={JSON.stringify(filter)}
         data={entries}
         keyExtractor={({ id }) => id}

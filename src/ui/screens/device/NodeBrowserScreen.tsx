@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +16,7 @@ import {
   useDiscardGuard,
   useListPadding,
   ValueRow,
+  VirtualList,
 } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { OfflineBanner } from '../../connection/OfflineBanner';
@@ -71,7 +71,7 @@ function NodeBrowser({ device }: { readonly device: Device }): ReactElement {
       footer={footer}
       isScrollable={false}
     >
-      <FlashList
+      <VirtualList
         key={path.length}
         data={nodes}
         renderItem={({ item: node, index }) => (

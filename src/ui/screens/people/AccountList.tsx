@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '../../../app';
-import { matchesSearchQuery } from '../../../app/formatting';
+import { createSearchMatcher } from '../../../app/formatting';
 import type { Account } from '../../../protocol/generated';
 import { Badge, MessageView, RowGroup, SearchField, ValueRow } from '../../components';
 
@@ -20,8 +20,9 @@ export function AccountList<Item extends Account>({
 }: AccountListProps<Item>): ReactElement {
   const currentUser = useCurrentUser();
   const [query, setQuery] = useState('');
+  const isMatch = createSearchMatcher(query);
   const matches = accounts.filter((account) =>
-    matchesSearchQuery(`${account.displayName} ${account.email} ${formatRoleText(account)}`, query),
+    isMatch(`${account.displayName} ${account.email} ${formatRoleText(account)}`),
   );
   const note =
     matches.length > MAX_DISPLAYED_ACCOUNT_COUNT

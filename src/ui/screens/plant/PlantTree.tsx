@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection, useSite } from '../../../app';
 import { formatCount } from '../../../app/formatting';
@@ -15,6 +14,7 @@ import {
   TextLink,
   useDisclosure,
   useListPadding,
+  VirtualList,
 } from '../../components';
 import { useRootNavigation } from '../../navigation/routes';
 import { metrics, spacing } from '../../theme';
@@ -60,9 +60,7 @@ export function PlantTree({ tree, reveal }: PlantTreeProps): ReactElement {
     setAppliedReveal(reveal);
     setView({ query: '', expansion: new Map(tree.devices.map(({ id }) => [id, id === reveal.deviceId])) });
   }
-  // Typing stays responsive while 10,000 tags are filtered.
-  const deferredView = useDeferredValue(view);
-  const rows = useMemo(() => buildTreeRows(tree, deferredView), [tree, deferredView]);
+  const rows = useMemo(() => buildTreeRows(tree, view), [tree, view]);
 
   // A new search starts from the default expansion, so that no match is hidden in a collapsed device.
   const setQuery = (query: string): void => setView({ query, expansion: new Map() });
@@ -96,7 +94,7 @@ export function PlantTree({ tree, reveal }: PlantTreeProps): ReactElement {
           />
         )}
       </View>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
@@ -110,7 +108,7 @@ export function PlantTree({ tree, reveal }: PlantTreeProps): ReactElement {
           <MessageView
             kind="empty"
             title="No matches"
-            message={`No section, device or tag matches “${deferredView.query.trim()}”.`}
+            message={`No section, device or tag matches “${view.query.trim()}”.`}
           />
         }
         ListFooterComponent={isBrowsing ? <TreeActions onReorder={reorderMode.open} /> : null}

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,7 @@ import { useReport, useReportRows } from '../../../app/reports/reportQueries';
 import { createTableFormat, isEmptyBucket } from '../../../app/reports/tableCells';
 import { useReportSelection } from '../../../app/reports/useReportSelection';
 import type { ExportReadingsData, HistoryReading } from '../../../protocol/generated';
-import { MessageView, PageBody, RaisedButton, RowGroup } from '../../components';
+import { MessageView, PageBody, RaisedButton, RowGroup, VirtualList } from '../../components';
 import { LoadingState } from '../../connection/LoadingState';
 import { ExportSheet } from '../../exports/ExportSheet';
 import { TagPickerRow } from '../../tags/TagPicker';
@@ -88,7 +87,7 @@ function ReportView(): ReactElement {
 
   return (
     <PageBody isScrollable={false} footer={exportButton}>
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={({ item, index }) =>
           format ? (

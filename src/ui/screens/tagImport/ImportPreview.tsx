@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import TableProperties from 'lucide-react-native/icons/table-properties';
 import type { ReactElement } from 'react';
@@ -16,6 +15,7 @@ import {
   useDisclosure,
   useListPadding,
   ValueRow,
+  VirtualList,
 } from '../../components';
 import { spacing } from '../../theme';
 import { CardSegment } from '../plant/CardSegment';
@@ -95,7 +95,7 @@ export function ImportPreview({ flow, preview, isDisabled }: ImportPreviewProps)
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import { useCallback, type ReactElement } from 'react';
@@ -14,6 +13,7 @@ import {
   showToast,
   useDisclosure,
   useListPadding,
+  VirtualList,
 } from '../../components';
 import { TagPickerSheet } from '../../tags/TagPicker';
 import { useOpenTag } from '../../tags/useOpenTag';
@@ -55,7 +55,7 @@ export function WatchlistScreen(): ReactElement {
           action={addAction}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={tagIds}
           keyExtractor={(tagId) => tagId}
           renderItem={({ item }) => <WatchlistTile tagId={item} onOpenTag={openTag} />}
