@@ -144,14 +144,14 @@ test('a site that is opening, and then fails', async ({ page, server }) => {
   await captureWithText(page, /^Retry$/, 'states/site-error');
 });
 
-test('Alarms before the first snapshot', async ({ page, server }) => {
+test('Alarms when the socket has never opened', async ({ page, server }) => {
   const { site, administrator } = await arrangeSite(server);
   // The socket opens only after this request.
   await holdRequests(page, /\/me$/);
   await openSite(page, administrator, site);
   await followSteps(page, [/^Alarms/]);
 
-  await captureScreen(page, 'states/alarms-loading');
+  await captureWithText(page, 'You’re offline', 'states/alarms-no-snapshot');
 });
 
 test('an empty alarm history', async ({ page, server }) => {
