@@ -1,10 +1,16 @@
 // eslint-disable-next-line no-restricted-imports -- This file is the wrapper that the rule names.
 import { FlashList, useFlashListContext, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
+interface ListCellProps extends ViewProps {
+  readonly index: number;
+  /** FlashList measures the cell through it. */
+  readonly ref: Ref<View>;
+}
+
 /** FlashList throws on a layout event that arrives after its data has shrunk past the cell's index. */
-function ListCell({ index, onLayout, ...props }: ViewProps & { readonly index: number }): ReactElement {
+function ListCell({ index, onLayout, ...props }: ListCellProps): ReactElement {
   const list = useFlashListContext();
   const handleLayout = (event: LayoutChangeEvent): void => {
     if (list?.getRef()?.getLayout(index)) onLayout?.(event);
